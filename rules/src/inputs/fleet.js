@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { phoneInput } from './account.js';
+import { centsInput, numberBetween, typedNumber } from './numbers.js';
+import { digitsInput, nameInput } from './text.js';
+
+export const DEFAULT_MAX_DISTANCE_M = 500;
+export const DEFAULT_EMERGENCY_PHONE = '112';
+
+/** "9", "9.30", "930" and "09:30" all come out as HH:MM. */
+const timeOfDayInput = z
+  .string('time_invalid')
+  .trim()
+  .transform((text) =>
+    text.replace(
+      /^(\d{1,2}?)(?:[:.,h]?(\d\d))?$/,
+      (_, hour, minute = '00') => `${hour.padStart(2, '0')}:${minute}`,
+    ),
+  )
+  .pipe(z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'time_invalid'));
+
+export const siteFields = {
+  name: nameInput,
+  lat: typedNumber(numberBetween(-90, 90, 'latitude_invalid')),
+  lon: typedNumber(numberBetween(-180, 180, 'longitude_invalid')),
+};
+
+/** Whether the zone and the currency exist is for the server to say: phones lack the lists. */
+export function beachInput(region) {
+  return z
+    .object({
+      ...siteFields,
+      timeZone: z
+        .string('time_zone_unknown')
+        .trim()
+        .regex(/^[a-z][\w /+-]{1,60}$/i, 'time_zone_unknown'),
+      currency: z
+        .string('currency_unknown')
+        .trim()
+        .toUpperCase()
+        .regex(/^[A-Z]{3}$/, 'currency_unknown'),
+      hourlyRateCents: centsInput,
+      opensAt: timeOfDayInput,
+      closesAt: timeOfDayInput,
+      maxDistanceM: typedNumber(numberBetween(50, 5000, 'limit_invalid').int('limit_invalid')),
+      operatorPhone: phoneInput(region),
+      emergencyPhone: digitsInput(/^\+?\d{2,15}$/, 'emergency_phone_invalid'),
+    })
+    .partial({ maxDistanceM: true, emergencyPhone: true })
+    .refine(({ opensAt, closesAt }) => opensAt < closesAt, {
+      path: ['closesAt'],
+      error: 'closes_before_opening',
+    });
+}
+
+const knotsInput = typedNumber(
+  numberBetween(0, 150, 'wind_invalid').transform(Math.round).nullable(),
+);
+
+export const weatherFields = {
+  windKn: knotsInput.optional(),
+  gustsKn: knotsInput.optional(),
+  offshore: z.boolean().optional(),
+};

@@ -1,0 +1,20 @@
+export const RENTAL_HOURS = [1, 2, 3];
+
+// From ISO 4217, which gateways count in. Intl's own figures differ from one engine to the next.
+const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
+
+export function currencyDecimals(currency) {
+  if (NO_DECIMALS.includes(currency)) return 0;
+  return THREE_DECIMALS.includes(currency) ? 3 : 2;
+}
+
+export function rentalPrice(beach, hours) {
+  return beach.hourlyRateCents * hours;
+}
+
+/** The share of the price for the time that was left at `stoppedAt`. */
+export function proratedRefund({ startAt, endAt, priceCents }, stoppedAt) {
+  const unused = (Date.parse(endAt) - stoppedAt) / (Date.parse(endAt) - Date.parse(startAt));
+  return Math.round(priceCents * Math.min(1, Math.max(0, unused)));
+}

@@ -1,0 +1,62 @@
+import { createInstance } from 'i18next';
+
+import { en } from './locales/en.js';
+import { es } from './locales/es.js';
+import {
+  clockText,
+  coordinatesText,
+  dateText,
+  dayText,
+  distanceText,
+  moneyText,
+} from './wording.js';
+
+const DEFAULT_LOCALE = 'en-GB';
+const SPOKEN_LOCALE = /^(en|es)(-[a-z]{2})?(?![a-z])/i;
+
+const FORMATS = {
+  clock: clockText,
+  coordinates: coordinatesText,
+  date: dateText,
+  day: dayText,
+  distance: distanceText,
+  money: moneyText,
+};
+
+/** The first of these language tags that we speak, cut down to language and region. */
+export function chooseLocale(tags) {
+  return tags.map((tag) => SPOKEN_LOCALE.exec(tag)?.[0]).find(Boolean) ?? DEFAULT_LOCALE;
+}
+
+/** An i18next instance with one side's own strings on top of the shared catalogue. */
+export function createTranslator(strings, locale = DEFAULT_LOCALE) {
+  const translator = createInstance();
+  translator.init({
+    resources: {
+      en: { translation: { ...en, ...strings.en } },
+      es: { translation: { ...es, ...strings.es } },
+    },
+    lng: locale,
+    fallbackLng: 'en',
+    initAsync: false,
+    // These are plain text. Whatever writes HTML escapes the finished sentence.
+    interpolation: { escapeValue: false },
+  });
+  for (const [name, format] of Object.entries(FORMATS)) {
+    translator.services.formatter.add(name, format);
+  }
+  return translator;
+}
+
+export function refusalText(t, { code, values }) {
+  return t(`refusals.${code}`, { replace: values ?? {} });
+}
+
+export function alertText(t, { kind, details, beachName, lockerName }) {
+  return {
+    title: t(`alerts.${kind}.title`),
+    place: [beachName, lockerName].filter(Boolean).join(' · '),
+    advice: t(`alerts.${kind}.advice`, { replace: details }),
+    lastPosition: details.position && t('alerts.lastPosition', { replace: details }),
+  };
+}
