@@ -18,3 +18,10 @@ export function proratedRefund({ startAt, endAt, priceCents }, stoppedAt) {
   const unused = (Date.parse(endAt) - stoppedAt) / (Date.parse(endAt) - Date.parse(startAt));
   return Math.round(priceCents * Math.min(1, Math.max(0, unused)));
 }
+
+/** What was paid and is not yet refunded, or waiting to be. */
+export function refundableCents({ priceCents, refunds }) {
+  return refunds
+    .filter((refund) => refund.status !== 'rejected')
+    .reduce((left, refund) => left - refund.amountCents, priceCents);
+}

@@ -1,0 +1,18 @@
+export const CURRENT_TERMS_VERSION =
+  '(SELECT version FROM terms_versions ORDER BY sequence DESC LIMIT 1)';
+
+export function currentTerms(db) {
+  return db.row(
+    `SELECT version, text, url, published_at FROM terms_versions
+     WHERE version = ${CURRENT_TERMS_VERSION}`,
+  );
+}
+
+/** Nothing, if the version exists: what people have accepted never changes. */
+export function insertTerms(db, { version, text, url, now }) {
+  return db.row(
+    `INSERT INTO terms_versions (version, text, url, published_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT DO NOTHING RETURNING version`,
+    [version, text, url, now],
+  );
+}

@@ -1,0 +1,59 @@
+import pg from 'pg';
+
+const statementNames = new Map();
+const propertyNames = new Map();
+
+// A named statement is planned once for each connection instead of once for each call.
+function statementName(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text);
+}
+
+function propertyName({ name }) {
+  if (!propertyNames.has(name)) {
+    const camelCase = name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+    propertyNames.set(name, camelCase);
+  }
+  return propertyNames.get(name);
+}
+
+/** What models query through: `rows` and `row`, with column names in camel case. */
+function queriesOn(connection) {
+  async function rows(text, values) {
+    const name = statementName(text);
+    const result = await connection.query({ name, text, values, rowMode: 'array' });
+    const properties = result.fields.map(propertyName);
+    return result.rows.map((cells) => {
+      const row = {};
+      properties.forEach((property, index) => (row[property] = cells[index]));
+      return row;
+    });
+  }
+  return { rows, row: async (text, values) => (await rows(text, values))[0] };
+}
+
+export function openDatabase(databaseUrl, logger) {
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  // Without both handlers, a PostgreSQL restart would end this process.
+  const logLoss = (err) => logger.warn({ err }, 'database connection lost');
+  pool.on('error', logLoss);
+  pool.on('connect', (client) => client.on('error', logLoss));
+
+  async function transaction(work) {
+    const client = await pool.connect();
+    let broken;
+    try {
+      await client.query('BEGIN');
+      const result = await work(queriesOn(client));
+      await client.query('COMMIT');
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK').catch((rollbackError) => (broken = rollbackError));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  return { ...queriesOn(pool), transaction, pool, close: () => pool.end() };
+}

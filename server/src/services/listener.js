@@ -1,0 +1,60 @@
+import { EventEmitter } from 'node:events';
+
+import pg from 'pg';
+
+import { CHANNEL } from '../models/notices.js';
+
+const RETRY_AFTER = 500;
+
+/**
+ * Hears the notices that any server process publishes, and emits each under its topic.
+ * It emits 'resumed' after a break, during which notices were lost.
+ */
+export function createListener(databaseUrl, logger) {
+  const topics = new EventEmitter();
+  let client;
+  let retryTimer;
+  let isClosed = false;
+
+  async function listen() {
+    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    client.on('error', (err) => logger.warn({ err }, 'listener connection lost'));
+    client.on('notification', ({ payload }) => {
+      const { topic, ...notice } = JSON.parse(payload);
+      topics.emit(topic, notice);
+    });
+    client.once('end', () => {
+      if (!isClosed) retryTimer = setTimeout(listenAgain, RETRY_AFTER);
+    });
+    await client.connect();
+    await client.query(`LISTEN ${CHANNEL}`);
+  }
+
+  async function listenAgain() {
+    try {
+      await listen();
+      topics.emit('resumed');
+    } catch (err) {
+      logger.warn({ err }, 'cannot listen yet');
+      await client.end();
+    }
+  }
+
+  async function close() {
+    isClosed = true;
+    clearTimeout(retryTimer);
+    await client?.end();
+  }
+
+  function on(topic, handle) {
+    topics.on(topic, async (notice) => {
+      try {
+        await handle(notice);
+      } catch (err) {
+        logger.error({ err, topic }, 'notice not handled');
+      }
+    });
+  }
+
+  return { listen, on, close };
+}

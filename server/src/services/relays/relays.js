@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import { WebSocketServer } from 'ws';
+
+import { publish } from '../../models/notices.js';
+import { dropSilentSockets } from '../sockets.js';
+import { ANSWER_WITHIN, talkToRelay } from './relayConnection.js';
+
+const MAX_FRAME_BYTES = 64 * 1024;
+
+/** The relays that have dialled this process, and the way to those that dialled another. */
+export function createRelays({ db, listener, clock, logger }) {
+  const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
+  const connections = new Map();
+  const awaitedAnswers = new Map();
+  const stopPinging = dropSilentSockets(sockets, (socket) => socket.ping());
+
+  listener.on('unlock', async ({ commandId, connectionId, onceFor, expiresAt }) => {
+    const connection = connections.get(connectionId);
+    if (!connection || clock.now() > expiresAt) return;
+    const isReleased = await connection.unlock(onceFor);
+    await publish(db, 'unlocked', { commandId, isReleased });
+  });
+  listener.on('unlocked', ({ commandId, isReleased }) => {
+    awaitedAnswers.get(commandId)?.(isReleased);
+  });
+
+  /** Whether the lock behind this connection was released within 5 s. */
+  async function unlock({ connectionId, onceFor }) {
+    const commandId = randomUUID();
+    const answer = new Promise((resolve) => awaitedAnswers.set(commandId, resolve));
+    const timer = setTimeout(awaitedAnswers.get(commandId), ANSWER_WITHIN, false);
+    try {
+      const expiresAt = clock.now().getTime() + ANSWER_WITHIN;
+      await publish(db, 'unlock', { commandId, connectionId, onceFor, expiresAt });
+      return await answer;
+    } finally {
+      clearTimeout(timer);
+      awaitedAnswers.delete(commandId);
+    }
+  }
+
+  /** `reportsFor(connectionId)` gives the `{settings, door, gone}` to call for this relay. */
+  function accept({ request, tcp, head }, reportsFor) {
+    sockets.handleUpgrade(request, tcp, head, (socket) => {
+      const connectionId = randomUUID();
+      const connection = talkToRelay({ socket, tcp, report: reportsFor(connectionId), logger });
+      connections.set(connectionId, connection);
+      connection.finished.then(() => connections.delete(connectionId));
+      sockets.emit('connection', socket);
+    });
+  }
+
+  async function close() {
+    stopPinging();
+    sockets.close();
+    const open = [...connections.values()];
+    open.forEach((connection) => connection.drop());
+    await Promise.all(open.map((connection) => connection.finished));
+  }
+
+  return {
+    accept,
+    unlock,
+    connectionIds: () => [...connections.keys()],
+    drop: (connectionId) => connections.get(connectionId)?.drop(),
+    close,
+  };
+}
