@@ -1,0 +1,26 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { freeText } from '@paddlehatch/rules';
+import { z } from 'zod';
+
+import { publishTerms } from '../src/controllers/terms.js';
+import { readInput } from '../src/utils/readInput.js';
+import { runCommand } from './runCommand.js';
+
+const termsInput = z.object({
+  version: freeText(40, 'invalid_input').min(1),
+  text: freeText(200_000, 'invalid_input').min(1),
+  url: z.httpUrl().optional(),
+});
+
+await runCommand(
+  { usage: 'publish-terms -- VERSION FILE [URL]', argumentCount: 2 },
+  async (context, version, file, url) => {
+    // npm runs scripts in the project's root, and names the caller's folder in INIT_CWD.
+    const bytes = await readFile(path.resolve(process.env.INIT_CWD ?? '.', file));
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes).replaceAll('\r\n', '\n');
+    await publishTerms(context, readInput(termsInput, { version, text, url }));
+    return `Terms ${version} are published. Renters accept them before their next booking.`;
+  },
+);

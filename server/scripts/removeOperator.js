@@ -1,0 +1,14 @@
+import { emailInput } from '@paddlehatch/rules';
+
+import { removeOperator } from '../src/controllers/roles.js';
+import { readInput } from '../src/utils/readInput.js';
+import { runCommand } from './runCommand.js';
+
+await runCommand(
+  { usage: 'remove-operator -- EMAIL', argumentCount: 1 },
+  async (context, typed) => {
+    const email = readInput(emailInput, typed);
+    await removeOperator(context, { email });
+    return `${email} is no longer an operator.`;
+  },
+);

@@ -1,0 +1,42 @@
+import { alertById } from '../models/alerts.js';
+import { beachById } from '../models/beaches.js';
+import { operatorIds } from '../models/users.js';
+import { mapBeach, mapLockers } from './map.js';
+
+const GATHER_FOR = 250;
+
+/** Decides which phones hear of what. Renters hear of the map and of their own bookings only. */
+export function createAnnouncer({ db, clock, hub, mapCache, logger }) {
+  const changedLockerIds = new Set();
+  let gatherTimer = null;
+
+  // The role is read for each send, so a demoted operator hears nothing more.
+  async function tellOperators(target, payload) {
+    hub.sendTo(await operatorIds(db), target, payload);
+  }
+
+  async function announceGathered() {
+    const ids = [...changedLockerIds];
+    changedLockerIds.clear();
+    gatherTimer = null;
+    try {
+      if (ids.length > 0) hub.sendToAll('lockers', await mapLockers(db, clock.now(), ids));
+      await tellOperators('operations', {});
+    } catch (err) {
+      logger.warn({ err }, 'changes not announced');
+    }
+  }
+
+  return {
+    async changed({ beachId, lockerId, bookingId, userId }) {
+      if (beachId || lockerId) mapCache.listing = null;
+      if (lockerId) changedLockerIds.add(lockerId);
+      gatherTimer ??= setTimeout(announceGathered, GATHER_FOR);
+
+      if (userId) hub.sendTo([userId], 'booking', { id: bookingId });
+      if (beachId) hub.sendToAll('beach', mapBeach(await beachById(db, beachId), clock.now()));
+    },
+    alert: async ({ alertId }) => tellOperators('alert', await alertById(db, alertId)),
+    stop: () => clearTimeout(gatherTimer),
+  };
+}

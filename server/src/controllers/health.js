@@ -1,0 +1,5 @@
+import { pingDatabase } from '../models/health.js';
+
+export async function checkHealth({ db }) {
+  await pingDatabase(db);
+}

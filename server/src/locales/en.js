@@ -1,0 +1,49 @@
+export const en = {
+  mail: {
+    where: 'Where',
+    when: 'When',
+    slot: '{{startAt, day}}, {{startAt, clock}}–{{endAt, clock}}',
+    moment: '{{at, day}}, {{at, clock}}',
+    paid: 'Paid',
+    card: 'Card',
+    reference: 'Reference',
+    help: 'Help',
+    renter: 'Renter',
+    phone: 'Phone',
+    signIn: {
+      title: 'Your sign-in code',
+      body: 'Type it into the app. It works once, for ten minutes.',
+      notYou: 'If you did not ask for it, you can ignore this email.',
+    },
+    receipt: {
+      title: 'Your board is booked',
+      body: 'Open the locker with the app between {{opensAt, clock}} and {{closesAt, clock}}, under a green flag.',
+      cancelling:
+        'You can cancel for a full refund until 2 hours before the start, or whenever the flag is not green.',
+    },
+    refund: {
+      title: 'We have refunded {{amount, money}}',
+      body: 'It is on its way to your card. Your bank may take a few days to show it.',
+    },
+    lockerClosed: {
+      title: 'Your locker is out of service',
+      body: 'We are sorry. Open your booking in the app to switch to another locker, or to cancel for a full refund.',
+    },
+  },
+  pages: {
+    openApp: 'Open Paddlehatch',
+    lost: 'Open the Paddlehatch app to carry on.',
+    door: {
+      body: 'This locker holds a paddleboard, a paddle, a life jacket, a dry bag and a leash. Book it and open it with your phone.',
+      install: 'No app yet? Get Paddlehatch from your phone’s app store, then scan again.',
+    },
+    bank: {
+      title: 'Back to your booking',
+      body: 'Your bank has answered. The app shows how the payment went.',
+    },
+  },
+  label: {
+    scan: 'Scan to rent',
+    help: 'Help',
+  },
+};

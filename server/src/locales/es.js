@@ -1,0 +1,50 @@
+export const es = {
+  mail: {
+    where: 'Dónde',
+    when: 'Cuándo',
+    slot: '{{startAt, day}}, {{startAt, clock}}–{{endAt, clock}}',
+    moment: '{{at, day}}, {{at, clock}}',
+    paid: 'Pagado',
+    card: 'Tarjeta',
+    reference: 'Referencia',
+    help: 'Ayuda',
+    renter: 'Cliente',
+    phone: 'Teléfono',
+    signIn: {
+      title: 'Tu código de acceso',
+      body: 'Escríbelo en la app. Sirve una sola vez y durante diez minutos.',
+      notYou: 'Si no lo has pedido tú, puedes ignorar este correo.',
+    },
+    receipt: {
+      title: 'Tu tabla está reservada',
+      body: 'Abre la taquilla con la app entre las {{opensAt, clock}} y las {{closesAt, clock}}, con bandera verde.',
+      cancelling:
+        'Puedes cancelar con reembolso completo hasta 2 horas antes del inicio, o siempre que la bandera no sea verde.',
+    },
+    refund: {
+      title: 'Te hemos reembolsado {{amount, money}}',
+      body: 'Va de camino a tu tarjeta. Tu banco puede tardar unos días en mostrarlo.',
+    },
+    lockerClosed: {
+      title: 'Tu taquilla está fuera de servicio',
+      body: 'Lo sentimos. Abre tu reserva en la app para cambiar de taquilla o cancelar con reembolso completo.',
+    },
+  },
+  pages: {
+    openApp: 'Abrir Paddlehatch',
+    lost: 'Abre la app de Paddlehatch para continuar.',
+    door: {
+      body: 'En esta taquilla hay una tabla de paddle surf, un remo, un chaleco, una bolsa estanca y un leash. Resérvala y ábrela con el móvil.',
+      install:
+        '¿Aún no tienes la app? Descarga Paddlehatch en la tienda de tu móvil y vuelve a escanear.',
+    },
+    bank: {
+      title: 'Vuelve a tu reserva',
+      body: 'Tu banco ha respondido. La app te muestra el resultado del pago.',
+    },
+  },
+  label: {
+    scan: 'Escanea para alquilar',
+    help: 'Ayuda',
+  },
+};

@@ -1,0 +1,46 @@
+import { refusalText } from '@paddlehatch/rules';
+
+import { InputRefusal, Refusal } from '../utils/Refusal.js';
+import { refusalPage } from '../views/pages.js';
+import { translatorFor } from '../views/translate.js';
+import { localeOf } from './identifyCaller.js';
+
+const STATUSES = {
+  unreadable_request: 400,
+  code_wrong: 400,
+  photo_unreadable: 400,
+  card_expired: 400,
+  signed_out: 401,
+  card_declined: 402,
+  payment_failed: 402,
+  payment_unconfirmed: 402,
+  operators_only: 403,
+  not_found: 404,
+  request_too_large: 413,
+  locker_not_responding: 424,
+  mail_not_sent: 424,
+  too_many_requests: 429,
+  server_fault: 500,
+};
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  // Express and its body parser mark what they could not read with a 4xx of their own.
+  if (error.status === 413) return new Refusal('request_too_large');
+  if (error.status >= 400 && error.status < 500) return new Refusal('unreadable_request');
+  return new Refusal('server_fault');
+}
+
+export function answerErrors(logger) {
+  return (error, request, response, _next) => {
+    const refusal = asRefusal(error);
+    const { code, values } = refusal;
+    if (code === 'server_fault') logger.error({ err: error }, 'request failed');
+
+    const locale = localeOf(request);
+    const message = refusalText(translatorFor(locale), refusal);
+    response.status(STATUSES[code] ?? (refusal instanceof InputRefusal ? 400 : 409));
+    if (request.accepts('json', 'html') === 'html') response.send(refusalPage(locale, message));
+    else response.json({ code, message, values });
+  };
+}

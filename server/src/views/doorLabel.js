@@ -1,0 +1,50 @@
+import { createRequire } from 'node:module';
+import { buffer } from 'node:stream/consumers';
+
+import PDFDocument from 'pdfkit';
+import QRCode from 'qrcode';
+
+import { BRAND, MARK } from './brand.js';
+import { translatorFor } from './translate.js';
+
+const packages = createRequire(import.meta.url);
+const REGULAR = packages.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+const BOLD = packages.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
+const QR_SIDE = 200;
+
+/** An A6 label for a locker's door, in both languages, as a PDF. */
+export async function doorLabel(locker, link) {
+  const page = new PDFDocument({ size: 'A6', margin: 0, font: REGULAR });
+  const { width } = page.page;
+  const inBoth = (key) => ['en', 'es'].map((locale) => translatorFor(locale)(key)).join(' · ');
+
+  function line(text, { x = 20, y, size, font = BOLD, color, ...options }) {
+    page.font(font).fontSize(size).fillColor(color);
+    page.text(text, x, y, {
+      width: width - x - 20,
+      height: size * 1.5,
+      ellipsis: true,
+      ...options,
+    });
+  }
+
+  page.rect(0, 0, width, 96).fill(BRAND.navy);
+  page.save().translate(12, 18).scale(0.6);
+  page.path(MARK.frame + MARK.door).fill(BRAND.white, 'even-odd');
+  page.path(MARK.board).fill(BRAND.orange, 'even-odd').restore();
+  line('PADDLEHATCH', { x: 80, y: 20, size: 9, color: BRAND.orange, characterSpacing: 2 });
+  line(locker.name, { x: 80, y: 33, size: 22, color: BRAND.white });
+  line(locker.beach.name, { x: 80, y: 61, size: 12, font: REGULAR, color: BRAND.white });
+
+  // The highest error correction, because labels get scratched and salty.
+  const qr = await QRCode.toDataURL(link, { errorCorrectionLevel: 'H', scale: 12 });
+  page.image(qr, (width - QR_SIDE) / 2, 104, { width: QR_SIDE });
+
+  const centred = { align: 'center', color: BRAND.ink };
+  line(inBoth('label.scan'), { ...centred, y: 302, size: 11, font: REGULAR });
+  line(locker.code, { ...centred, y: 324, size: 34, characterSpacing: 5 });
+  line(`${inBoth('label.help')}: ${locker.beach.operatorPhone}`, { ...centred, y: 382, size: 12 });
+
+  page.end();
+  return buffer(page);
+}

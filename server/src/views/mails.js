@@ -1,0 +1,65 @@
+import { alertText, cardText, checkInWindow, moneyText, placeText } from '@paddlehatch/rules';
+
+import { letterHtml, letterText } from './letter.js';
+import { translatorFor } from './translate.js';
+
+/** `compose(t, about, locale)` gives a letter. Its title is the subject unless it has its own. */
+const mail = (compose) => (locale, about) => {
+  const letter = compose(translatorFor(locale), about, locale);
+  const subject = letter.subject ?? letter.title;
+  return { subject, text: letterText(letter), html: letterHtml(locale, letter) };
+};
+
+const whereAndWhen = (t, booking) => [
+  [t('mail.where'), placeText(booking)],
+  [t('mail.when'), t('mail.slot', { startAt: booking.startAt, endAt: booking.endAt })],
+];
+
+export const signInMail = mail((t, code) => ({
+  title: t('mail.signIn.title'),
+  highlight: code,
+  paragraphs: [t('mail.signIn.body'), t('mail.signIn.notYou')],
+}));
+
+export const receiptMail = mail((t, booking, locale) => ({
+  title: t('mail.receipt.title'),
+  paragraphs: [t('mail.receipt.body', checkInWindow(booking)), t('mail.receipt.cancelling')],
+  facts: [
+    ...whereAndWhen(t, booking),
+    [t('mail.paid'), moneyText({ ...booking, amountCents: booking.priceCents }, locale)],
+    [t('mail.card'), cardText(booking.card)],
+    [t('mail.reference'), booking.paymentId],
+    [t('mail.help'), booking.beach.operatorPhone],
+  ],
+}));
+
+export const refundMail = mail((t, refund) => ({
+  title: t('mail.refund.title', { amount: refund }),
+  paragraphs: [t('mail.refund.body')],
+  facts: [
+    [t('mail.card'), cardText(refund.card)],
+    [t('mail.reference'), refund.id],
+  ],
+}));
+
+export const lockerClosedMail = mail((t, booking) => ({
+  title: t('mail.lockerClosed.title'),
+  paragraphs: [t('mail.lockerClosed.body')],
+  facts: whereAndWhen(t, booking),
+}));
+
+export const alertMail = mail((t, alert) => {
+  const { title, place, advice, lastPosition } = alertText(t, alert);
+  const facts = [
+    [t('mail.where'), place],
+    [t('mail.when'), t('mail.moment', { at: alert.createdAt })],
+    [t('mail.renter'), alert.renter?.name],
+    [t('mail.phone'), alert.renter?.phone],
+  ];
+  return {
+    subject: `${title}: ${place}`,
+    title,
+    paragraphs: [advice, lastPosition].filter(Boolean),
+    facts: facts.filter(([, value]) => value),
+  };
+});
