@@ -2,7 +2,7 @@ import express from 'express';
 import helmet from 'helmet';
 
 import { answerErrors } from './middleware/answerErrors.js';
-import { identifyCaller } from './middleware/identifyCaller.js';
+import { identifyCaller, regionOf } from './middleware/identifyCaller.js';
 import { logRequests } from './middleware/logRequests.js';
 import { routes } from './routes/index.js';
 import { readInput } from './utils/readInput.js';
@@ -18,7 +18,7 @@ function sendJson(response, result) {
 function callController(context, { input, inputIn, controller, send = sendJson }) {
   return async (request, response) => {
     const { caller, method, params } = request;
-    const schema = inputIn?.(caller.locale.split('-')[1]?.toUpperCase()) ?? input;
+    const schema = inputIn?.(regionOf(request)) ?? input;
     const sent = method === 'GET' ? request.query : request.body;
     const values = schema && readInput(schema, { ...sent, ...params });
     send(response, await controller(context, values, caller), caller);

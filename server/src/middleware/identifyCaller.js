@@ -11,6 +11,11 @@ export function localeOf(request) {
   return chooseLocale(request.acceptsLanguages());
 }
 
+/** The country in the caller's first language, if it names one. */
+export function regionOf(request) {
+  return /-([a-z]{2})\b/i.exec(request.acceptsLanguages()[0])?.[1].toUpperCase();
+}
+
 /** Sets `request.caller`, or refuses. `access` is 'public', 'user' or 'operator'. */
 export function identifyCaller(context, access) {
   return async (request, _response, next) => {

@@ -44,7 +44,8 @@ export const moveToLocker = setting(
 /** The spans, in milliseconds, that this locker and this renter are already spoken for. */
 export function takenSpans(db, { lockerId, userId }) {
   return db.rows(
-    `SELECT date_part('epoch', start_at) * 1000 AS start, date_part('epoch', end_at) * 1000 AS end,
+    `SELECT round(date_part('epoch', start_at) * 1000) AS start,
+       round(date_part('epoch', end_at) * 1000) AS end,
        locker_id = $1 AS on_locker, user_id = $2 AS own
      FROM bookings WHERE closed_at IS NULL AND (locker_id = $1 OR user_id = $2)`,
     [lockerId, userId],

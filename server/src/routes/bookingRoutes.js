@@ -1,4 +1,4 @@
-import { MAX_POSITIONS_PER_UPLOAD, reportFields } from '@paddlehatch/rules';
+import { freeText, MAX_POSITIONS_PER_UPLOAD, reportFields } from '@paddlehatch/rules';
 import { z } from 'zod';
 
 import { listBookings, showBooking } from '../controllers/bookings.js';
@@ -12,7 +12,7 @@ import { byId, byPage, id, items, position } from './inputs.js';
 
 const atLocker = byId.extend({
   position: position.nullish(),
-  lockerCode: z.string().max(3000).nullish(),
+  lockerCode: freeText(3000, 'invalid_input').nullish(),
 });
 
 const renter = (input, controller) => ({ access: 'user', input, controller });

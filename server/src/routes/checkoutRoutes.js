@@ -34,7 +34,7 @@ export const checkoutRoutes = {
       hours,
       weightConfirmed: z.literal(true, 'weight_unconfirmed'),
       priceCents: z.int().positive(),
-      currency: z.string().optional(),
+      currency: z.string().length(3).optional(),
       card: cardInput,
     }),
     controller: bookAndPay,

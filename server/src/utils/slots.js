@@ -1,5 +1,5 @@
 // The rule for which slots can be booked. It is not in rules/ because it needs time zones.
-import { calendarDateOf, DAY, flagRefusal, HOUR, MINUTE, SECOND } from '@paddlehatch/rules';
+import { calendarDateOf, DAY, flagRefusal, HOUR, MINUTE } from '@paddlehatch/rules';
 import { LRUCache } from 'lru-cache';
 
 import { beachTime, QUARTER_HOUR } from './beachTime.js';
@@ -15,7 +15,7 @@ function slotFrom(start, hours, { timeZone }) {
 }
 
 export function slotStartingNow(beach, hours, now) {
-  return slotFrom(Math.floor(now / SECOND) * SECOND, hours, beach);
+  return slotFrom(now.getTime(), hours, beach);
 }
 
 export function fitsOpeningHours({ opensAt, closesAt, timeZone }, slot) {

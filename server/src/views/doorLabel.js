@@ -1,7 +1,6 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 
-import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 
 import { BRAND, MARK } from './brand.js';
@@ -14,6 +13,8 @@ const QR_SIDE = 200;
 
 /** An A6 label for a locker's door, in both languages, as a PDF. */
 export async function doorLabel(locker, link) {
+  // pdfkit is large and labels are rare, so it is not loaded at start-up.
+  const { default: PDFDocument } = await import('pdfkit');
   const page = new PDFDocument({ size: 'A6', margin: 0, font: REGULAR });
   const { width } = page.page;
   const inBoth = (key) => ['en', 'es'].map((locale) => translatorFor(locale)(key)).join(' · ');

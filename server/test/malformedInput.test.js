@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+
+import fc from 'fast-check';
+import supertest from 'supertest';
+
+import { routes } from '../src/routes/index.js';
+import { freshWorld } from './support/freshWorld.js';
+import { BEACH, WHOLE_KIT } from './support/World.js';
+
+const world = freshWorld();
+const namesWithInput = Object.keys(routes).filter(
+  (name) => routes[name].input ?? routes[name].inputIn,
+);
+
+// No field of any route may be one of these.
+const neverValid = fc.constantFrom('a\0b', '\ud800', 1e308, -1e21, [[]], {
+  $gt: { text: 1 },
+  text: [],
+});
+const seldomValid = fc.oneof(
+  fc.constantFrom('2027-02-30T10:00:00Z', '0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59'),
+  fc.constantFrom(2 ** 31, 2 ** 53 - 1, 5e-324, -0.5, '', 'x'.repeat(4000), randomUUID()),
+  fc.jsonValue({ maxDepth: 2 }),
+);
+
+/** Good values for each field that the route reads, so that one spoilt field is all that is wrong. */
+async function goodInput(name) {
+  const booking = await world.goOut();
+  const ids = { bookings: booking.id, rentals: booking.id, beaches: world.beach.id };
+  const everything = {
+    ...BEACH,
+    ...world.order({ startAt: '2027-07-12T10:00:00+02:00' }),
+    ...{ id: ids[name.split('/')[2]] ?? world.locker.id, bookingId: booking.id },
+    ...{ beachId: world.beach.id, email: 'a@example.com', code: '234567', termsVersion: '1' },
+    ...{ phone: '+34612345678', flag: 'green', status: 'delivered', category: 'other' },
+    ...{ amountCents: 1, approved: true, outOfService: false },
+    position: world.positionAt(5),
+    positions: [world.positionAt(5)],
+    items: name.endsWith('/reports') ? ['board'] : WHOLE_KIT,
+  };
+  const { shape } = routes[name].input ?? routes[name].inputIn();
+  return Object.fromEntries(Object.keys(shape).map((field) => [field, everything[field]]));
+}
+
+function pathsIn(value) {
+  if (typeof value !== 'object' || value === null) return [];
+  return Object.keys(value).flatMap((key) => [
+    [key],
+    ...pathsIn(value[key]).map((rest) => [key, ...rest]),
+  ]);
+}
+
+function spoil(input, path, value) {
+  const spoilt = structuredClone(input);
+  path.slice(0, -1).reduce((part, key) => part[key], spoilt)[path.at(-1)] = value;
+  return spoilt;
+}
+
+function send(name, input) {
+  const [method, pattern] = name.split(' ');
+  const inUrl = (value) =>
+    typeof value === 'string' && value.isWellFormed() ? encodeURIComponent(value) : '%00%ff';
+  const path = pattern.replace(/:(\w+)/, (_, field) => inUrl(input[field]));
+  const given = Object.entries(input).filter(([, value]) => value !== undefined);
+  const query = given.map(([field, value]) => `${field}=${inUrl(value)}`).join('&');
+  const { token } = routes[name].access === 'operator' ? world.operator : world.renter;
+
+  const request = supertest(world.server.url)[method.toLowerCase()](path);
+  request.auth(token, { type: 'bearer' });
+  return method === 'GET' ? request.query(query) : request.send(input);
+}
+
+describe.each(namesWithInput)('%s', (name) => {
+  test('answers malformed input with a clear refusal, and nothing with a server fault', async () => {
+    const input = await goodInput(name);
+    const paths = fc.constantFrom(...pathsIn(input));
+
+    const property = fc.asyncProperty(paths, neverValid, seldomValid, async (path, bad, odd) => {
+      const { clientError, body } = await send(name, spoil(input, path, bad));
+      expect(clientError).toBe(true);
+      expect(body.message).not.toMatch(/^refusals\.|{{/);
+
+      expect((await send(name, spoil(input, path, odd))).status).toBeLessThan(500);
+    });
+    await fc.assert(property, { numRuns: 8 * pathsIn(input).length });
+  });
+});
+
+test.each([
+  ['broken JSON', '{"email":', 'unreadable_request'],
+  ['a body past the limit', JSON.stringify({ email: 'a'.repeat(100_001) }), 'request_too_large'],
+])('%s is refused', async (_name, text, code) => {
+  const { body } = await supertest(world.server.url).post('/api/tokens').type('json').send(text);
+  expect(body.code).toBe(code);
+});

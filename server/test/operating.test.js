@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+
+import { HOUR } from '@paddlehatch/rules';
+
+import { bodyOf, refusalOf } from './support/callers.js';
+import { freshWorld } from './support/freshWorld.js';
+import { atOnce } from './support/waiting.js';
+
+const world = freshWorld();
+const read = (path) => bodyOf(world.operator.get(path));
+const totalRefunded = () => world.gateway.refunded.reduce((sum, each) => sum + each.amountCents, 0);
+
+function refund(booking, amountCents, { by = world.operator, requestId = randomUUID() } = {}) {
+  return by.post(`/rentals/${booking.id}/refunds`, { requestId, amountCents });
+}
+
+test('Today counts who is out, the free lockers and the takings less refunds', async () => {
+  await world.addLocker();
+  await refund(await world.goOut({ hours: 2 }), 400);
+
+  expect(await read('/today')).toMatchObject({
+    afloat: 1,
+    lockers: { free: 1, total: 2 },
+    takings: [{ currency: 'EUR', amountCents: 2000 }],
+  });
+});
+
+test('takings start again at the beach’s midnight', async () => {
+  await world.book();
+  world.clock.skip(13.9 * HOUR);
+  expect((await read('/today')).takings).toHaveLength(1);
+  world.clock.skip(0.2 * HOUR);
+  expect((await read('/today')).takings).toEqual([]);
+});
+
+test('those on the water are listed with how far out they are', async () => {
+  await (await world.goOut()).upload(world.positionAt(310));
+  expect((await read('/rentals')).rentals).toMatchObject([
+    { renter: { phone: '+34612345678' }, lastPosition: { distanceM: 310 } },
+  ]);
+});
+
+test.each([' RENTER@example.com ', '612 34 56 78', '0034 612-345-678'])(
+  'a search for “%s” finds the rental',
+  async (search) => {
+    const { id } = await world.book();
+    await world.book({ renter: await world.addRenter(), locker: await world.addLocker() });
+    const { rentals } = await read(`/rentals?search=${encodeURIComponent(search)}`);
+    expect(rentals).toMatchObject([{ id }]);
+  },
+);
+
+test('two operators refunding at once never return more than was paid', async () => {
+  const booking = await world.goOut();
+  const operators = [world.operator, await world.addOperator('second@example.com')];
+
+  await atOnce(10, (index) => refund(booking, 500, { by: operators[index % 2] }));
+  await world.runJobs();
+
+  expect(totalRefunded()).toBe(1000);
+});
+
+test('a refund that is sent twice is paid once', async () => {
+  const booking = await world.goOut();
+  const requestId = randomUUID();
+  await atOnce(2, () => bodyOf(refund(booking, 300, { requestId })));
+  await world.runJobs();
+  expect(totalRefunded()).toBe(300);
+});
+
+test('cancelling after a part was refunded returns only the rest', async () => {
+  const booking = await world.book({ startAt: '2027-07-12T10:00:00+02:00' });
+  await refund(booking, 500);
+  await booking.cancel();
+  await world.runJobs();
+  expect(totalRefunded()).toBe(1200);
+});
+
+describe('a refund that awaits approval', () => {
+  let decide;
+  beforeEach(async () => {
+    const booking = await world.goOut();
+    await booking.report({ category: 'damage', items: ['board'] });
+    const { refundId } = await bodyOf(booking.cancel());
+    decide = (approved) => world.operator.post(`/refunds/${refundId}/decision`, { approved });
+  });
+
+  test('is paid only once it is approved', async () => {
+    await world.runJobs();
+    expect(totalRefunded()).toBe(0);
+    await decide(true);
+    await world.runJobs();
+    expect(totalRefunded()).toBe(1200);
+  });
+
+  test('cannot be approved after it was turned down', async () => {
+    await decide(false);
+    expect(await refusalOf(decide(true))).toBe('refund_decided');
+  });
+});
+
+test('opening a locker remotely is logged with who did it', async () => {
+  await bodyOf(world.operator.post(`/lockers/${world.locker.id}/open`));
+
+  const { events } = await world.lockerBecomes({ doorClosed: false });
+  expect(events.find(({ kind }) => kind === 'opened_remotely').actorName).toBe('Olga Marín');
+});
+
+test('a long list comes in pages that neither skip nor repeat', async () => {
+  const { id: beachId, lat, lon } = world.beach;
+  await atOnce(34, (index) =>
+    world.operator.post('/lockers', { beachId, lat, lon, name: `Spare ${index}` }),
+  );
+
+  const pages = [await read('/fleet'), await read('/fleet?page=2')];
+
+  expect(pages.map((page) => page.nextPage)).toEqual([2, null]);
+  expect(new Set(pages.flatMap((page) => page.lockers.map(({ id }) => id))).size).toBe(35);
+});

@@ -1,0 +1,109 @@
+import { DAY, MINUTE, SECOND } from '@paddlehatch/rules';
+
+import { bodyOf, refusalOf } from './support/callers.js';
+import { freshWorld } from './support/freshWorld.js';
+
+const world = freshWorld();
+let booking;
+beforeEach(async () => {
+  booking = await world.goOut();
+});
+
+const held = () => world.db.rows('SELECT distance_m FROM position_samples ORDER BY at');
+
+function nextPosition(metres) {
+  world.clock.skip(30 * SECOND);
+  return world.positionAt(metres);
+}
+
+async function paddle(...distances) {
+  for (const metres of distances) await bodyOf(booking.upload(nextPosition(metres)));
+}
+
+test('the reply carries what a locked phone needs to know', async () => {
+  await world.setFlag('red');
+  expect(await bodyOf(booking.upload(world.positionAt(240)))).toMatchObject({
+    state: 'active',
+    flag: 'red',
+    endAt: booking.endAt,
+    maxDistanceM: 500,
+    distanceM: 240,
+  });
+});
+
+test('a batch that is sent twice is held once', async () => {
+  const batch = [100, 150].map(nextPosition);
+  await booking.upload(...batch);
+  await booking.upload(...batch);
+  expect(await held()).toEqual([{ distanceM: 100 }, { distanceM: 150 }]);
+});
+
+test('an older fix never overrides a newer one', async () => {
+  const [older, newer] = [100, 300].map(nextPosition);
+  await booking.upload(newer);
+  expect(await bodyOf(booking.upload(older))).toMatchObject({ distanceM: 300 });
+});
+
+test('after the return, only positions from before it are kept', async () => {
+  const afloat = nextPosition(200);
+  await world.bringBack(booking);
+  await booking.upload(afloat, nextPosition(900));
+  expect(await held()).toEqual([{ distanceM: 200 }]);
+});
+
+test('a batch past the limit is refused', async () => {
+  const batch = Array(501).fill(world.positionAt(10));
+  expect(await refusalOf(booking.upload(...batch))).toBe('too_many_positions');
+});
+
+test('positions are purged after 30 days', async () => {
+  await paddle(100);
+  await world.skip(29 * DAY);
+  expect(await held()).toHaveLength(1);
+  await world.skip(DAY + MINUTE);
+  expect(await held()).toEqual([]);
+});
+
+test('a wobble on the limit alerts the operator once, and a second exit again', async () => {
+  await paddle(497, 503, 498, 504, 499);
+  expect(await world.openAlerts('out_of_range')).toHaveLength(1);
+  await paddle(300, 520);
+  expect(await world.openAlerts('out_of_range')).toHaveLength(2);
+});
+
+test('a lone wild fix alerts nobody', async () => {
+  await paddle(120, 9000, 130);
+  expect(await world.openAlerts()).toEqual([]);
+});
+
+describe('a recall', () => {
+  beforeEach(() => world.setFlag('red'));
+  const recall = async () => (await booking.now()).recall;
+
+  test('goes from not reached to delivered to acknowledged, and never back', async () => {
+    expect(await recall()).toBe('not_reached');
+    await booking.post('recall', { status: 'delivered' });
+    expect(await recall()).toBe('delivered');
+    await booking.post('recall', { status: 'acknowledged' });
+    await booking.post('recall', { status: 'delivered' });
+    expect(await recall()).toBe('acknowledged');
+  });
+
+  test('starts afresh when the flag turns red a second time', async () => {
+    await booking.post('recall', { status: 'acknowledged' });
+    await world.setFlag('green');
+    await world.setFlag('red');
+    expect(await recall()).toBe('not_reached');
+  });
+
+  test('alerts the operator after three minutes of silence', async () => {
+    await world.skip(3 * MINUTE);
+    expect(await world.openAlerts()).toMatchObject([{ kind: 'recall_silent', urgent: true }]);
+  });
+
+  test('alerts nobody once it is acknowledged', async () => {
+    await booking.post('recall', { status: 'acknowledged' });
+    await world.skip(3 * MINUTE);
+    expect(await world.openAlerts()).toEqual([]);
+  });
+});

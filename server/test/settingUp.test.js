@@ -1,0 +1,81 @@
+import supertest from 'supertest';
+
+import { bodyOf } from './support/callers.js';
+import { freshWorld } from './support/freshWorld.js';
+import { eventually } from './support/waiting.js';
+import { BEACH } from './support/World.js';
+
+const world = freshWorld();
+const addBeach = (changes) => world.operator.post('/beaches', { ...BEACH, ...changes });
+const browse = (path) => supertest(world.server.url).get(path).accept('html');
+
+test('a new beach starts under a red flag, with a limit of 500 m and 112 to call', async () => {
+  expect(await bodyOf(addBeach())).toMatchObject({
+    flag: 'red',
+    maxDistanceM: 500,
+    emergencyPhone: '112',
+  });
+});
+
+test('a beach is read as people type it', async () => {
+  const typed = {
+    lat: ' 39,5031 ',
+    timeZone: 'america/new york',
+    currency: 'usd',
+    opensAt: '9.30',
+  };
+  expect(await bodyOf(addBeach(typed))).toMatchObject({
+    lat: 39.5031,
+    timeZone: 'America/New_York',
+    currency: 'USD',
+    opensAt: '09:30',
+  });
+});
+
+test.each([
+  [{ timeZone: 'Europe/Palma' }, 'time_zone_unknown'],
+  [{ currency: 'EUX' }, 'currency_unknown'],
+  [{ closesAt: '00:00' }, 'closes_before_opening'],
+  [{ lat: 95 }, 'latitude_invalid'],
+  [{ hourlyRateCents: 0 }, 'amount_invalid'],
+])('%j is refused as %s, with its field', async (changes, code) => {
+  const [field] = Object.keys(changes);
+  expect((await addBeach(changes)).body).toMatchObject({ code, values: { field } });
+});
+
+test('a locker with its latitude and longitude swapped is refused', async () => {
+  const site = { beachId: world.beach.id, name: 'Locker 2', lat: BEACH.lon, lon: BEACH.lat };
+  expect((await world.operator.post('/lockers', site)).body.code).toBe('locker_far_from_beach');
+});
+
+test('setting only the flag keeps the weather', async () => {
+  const beach = await world.addBeach({}, { flag: 'green', windKn: 6, gustsKn: 9, offshore: true });
+  expect(await world.setFlag('red', beach)).toMatchObject({
+    windKn: 6,
+    gustsKn: 9,
+    offshore: true,
+  });
+});
+
+test('the map shows a change without waiting for its cache to age', async () => {
+  const stoppedAt = world.clock.now();
+  world.clock.now = () => stoppedAt;
+  const isBooked = async () => (await bodyOf(world.renter.get('/lockers'))).lockers[0].booked;
+  expect(await isBooked()).toBe(false);
+
+  await world.book();
+
+  expect(await eventually(isBooked)).toBe(true);
+});
+
+test('a door’s link hands over to the app, and its names stay text', async () => {
+  const { code } = await world.addLocker({ name: '<script>' });
+  const { text } = await browse(`/l/${code.toLowerCase()}`);
+
+  expect(text).toContain(`href="paddlehatch://l/${code}"`);
+  expect(text).toContain('Cala Serena · &lt;script&gt;');
+});
+
+test('an unknown door gets a page that says so', async () => {
+  expect(await browse('/l/NOSUCHDOOR')).toMatchObject({ status: 404, type: 'text/html' });
+});

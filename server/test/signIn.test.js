@@ -1,0 +1,105 @@
+import { DAY, MINUTE } from '@paddlehatch/rules';
+
+import { saveSignInCode } from '../src/models/signInCodes.js';
+import { bodyOf, callerAt, refusalOf } from './support/callers.js';
+import { everythingStored } from './support/everythingStored.js';
+import { freshWorld } from './support/freshWorld.js';
+import { atOnce } from './support/waiting.js';
+
+const world = freshWorld();
+const EMAIL = 'renter@example.com';
+
+const caller = (token) => callerAt(world.server.url, token);
+const ask = (email = EMAIL) => caller().post('/sign-in-codes', { email });
+const redeem = (code, email = EMAIL) => caller().post('/tokens', { email, code });
+const otherThan = (code) => (code === '111111' ? '222222' : '111111');
+
+async function mailedCode() {
+  await bodyOf(ask());
+  return world.inbox.codeFor(EMAIL);
+}
+
+test('an address in other letter case, with spaces around it, is the same user', async () => {
+  await ask(' Renter@Example.COM ');
+  const { token } = await bodyOf(redeem(world.inbox.codeFor(EMAIL), 'RENTER@example.com'));
+  expect(await bodyOf(caller(token).get('/me'))).toMatchObject({ id: world.renter.id });
+});
+
+test.each([
+  ['  004217 ', 200],
+  ['004 217', 200],
+  ['4217', 400],
+])('for the code 004217, “%s” gets %i', async (typed, status) => {
+  const { fingerprint } = world.server.context.tokens;
+  await saveSignInCode(world.db, {
+    emailHash: fingerprint(EMAIL),
+    codeHash: fingerprint(`${EMAIL} 004217`),
+    tries: 5,
+    expiresAt: new Date(+world.clock.now() + MINUTE),
+  });
+  expect((await redeem(typed)).status).toBe(status);
+});
+
+test('a code works once, also when it arrives five times at once', async () => {
+  const code = await mailedCode();
+  const answers = await atOnce(5, () => redeem(code));
+  expect(answers.filter((answer) => answer.ok)).toHaveLength(1);
+});
+
+test.each([
+  [4, 200],
+  [5, 400],
+])('after %i wrong tries at once, the right code gets %i', async (tries, status) => {
+  const code = await mailedCode();
+  await atOnce(tries, () => redeem(otherThan(code)));
+  expect((await redeem(code)).status).toBe(status);
+});
+
+test('a code dies after ten minutes', async () => {
+  const code = await mailedCode();
+  world.clock.skip(10 * MINUTE);
+  expect(await refusalOf(redeem(code))).toBe('code_wrong');
+});
+
+test('neither a code nor the address of a stranger is stored', async () => {
+  await ask('stranger@example.com');
+  const code = world.inbox.codeFor('stranger@example.com');
+  expect(await everythingStored(world.db)).not.toMatch(new RegExp(`stranger|\\b${code}\\b`));
+});
+
+test('asking for a code does not reveal who has an account', async () => {
+  const [known, unknown] = [await ask(), await ask('stranger@example.com')];
+  expect([unknown.status, unknown.text]).toEqual([known.status, known.text]);
+});
+
+test('one address gets five codes in a quarter of an hour, and its neighbours still get theirs', async () => {
+  await atOnce(5, () => ask());
+  expect(await refusalOf(ask())).toBe('too_many_requests');
+  expect((await ask('neighbour@example.com')).ok).toBe(true);
+});
+
+test('a mail server that is down is a clear refusal', async () => {
+  world.inbox.isDown = true;
+  expect(await refusalOf(ask())).toBe('mail_not_sent');
+});
+
+test('an address cannot smuggle in a mail header', async () => {
+  expect(await refusalOf(ask('a@example.com\r\nBcc: b@example.com'))).toBe('email_invalid');
+});
+
+test('a renewed token outlives the first', async () => {
+  await world.skip(20 * DAY);
+  const { token } = await bodyOf(world.renter.post('/tokens/renewal'));
+  await world.skip(20 * DAY);
+
+  expect(await refusalOf(world.renter.get('/me'))).toBe('signed_out');
+  expect((await caller(token).get('/me')).ok).toBe(true);
+});
+
+test('signing out on one phone leaves another signed in', async () => {
+  const otherPhone = await world.signIn(EMAIL);
+  await world.renter.delete('/tokens/current');
+
+  expect(await refusalOf(world.renter.get('/me'))).toBe('signed_out');
+  expect((await otherPhone.get('/me')).ok).toBe(true);
+});
