@@ -1,3 +1,4 @@
+import { isKitUnusable } from './kit.js';
 import { lockerRefusal } from './opening.js';
 import { HOUR, MINUTE, shiftIso } from './time.js';
 
@@ -23,7 +24,8 @@ export function cancelGround(booking, now) {
     if (now <= Date.parse(freeCancelDeadline(booking))) return 'early';
   }
   if (booking.state === 'active') {
-    if (booking.kitFault && now - Date.parse(booking.checkedInAt) <= KIT_CLAIM_GRACE) return 'kit';
+    const isJustIn = now - Date.parse(booking.checkedInAt) <= KIT_CLAIM_GRACE;
+    if (isJustIn && isKitUnusable(booking.reportedItems)) return 'kit';
     if (!booking.doorOpenedAt) return 'door_stuck';
   }
   return null;

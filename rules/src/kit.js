@@ -2,12 +2,14 @@ import { SECOND } from './time.js';
 
 export const KIT_ITEMS = ['board', 'paddle', 'lifeJacket', 'dryBag', 'leash'];
 
-/** Nobody goes out without one of these. */
-export const ESSENTIAL_ITEMS = KIT_ITEMS.filter((item) => item !== 'dryBag');
-
 /** How long one attempt to return the kit waits for the door, and how many may fail. */
 export const DOOR_WAIT = 60 * SECOND;
 export const MAX_DOOR_FAILURES = 3;
+
+/** The dry bag is the only item that a renter can go out without. */
+export function isKitUnusable(faultyItems) {
+  return faultyItems.some((item) => item !== 'dryBag');
+}
 
 export function missingItems(items) {
   return KIT_ITEMS.filter((item) => !items[item]);

@@ -1,3 +1,5 @@
+import { formatIncompletePhoneNumber } from 'libphonenumber-js';
+
 import { currencyDecimals } from './price.js';
 import { calendarDateOf } from './time.js';
 
@@ -64,4 +66,8 @@ export function placeText({ beach, locker }) {
 
 export function cardText({ brand, last4 }) {
   return `${brand} •••• ${last4}`;
+}
+
+export function phoneText(number) {
+  return formatIncompletePhoneNumber(number);
 }

@@ -111,7 +111,6 @@ CREATE TABLE bookings (
   ),
   turned_away boolean NOT NULL DEFAULT false,
   locker_failed boolean NOT NULL DEFAULT false,
-  kit_fault boolean NOT NULL DEFAULT false,
   first_unlock_at timestamptz,
   last_unlock_at timestamptz,
   door_opened_at timestamptz,

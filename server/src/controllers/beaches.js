@@ -1,4 +1,11 @@
-import { beachById, insertBeach, pageOfBeaches, saveBeach, saveFlag } from '../models/beaches.js';
+import {
+  beachById,
+  beachWithAfloat,
+  insertBeach,
+  pageOfBeaches,
+  saveBeach,
+  saveFlag,
+} from '../models/beaches.js';
 import { eventsOfBeach, logEvent } from '../models/events.js';
 import { knownTimeZone } from '../utils/beachTime.js';
 import { paged } from '../utils/paging.js';
@@ -9,7 +16,7 @@ export async function listBeaches({ db }, query) {
 }
 
 export async function inspectBeach({ db }, { id }) {
-  const beach = orNotFound(await beachById(db, id));
+  const beach = orNotFound(await beachWithAfloat(db, id));
   return { ...beach, events: await eventsOfBeach(db, id, beach.timeZone) };
 }
 

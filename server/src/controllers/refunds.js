@@ -27,7 +27,8 @@ async function addRefund(step, { id, amountCents, reason, needsApproval }) {
   const details = { amount: { amountCents, currency: booking.currency } };
   await logStep(step, needsApproval ? 'refund_asked' : 'refund_issued', details);
   if (needsApproval) {
-    await raiseBookingAlert(step, { kind: 'refund_to_approve', occasion: id, details });
+    const toApprove = { ...details, refundId: id };
+    await raiseBookingAlert(step, { kind: 'refund_to_approve', occasion: id, details: toApprove });
   }
 }
 

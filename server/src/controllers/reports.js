@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { ESSENTIAL_ITEMS } from '@paddlehatch/rules';
-
-import { markKitFault } from '../models/bookings.js';
 import { logEvent } from '../models/events.js';
 import { lockLocker } from '../models/lockers.js';
 import {
@@ -52,11 +49,7 @@ export async function sendReport(context, input, caller) {
   const report = { id, userId: caller.id, category, items, text, jpeg };
 
   if (bookingId) {
-    await withOwnBooking(context, bookingId, caller, async (step) => {
-      await fileReport(step, report);
-      const isKitUnusable = items.some((item) => ESSENTIAL_ITEMS.includes(item));
-      if (isKitUnusable && step.booking.state === 'active') await markKitFault(step.tx, bookingId);
-    });
+    await withOwnBooking(context, bookingId, caller, (step) => fileReport(step, report));
   } else {
     await db.transaction(async (tx) => {
       const locker = orNotFound(await lockLocker(tx, lockerId));

@@ -1,7 +1,7 @@
 import {
   activeRefusal,
   DOOR_WAIT,
-  ESSENTIAL_ITEMS,
+  isKitUnusable,
   MAX_DOOR_FAILURES,
   missingItems,
 } from '@paddlehatch/rules';
@@ -56,7 +56,7 @@ async function accountForKit(step, items, report) {
 
   const { text } = report;
   await fileStepReport(step, { cause: 'return', category: 'missing_item', items: missing, text });
-  if (missing.some((item) => ESSENTIAL_ITEMS.includes(item))) {
+  if (isKitUnusable(missing)) {
     await withdrawLocker(tx, { lockerId: booking.lockerId, now });
   }
 }

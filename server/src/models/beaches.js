@@ -30,16 +30,25 @@ export async function allBeaches(db) {
   return rows.map((row) => localBeach(row.beach));
 }
 
+const WITH_AFLOAT = `SELECT ${BEACH_JSON} AS beach,
+    (SELECT count(*)::int FROM lockers l JOIN bookings b ON b.locker_id = l.id
+     WHERE l.beach_id = h.id AND b.state = 'active') AS afloat
+  FROM beaches h`;
+
+const withAfloat = ({ beach, afloat }) => ({ ...localBeach(beach), afloat });
+
+export async function beachWithAfloat(db, id) {
+  const row = await db.row(`${WITH_AFLOAT} WHERE id = $1`, [id]);
+  return row && withAfloat(row);
+}
+
 export async function pageOfBeaches(db, { search, page }) {
   const rows = await db.rows(
-    `SELECT ${BEACH_JSON} AS beach,
-       (SELECT count(*)::int FROM lockers l JOIN bookings b ON b.locker_id = l.id
-        WHERE l.beach_id = h.id AND b.state = 'active') AS afloat
-     FROM beaches h WHERE strpos(lower(name), lower($1)) > 0
+    `${WITH_AFLOAT} WHERE strpos(lower(name), lower($1)) > 0
      ORDER BY name, id LIMIT $2 OFFSET $3`,
     [search, ...pageBounds(page)],
   );
-  return rows.map(({ beach, afloat }) => ({ ...localBeach(beach), afloat }));
+  return rows.map(withAfloat);
 }
 
 export async function beachTimeZones(db) {

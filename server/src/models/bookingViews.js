@@ -30,7 +30,8 @@ const renterHasAnother = (condition) =>
 
 const COLUMNS = `b.id, b.user_id, b.locker_id, b.state, b.start_at, b.end_at, b.adults, b.children,
   b.weight_confirmed, b.price_cents, b.currency, b.checked_in_at, b.door_opened_at, b.closed_at,
-  b.end_reason, b.last_unlock_at, b.turned_away, b.locker_failed, b.kit_fault, p.id AS payment_id,
+  b.end_reason, b.last_unlock_at, b.turned_away, b.locker_failed, p.id AS payment_id,
+  ARRAY(SELECT unnest(items) FROM reports WHERE booking_id = b.id) AS reported_items,
   json_build_object('brand', p.card_brand, 'last4', p.card_last4) AS card,
   ${REFUNDS_JSON} AS refunds, ${RECALL} AS recall, ${RETURNING} AS returning,
   ${MAY_HAVE_REACHED_KIT} AS may_have_reached_kit,

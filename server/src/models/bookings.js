@@ -32,7 +32,6 @@ export const markUnlockSent = setting(
   'first_unlock_at = coalesce(first_unlock_at, $2), last_unlock_at = $2',
 );
 export const markDoorOpened = setting('door_opened_at = $2');
-export const markKitFault = setting('kit_fault = true');
 export const markReturnStarted = setting('return_started_at = $2');
 export const markReturnCalledOff = setting('return_started_at = NULL');
 export const markRecallDelivered = setting('recall_delivered_at = $2');

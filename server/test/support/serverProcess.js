@@ -9,8 +9,9 @@ import { eventually } from './waiting.js';
 
 export const ENTRY_POINT = path.join(fileURLToPath(import.meta.url), '../../../index.js');
 
-export async function freePort() {
-  const probe = net.createServer().listen(0, '127.0.0.1');
+/** Any free port, or the one that is `wanted`. It throws if that one is taken. */
+export async function freePort(wanted = 0) {
+  const probe = net.createServer().listen(wanted, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();
   await once(probe.close(), 'close');
