@@ -1,0 +1,93 @@
+const en = require('./src/locales/en.json');
+const es = require('./src/locales/es.json');
+const { version } = require('./package.json');
+
+const NAVY = '#173B6C';
+const IDENTIFIER = 'com.paddlehatch.app';
+
+const permissionTexts = ({ systemPrompts }) => ({
+  ios: {
+    NSLocationWhenInUseUsageDescription: systemPrompts.location,
+    NSLocationAlwaysAndWhenInUseUsageDescription: systemPrompts.backgroundLocation,
+    NSCameraUsageDescription: systemPrompts.camera,
+    NSPhotoLibraryUsageDescription: systemPrompts.photos,
+  },
+});
+
+module.exports = ({ assets = './assets' }) => ({
+  name: 'Paddlehatch',
+  slug: 'paddlehatch',
+  scheme: 'paddlehatch',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  icon: `${assets}/icon.png`,
+  locales: { en: permissionTexts(en), es: permissionTexts(es) },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    userInterfaceStyle: 'light',
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+  android: {
+    package: IDENTIFIER,
+    // A backup would carry a renter's queued positions off the phone.
+    allowBackup: false,
+    predictiveBackGestureEnabled: false,
+    adaptiveIcon: {
+      backgroundColor: NAVY,
+      foregroundImage: `${assets}/adaptive-icon.png`,
+      monochromeImage: `${assets}/monochrome-icon.png`,
+    },
+    permissions: ['POST_NOTIFICATIONS', 'VIBRATE'],
+    blockedPermissions: [
+      'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: `${assets}/splash.png`, imageWidth: 160, backgroundColor: NAVY },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: en.systemPrompts.location,
+        locationAlwaysAndWhenInUsePermission: en.systemPrompts.backgroundLocation,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: `${assets}/notification-icon.png`,
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: `${assets}/notification-icon.png`, color: NAVY, sounds: [`${assets}/alarm.wav`] },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: en.systemPrompts.camera,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: en.systemPrompts.photos, microphonePermission: false },
+    ],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_KEY }],
+  ],
+  experiments: { reactCompiler: true },
+  extra: {
+    serverUrl: process.env.PUBLIC_URL ?? 'http://localhost:4000',
+    hasAndroidMapsKey: Boolean(process.env.ANDROID_MAPS_KEY),
+  },
+});

@@ -1,0 +1,15 @@
+export const bookingCalls = (http) => ({
+  list: (params) => http.get('/bookings', { params }),
+  show: (id) => http.get(`/bookings/${id}`),
+  checkIn: (id, proof) => http.post(`/bookings/${id}/check-in`, proof),
+  confirmKit: (id, items) => http.post(`/bookings/${id}/kit-check`, { items }),
+  reopen: (id, proof) => http.post(`/bookings/${id}/reopen`, proof),
+  sendPositions: (id, positions) => http.post(`/bookings/${id}/positions`, { positions }),
+  answerRecall: (id, status) => http.post(`/bookings/${id}/recall`, { status }),
+  startReturn: (id, request) => http.post(`/bookings/${id}/return`, request),
+  keepPaddling: (id) => http.delete(`/bookings/${id}/return`),
+  report: (report) => http.post('/reports', report),
+  cancel: (id) => http.post(`/bookings/${id}/cancel`),
+  alternatives: (id) => http.get(`/bookings/${id}/alternatives`),
+  switchLocker: (id, lockerId) => http.post(`/bookings/${id}/switch`, { lockerId }),
+});

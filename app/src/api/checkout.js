@@ -1,0 +1,7 @@
+export const checkoutCalls = (http) => ({
+  map: () => http.get('/lockers'),
+  slots: (lockerId, hours) => http.get(`/lockers/${lockerId}/slots`, { params: { hours } }),
+  book: (order) => http.post('/bookings', order),
+  payment: (id) => http.get(`/payments/${id}`),
+  abandon: (id) => http.post(`/payments/${id}/abandon`),
+});

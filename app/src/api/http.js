@@ -1,0 +1,47 @@
+import { refusalText } from '@paddlehatch/rules';
+import axios from 'axios';
+
+const TIMEOUT = 15_000;
+
+/** Its message is fit to show. After a refusal nothing has changed; otherwise we cannot know. */
+class CallFailure extends Error {
+  constructor(response, t) {
+    const code = response ? (response.data?.code ?? 'server_fault') : 'no_connection';
+    super(response?.data?.code ? response.data.message : refusalText(t, { code }));
+    this.code = code;
+    this.values = response?.data?.values;
+    this.isRefusal = Boolean(response?.data?.code) && response.status < 500;
+  }
+}
+
+/** The one axios instance. Its calls resolve with the body of the reply. */
+export function createHttp({ serverUrl, device, tokens, clock, i18n, onTokenRefused }) {
+  const http = axios.create({ baseURL: `${serverUrl}/api`, timeout: TIMEOUT });
+
+  http.interceptors.request.use(async (request) => {
+    const token = await tokens.read();
+    if (token) request.headers.Authorization = `Bearer ${token}`;
+    request.headers['Accept-Language'] = i18n.language;
+    return { ...request, sentAt: device.system.now(), sentToken: token };
+  });
+
+  function readServerTime({ headers, config }) {
+    if (headers['server-time']) clock.correct(Date.parse(headers['server-time']), config.sentAt);
+  }
+
+  http.interceptors.response.use(
+    (response) => {
+      readServerTime(response);
+      return response.data;
+    },
+    async ({ response }) => {
+      if (response) readServerTime(response);
+      const failure = new CallFailure(response, i18n.t);
+      const refusedToken = failure.code === 'signed_out' && response.config.sentToken;
+      if (refusedToken && refusedToken === (await tokens.read())) onTokenRefused();
+      throw failure;
+    },
+  );
+
+  return http;
+}

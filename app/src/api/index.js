@@ -1,0 +1,15 @@
+import { accountCalls } from './account';
+import { bookingCalls } from './bookings';
+import { checkoutCalls } from './checkout';
+import { createHttp } from './http';
+import { operatorCalls } from './operator';
+
+export function createApi(connection) {
+  const http = createHttp(connection);
+  return {
+    account: accountCalls(http),
+    bookings: bookingCalls(http),
+    checkout: checkoutCalls(http),
+    operator: operatorCalls(http),
+  };
+}

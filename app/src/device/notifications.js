@@ -1,0 +1,72 @@
+import * as Notifications from 'expo-notifications';
+
+import { permissionState } from './permission';
+
+// Android fixes a channel's sound and importance for good, so a change needs a new id.
+const URGENCIES = {
+  alarm: {
+    channelId: 'alarm-1',
+    content: { sound: 'alarm.wav', interruptionLevel: 'timeSensitive' },
+    channel: {
+      importance: Notifications.AndroidImportance.MAX,
+      sound: 'alarm.wav',
+      audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+      vibrationPattern: [0, 800, 300, 800, 300, 800],
+    },
+  },
+  notice: {
+    channelId: 'notice-1',
+    content: { sound: 'default', interruptionLevel: 'timeSensitive' },
+    channel: { importance: Notifications.AndroidImportance.HIGH, vibrationPattern: [0, 400] },
+  },
+};
+
+export const notifications = {
+  /** `channelNames` has a name for each urgency. */
+  async prepare(channelNames) {
+    const presentation = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true };
+    Notifications.setNotificationHandler({
+      handleNotification: async () => ({ ...presentation, shouldSetBadge: false }),
+    });
+    for (const [urgency, { channelId, channel }] of Object.entries(URGENCIES)) {
+      const name = channelNames[urgency];
+      await Notifications.setNotificationChannelAsync(channelId, { ...channel, name });
+    }
+  },
+
+  access: async () => permissionState(await Notifications.getPermissionsAsync()),
+  ask: () => Notifications.requestPermissionsAsync(),
+
+  /** Shows it now, or `at` that time on the phone's clock. It replaces any with the same id. */
+  show({ id, title, body, urgency, opens, at }) {
+    const { channelId, content } = URGENCIES[urgency];
+    const when = at && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at };
+    return Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { ...content, title, body, data: { opens } },
+      trigger: { channelId, ...when },
+    });
+  },
+
+  async withdraw(id) {
+    await Notifications.cancelScheduledNotificationAsync(id);
+    await Notifications.dismissNotificationAsync(id);
+  },
+
+  async withdrawAll() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+
+  /** Calls back with what a tapped notification `opens`, also if that tap started the app. */
+  watchTaps(onTap) {
+    function handle(response) {
+      Notifications.clearLastNotificationResponse();
+      onTap(response.notification.request.content.data.opens);
+    }
+    const launchedBy = Notifications.getLastNotificationResponse();
+    if (launchedBy) handle(launchedBy);
+    const subscription = Notifications.addNotificationResponseReceivedListener(handle);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,47 @@
+import { randomUUID } from 'expo-crypto';
+import * as Linking from 'expo-linking';
+import { getCalendars, getLocales } from 'expo-localization';
+import * as WebBrowser from 'expo-web-browser';
+import { AppState } from 'react-native';
+
+export const screen = {
+  // iOS is 'inactive' under its own prompts, while the app is still there to be seen.
+  isOn: () => ['active', 'inactive'].includes(AppState.currentState),
+
+  watch(onChange) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'inactive') onChange(state === 'active');
+    });
+    return () => subscription.remove();
+  },
+};
+
+export const browser = {
+  open: (url) => WebBrowser.openBrowserAsync(url),
+  /** Closes by itself when the server's page hands back to the app. */
+  openBankCheck: (url) => WebBrowser.openAuthSessionAsync(url, 'paddlehatch://payment-return'),
+};
+
+export const system = {
+  now: () => Date.now(),
+  newId: () => randomUUID(),
+  call: (number) => Linking.openURL(`tel:${number}`),
+  openSettings: () => Linking.openSettings(),
+
+  preferences() {
+    const locales = getLocales();
+    return {
+      languages: locales.map((locale) => locale.languageTag),
+      region: locales[0].regionCode ?? undefined,
+      currency: locales[0].currencyCode ?? '',
+      timeZone: getCalendars()[0].timeZone ?? '',
+    };
+  },
+
+  /** Calls back with each link that opens the app, the one that started it included. */
+  watchLinks(onLink) {
+    Linking.getInitialURL().then((url) => url && onLink(url));
+    const subscription = Linking.addEventListener('url', ({ url }) => onLink(url));
+    return () => subscription.remove();
+  },
+};

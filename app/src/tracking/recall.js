@@ -1,0 +1,33 @@
+import { ALARM_REPEATS_AFTER } from '@paddlehatch/rules';
+
+/** Tells the renter of each change of flag, and the operator how far a recall has got. */
+export function createRecall({ rental, alerts, api, clock }) {
+  /** Once for each change. A red flag repeats every minute until it is acknowledged. */
+  async function announce() {
+    const { booking, announced, recall } = rental.get();
+    if (!booking) return;
+    const { flag, flagSince } = booking.beach;
+    const now = clock.now();
+
+    const isNews = announced?.flagSince !== flagSince;
+    const isDueAgain = recall === 'delivered' && now - announced.at >= ALARM_REPEATS_AFTER;
+    if (!isNews && !isDueAgain) return;
+
+    const fresh = isNews && { recall: flag === 'red' ? 'delivered' : null, reportedRecall: null };
+    const saved = rental.change({ announced: { flagSince, at: now }, ...fresh });
+    await Promise.all([alerts.flag(flag), saved]);
+  }
+
+  async function report() {
+    const { booking, recall, reportedRecall } = rental.get();
+    if (recall === reportedRecall) return;
+    try {
+      await api.bookings.answerRecall(booking.id, recall);
+      if (rental.get().recall === recall) await rental.change({ reportedRecall: recall });
+    } catch {
+      // The next upload tries again.
+    }
+  }
+
+  return { announce, report };
+}

@@ -1,0 +1,19 @@
+import { createStore } from 'zustand/vanilla';
+
+/**
+ * State that outlives the app. A change takes effect in memory at once and is then written, so
+ * runs of the background task that overlap never read what another is about to replace.
+ */
+export function createSavedState(storage, key, initial) {
+  const store = createStore(() => initial);
+  return {
+    store,
+    loaded: storage.read(key).then((saved) => store.setState(saved ?? initial)),
+    get: store.getState,
+    change(changes) {
+      store.setState(changes);
+      // A full disk must not get in the way of an alarm.
+      return storage.write(key, store.getState()).catch(console.warn);
+    },
+  };
+}

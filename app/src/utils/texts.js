@@ -1,0 +1,58 @@
+import { calendarDateOf, DAY, inOffsetOf, isoWithOffset, MINUTE } from '@paddlehatch/rules';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+/** "72 min", "2 h 5 min" or "3 days", rounded up so that it never says 0 while time is left. */
+export function spanText(t, from, to) {
+  const minutes = differenceInMinutes(to, from, { roundingMethod: 'ceil' });
+  if (minutes <= 90) return t('time.minutes', { minutes });
+  if (minutes * MINUTE >= 2 * DAY) return t('time.days', { days: Math.round((to - from) / DAY) });
+  const parts = { hours: Math.floor(minutes / 60), minutes: minutes % 60 };
+  return t(parts.minutes === 0 ? 'time.hours' : 'time.hoursAndMinutes', parts);
+}
+
+function daysFromToday(iso, now) {
+  const today = calendarDateOf(inOffsetOf(iso, now));
+  return (Date.parse(calendarDateOf(iso)) - Date.parse(today)) / DAY;
+}
+
+/** "Today 11:00–13:00", where today is the beach's. */
+export function slotText(t, { startAt, endAt }, now) {
+  const day = ['today', 'tomorrow'][daysFromToday(startAt, now)] ?? 'other';
+  return t(`time.slot.${day}`, { startAt, endAt });
+}
+
+/** The time of day, and the day too unless it is today. */
+export function momentText(t, at, now) {
+  return t(daysFromToday(at, now) === 0 ? 'time.clock' : 'time.dayAndClock', { at });
+}
+
+export function inPhoneZone(iso) {
+  const time = new Date(iso);
+  return isoWithOffset(time, -time.getTimezoneOffset());
+}
+
+export function partyText(t, { adults, children }) {
+  return t(children > 0 ? 'party.withChild' : 'party.adultsOnly', { count: adults });
+}
+
+export function windText(t, { windKn, gustsKn }) {
+  const parts = [
+    windKn !== null && t('weather.wind', { windKn }),
+    gustsKn !== null && t('weather.gusts', { gustsKn }),
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+/** Joins what there is with a middle dot. */
+export function dotted(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function priceOf({ priceCents, currency }) {
+  return { amountCents: priceCents, currency };
+}
+
+/** A failed call's message is written for people. Any other error's is not. */
+export function failureText(t, error) {
+  return 'isRefusal' in error ? error.message : t('common.wentWrong');
+}
