@@ -1,0 +1,40 @@
+import { checkInWindow, placeText } from '@paddlehatch/rules';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTimed } from '../../hooks/useTimed';
+import { dotted, partyText, slotText, spanText } from '../../utils/texts';
+import { SceneCard } from '../SceneCard';
+
+function headline(t, booking, now) {
+  const countdown = (name, until) =>
+    now < Date.parse(until) &&
+    t(`booking.headline.${name}`, { span: spanText(t, now, Date.parse(until)) });
+
+  if (booking.state === 'reserved') {
+    const { closesAt } = checkInWindow(booking);
+    return (
+      countdown('startsIn', booking.startAt) ||
+      countdown('openWithin', closesAt) ||
+      t('booking.windowClosed')
+    );
+  }
+  if (booking.state === 'active') return countdown('left', booking.endAt) || t('water.timeUp');
+  return t(`booking.headline.${booking.state}`);
+}
+
+export function BookingSceneCard({ booking }) {
+  const { t } = useTranslation();
+  const title = useTimed((now) => headline(t, booking, now));
+  const slot = useTimed((now) => slotText(t, booking, now));
+  useAnnouncement(booking.closedAt && title);
+
+  return (
+    <SceneCard
+      eyebrow={placeText(booking)}
+      title={title}
+      detail={dotted(t(`bookingStates.${booking.state}`), slot, partyText(t, booking))}
+      door={booking.closedAt ? 'shut' : 'open'}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../Button';
+
+export function ReportButton({ booking, category, fills }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      fills={fills}
+      variant="quiet"
+      icon="message-alert-outline"
+      label={t('report.title')}
+      onPress={() => navigation.navigate('Report', { bookingId: booking.id, category })}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { moneyText, rentalPrice } from '@paddlehatch/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../Button';
+import { Copy } from '../Copy';
+import { Row } from '../Row';
+
+function obstacleOf({ locker, slot, isOffline }) {
+  if (isOffline) return 'refusals.no_connection';
+  if (locker.availability === 'closed') return 'refusals.locker_out_of_service';
+  return slot ? null : 'locker.chooseTime';
+}
+
+export function SlotAction({ locker, choice, isOffline }) {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const { slot, hours, query } = choice;
+
+  const obstacle = obstacleOf({ locker, slot, isOffline });
+  if (obstacle) {
+    return (
+      <>
+        <Copy variant="small" centered>
+          {t(obstacle)}
+        </Copy>
+        <Button label={t('locker.book')} disabled />
+      </>
+    );
+  }
+
+  const price = { amountCents: rentalPrice(locker.beach, hours), currency: locker.beach.currency };
+  return (
+    <Row>
+      <View accessible>
+        <Copy variant="action">{moneyText(price, i18n.language)}</Copy>
+        <Copy variant="small">{t(slot.isNow ? 'time.nowUntil' : 'time.fromUntil', slot)}</Copy>
+      </View>
+      <Button
+        fills
+        label={t('locker.book')}
+        busy={query.isPlaceholderData}
+        onPress={() => navigation.navigate('BookingConfirm', { lockerId: locker.id, slot, hours })}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,16 @@
+import { dotted } from '../../utils/texts';
+
+export const AVAILABILITY_LOOKS = {
+  free: { icon: 'locker', tone: 'navy' },
+  later: { icon: 'clock-outline', tone: 'grey' },
+  closed: { icon: 'wrench-outline', tone: 'grey' },
+};
+
+/** "Free now · €12 an hour" */
+export function offerText(t, { availability, beach }) {
+  const rate = { amountCents: beach.hourlyRateCents, currency: beach.currency };
+  return dotted(
+    t(`map.availability.${availability}`),
+    availability !== 'closed' && t('map.rate', { rate }),
+  );
+}

@@ -1,0 +1,22 @@
+// Pictures, because views inside markers get clipped on Android. `npm run artwork` draws them.
+export const pinImages = {
+  beaches: require('../../../assets/pins/beaches.png'),
+  'locker-free-green': require('../../../assets/pins/locker-free-green.png'),
+  'locker-free-yellow': require('../../../assets/pins/locker-free-yellow.png'),
+  'locker-free-red': require('../../../assets/pins/locker-free-red.png'),
+  'locker-later-green': require('../../../assets/pins/locker-later-green.png'),
+  'locker-later-yellow': require('../../../assets/pins/locker-later-yellow.png'),
+  'locker-later-red': require('../../../assets/pins/locker-later-red.png'),
+  'locker-closed-green': require('../../../assets/pins/locker-closed-green.png'),
+  'locker-closed-yellow': require('../../../assets/pins/locker-closed-yellow.png'),
+  'locker-closed-red': require('../../../assets/pins/locker-closed-red.png'),
+  'group-free-green': require('../../../assets/pins/group-free-green.png'),
+  'group-free-yellow': require('../../../assets/pins/group-free-yellow.png'),
+  'group-free-red': require('../../../assets/pins/group-free-red.png'),
+  'group-later-green': require('../../../assets/pins/group-later-green.png'),
+  'group-later-yellow': require('../../../assets/pins/group-later-yellow.png'),
+  'group-later-red': require('../../../assets/pins/group-later-red.png'),
+  'group-closed-green': require('../../../assets/pins/group-closed-green.png'),
+  'group-closed-yellow': require('../../../assets/pins/group-closed-yellow.png'),
+  'group-closed-red': require('../../../assets/pins/group-closed-red.png'),
+};

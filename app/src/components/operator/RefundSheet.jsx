@@ -1,0 +1,63 @@
+import {
+  centsInput,
+  proratedRefund,
+  readAmount,
+  refundableCents,
+  writeAmount,
+} from '@paddlehatch/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useOperatorAction } from '../../hooks/useOperator';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { Field } from '../Field';
+
+function suggestedRefund(rental, now) {
+  if (!rental.checkedInAt) return refundableCents(rental);
+  const stoppedAt = rental.closedAt ? Date.parse(rental.closedAt) : now;
+  return Math.min(proratedRefund(rental, stoppedAt), refundableCents(rental));
+}
+
+export function RefundSheet({ rental, onClose }) {
+  const { t } = useTranslation();
+  const { device, clock } = useServices();
+  const { currency } = rental;
+  const [requestId] = useState(device.system.newId);
+  const [suggested] = useState(() => suggestedRefund(rental, clock.now()));
+
+  const schema = z.object({
+    amountCents: z
+      .string()
+      .transform((text) => readAmount(text, currency))
+      .pipe(centsInput),
+  });
+  const form = useSchemaForm(schema, { amountCents: writeAmount(suggested, currency) });
+  const refund = useOperatorAction(
+    (operator, { amountCents }) => operator.refund(rental.id, { requestId, amountCents }),
+    onClose,
+  );
+
+  const amounts = {
+    suggested: { amountCents: suggested, currency },
+    left: { amountCents: refundableCents(rental), currency },
+  };
+  return (
+    <ConfirmSheet
+      title={t('rentals.refund')}
+      body={t('rentals.refundDetail', amounts)}
+      label={t('rentals.sendRefund')}
+      action={refund}
+      onConfirm={form.handleSubmit((values) => refund.mutate(values))}
+      onClose={onClose}>
+      <Field
+        control={form.control}
+        name="amountCents"
+        label={t('rentals.amount', { currency })}
+        inputMode="decimal"
+      />
+    </ConfirmSheet>
+  );
+}

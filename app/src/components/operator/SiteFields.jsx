@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLocateMe } from '../../hooks/useLocateMe';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Field } from '../Field';
+import { NotLocatedNotice } from '../NotLocatedNotice';
+import { Pair } from '../Pair';
+
+export function siteValues(site) {
+  return { name: site?.name ?? '', lat: String(site?.lat ?? ''), lon: String(site?.lon ?? '') };
+}
+
+/** The name and position of a beach or a locker. */
+export function SiteFields({ form }) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const locate = useLocateMe((position) => {
+    for (const name of ['lat', 'lon']) {
+      form.setValue(name, position[name].toFixed(6), { shouldDirty: true, shouldValidate: true });
+    }
+  });
+
+  // The decimal keypad has no minus sign.
+  const keyboardType = 'numbers-and-punctuation';
+  return (
+    <Card>
+      <Field control={control} name="name" label={t('site.name')} autoCapitalize="words" />
+      <Pair>
+        <Field control={control} name="lat" label={t('site.lat')} keyboardType={keyboardType} />
+        <Field control={control} name="lon" label={t('site.lon')} keyboardType={keyboardType} />
+      </Pair>
+      <Button
+        variant="outline"
+        icon="crosshairs-gps"
+        label={t('site.useMine')}
+        busy={locate.isPending}
+        onPress={locate.mutate}
+      />
+      {locate.data === null && <NotLocatedNotice />}
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePermissions } from '../../hooks/usePermissions';
+import { useServices } from '../../hooks/useServices';
+import { colors, radius, space } from '../../theme';
+import { Notice } from '../Notice';
+import { RoundButton } from '../RoundButton';
+import { SettingsButton } from '../SettingsButton';
+
+export function ScanWindow({ onScan }) {
+  const { t } = useTranslation();
+  const { Viewfinder } = useServices().device.camera;
+  const access = usePermissions()?.camera;
+  const [torch, setTorch] = useState(false);
+
+  if (access && access !== 'granted') {
+    return (
+      <Notice icon="camera-off-outline" body={t('permissions.cameraOff')}>
+        <SettingsButton />
+      </Notice>
+    );
+  }
+  return (
+    <View style={styles.window}>
+      {access && <Viewfinder torch={torch} onScan={onScan} />}
+      <View style={styles.target} />
+      <View style={styles.torch}>
+        <RoundButton
+          icon={torch ? 'flashlight-off' : 'flashlight'}
+          label={t(torch ? 'scanner.torchOff' : 'scanner.torchOn')}
+          onPress={() => setTorch(!torch)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: {
+    aspectRatio: 0.85,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.navyDeep,
+  },
+  target: {
+    width: '64%',
+    aspectRatio: 1,
+    borderRadius: radius.card,
+    borderWidth: 3,
+    borderColor: colors.white,
+    pointerEvents: 'none',
+  },
+  torch: { position: 'absolute', top: space.md, right: space.md },
+});

@@ -1,0 +1,73 @@
+import { lockerCodeRefusal, refusalText } from '@paddlehatch/rules';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Button } from '../Button';
+import { Input } from '../Input';
+import { Notice } from '../Notice';
+import { PageTitle } from '../PageTitle';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { ScanWindow } from './ScanWindow';
+
+/** Calls `onPass` once, with the right code or, if it is skipped, with nothing. */
+export function ScannerStep({ title, locker, canSkip, onPass }) {
+  const { t } = useTranslation();
+  const [isTyping, setIsTyping] = useState(false);
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState(null);
+  // The camera reports the same code many times, faster than the screen can change.
+  const hasPassed = useRef(false);
+  useAnnouncement(problem);
+
+  function pass(code) {
+    if (hasPassed.current) return;
+    hasPassed.current = true;
+    onPass(code);
+  }
+
+  function check(code) {
+    const refusal = lockerCodeRefusal(locker, code);
+    if (refusal) setProblem(refusalText(t, refusal));
+    else pass(code);
+  }
+
+  const footer = (
+    <>
+      {isTyping && <Button label={t('scanner.useCode')} onPress={() => check(typed)} />}
+      <Row>
+        <Button
+          fills
+          variant="outline"
+          icon={isTyping ? 'qrcode-scan' : 'keyboard-outline'}
+          label={t(isTyping ? 'scanner.scan' : 'scanner.type')}
+          onPress={() => setIsTyping(!isTyping)}
+        />
+        {canSkip && <Button fills variant="outline" label={t('scanner.skip')} onPress={pass} />}
+      </Row>
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <PageTitle
+        title={t(isTyping ? 'scanner.type' : 'scanner.scan')}
+        lead={canSkip ? t('scanner.lead', { locker: locker.name }) : t('refusals.code_needed')}
+      />
+      {problem && <Notice tone="red" body={problem} />}
+      {isTyping ? (
+        <Input
+          label={t('scanner.code')}
+          placeholder={t('scanner.code')}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={() => check(typed)}
+          autoFocus
+          autoCapitalize="characters"
+        />
+      ) : (
+        <ScanWindow onScan={check} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { SECOND } from '@paddlehatch/rules';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useServices } from './useServices';
+
+/**
+ * A locker's free slots and the one that is chosen. That is "Start now", or the day's first,
+ * until the renter picks one. A pick that stops being free is never swapped for another.
+ */
+export function useSlotChoice(locker) {
+  const { api } = useServices();
+  const [hours, setHours] = useState(1);
+  const [pickedDate, setPickedDate] = useState(null);
+  const [pickedKey, setPickedKey] = useState(null);
+
+  const query = useQuery({
+    queryKey: ['slots', locker.beachId, locker.id, hours],
+    queryFn: () => api.checkout.slots(locker.id, hours),
+    placeholderData: (previous) => previous,
+    refetchInterval: 30 * SECOND,
+  });
+
+  const days = (query.data?.days ?? []).map(({ date, slots }, index) => {
+    const startNow = index === 0 && query.data.startNow;
+    const later = slots.map((slot) => ({ ...slot, key: slot.startAt }));
+    return { date, slots: startNow ? [{ ...startNow, key: 'now', isNow: true }, ...later] : later };
+  });
+  const day =
+    days.find(({ date }) => date === pickedDate) ??
+    days.find(({ slots }) => slots.length > 0) ??
+    days[0];
+  const slot = pickedKey ? day?.slots.find(({ key }) => key === pickedKey) : day?.slots[0];
+
+  function pickDate(date) {
+    setPickedDate(date);
+    setPickedKey(null);
+  }
+
+  return { query, days, day, hours, slot, pickDate, pickHours: setHours, pickSlot: setPickedKey };
+}

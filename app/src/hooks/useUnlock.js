@@ -1,0 +1,94 @@
+import { isUsablePosition, presenceRefusal, refusalText, SECOND } from '@paddlehatch/rules';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { freshPosition } from '../tracking/freshPosition';
+import { readPermissions } from './usePermissions';
+import { useServices } from './useServices';
+
+const TIME_TO_ARRIVE = 15 * SECOND;
+
+/**
+ * The way from a tap to a released lock. `purpose` is the call to make: checkIn, reopen or
+ * startReturn. The step is one of explaining, blocked, locating, scanning, unlocking, failed
+ * and opened.
+ */
+export function useUnlock({ booking, purpose, request }) {
+  const services = useServices();
+  const { device, api, clock, serverData } = services;
+  const { t } = useTranslation();
+  const [step, setStep] = useState({ name: 'locating' });
+  const hasLeft = useRef(false);
+  const isFirstOpening = purpose === 'checkIn';
+
+  function begin() {
+    return readPermissions(device).then((permissions) => {
+      const mustExplain = isFirstOpening && Object.values(permissions).includes('askable');
+      return mustExplain ? setStep({ name: 'explaining' }) : locate();
+    });
+  }
+
+  async function askPermissions() {
+    setStep({ name: 'locating' });
+    await device.location.ask();
+    await device.notifications.ask();
+    await device.camera.ask();
+    // Last, because Android leaves the app for its own settings page to ask this.
+    if ((await device.location.access()) === 'granted') await device.location.askForBackground();
+    await serverData.refetch('permissions');
+    await locate();
+  }
+
+  /** `scan` is `{lockerCode}` once the scanner has been passed, so that a retry skips it. */
+  async function locate(scan) {
+    setStep({ name: 'locating' });
+    const access = await device.location.access();
+    if (isFirstOpening && access !== 'granted') return setStep({ name: 'blocked', access });
+
+    const position = access === 'granted' ? await freshPosition(services) : null;
+    const { locker } = booking;
+    const codeServes = !isFirstOpening;
+    const refusal = presenceRefusal({ locker, position, ...scan, now: clock.now(), codeServes });
+
+    if (refusal && refusal.code !== 'code_needed') {
+      setStep({ name: 'failed', error: { ...refusal, message: refusalText(t, refusal) } });
+    } else if (refusal || (isFirstOpening && !scan)) {
+      setStep({ name: 'scanning', position });
+    } else {
+      await unlock(position, scan);
+    }
+  }
+
+  function passScanner(lockerCode) {
+    const { position } = step;
+    const hasAged = position && !isUsablePosition(position, clock.now() + TIME_TO_ARRIVE);
+    return hasAged ? locate({ lockerCode }) : unlock(position, { lockerCode });
+  }
+
+  async function unlock(position, scan) {
+    // Someone who backed out while we were locating them does not expect the door to open.
+    if (hasLeft.current) return;
+    setStep({ name: 'unlocking' });
+    try {
+      const body = { ...request, ...scan, position };
+      serverData.keepBooking(await api.bookings[purpose](booking.id, body));
+      setStep({ name: 'opened' });
+    } catch (error) {
+      device.haptics.warning();
+      serverData.refetch('bookings');
+      setStep({ name: 'failed', error, scan });
+    }
+  }
+
+  const beginOnArrival = useEffectEvent(begin);
+  useEffect(() => {
+    hasLeft.current = false;
+    beginOnArrival();
+    return () => {
+      hasLeft.current = true;
+    };
+  }, []);
+
+  const retry = () => (step.name === 'blocked' ? begin() : locate(step.scan));
+  return { step, askPermissions, passScanner, retry };
+}

@@ -1,0 +1,68 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CurrentBookingBar } from '../components/bookings/CurrentBookingBar';
+import { Copy } from '../components/Copy';
+import { Icon } from '../components/Icon';
+import { Tap } from '../components/Tap';
+import { colors, radius, size, space } from '../theme';
+
+const ICONS = {
+  Map: 'map-outline',
+  Bookings: 'ticket-confirmation-outline',
+  Profile: 'account-outline',
+  Operator: 'lifebuoy',
+};
+
+export function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
+      style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
+      <CurrentBookingBar />
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map(({ key, name }, index) => {
+          const isSelected = index === state.index;
+          const color = isSelected ? colors.orange : colors.mist;
+          return (
+            <Tap
+              key={key}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}>
+              <Icon name={ICONS[name]} size={24} color={color} />
+              <Copy variant="tab" color={color}>
+                {t(`tabs.${name}`)}
+              </Copy>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    left: space.side,
+    right: space.side,
+    bottom: 0,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    height: size.tabBar,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.hero,
+    backgroundColor: colors.navy,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

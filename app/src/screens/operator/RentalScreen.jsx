@@ -1,0 +1,85 @@
+import { coordinatesText, phoneText, refundableCents } from '@paddlehatch/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { FactRow } from '../../components/FactRow';
+import { NotLoadedScreen } from '../../components/NotLoadedScreen';
+import { HistoryCard } from '../../components/operator/HistoryCard';
+import { RefundDecision } from '../../components/operator/RefundDecision';
+import { RefundSheet } from '../../components/operator/RefundSheet';
+import { RentalCard } from '../../components/operator/RentalCard';
+import { PaymentCard } from '../../components/PaymentCard';
+import { Screen } from '../../components/Screen';
+import { useOperatorAction, useOperatorRecord } from '../../hooks/useOperator';
+import { partyText, priceOf } from '../../utils/texts';
+
+export function RentalScreen({ navigation, route }) {
+  const { id } = route.params;
+  const { t } = useTranslation();
+  const query = useOperatorRecord('rental', id);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+  const close = useOperatorAction((operator) => operator.closeRental(id), closeSheet);
+
+  const rental = query.data;
+  if (!rental) return <NotLoadedScreen title={t('rentals.rental')} query={query} />;
+
+  const { renter, lastPosition, refunds } = rental;
+  const toApprove = refunds.find((refund) => refund.status === 'awaiting_approval');
+  const footer = rental.state === 'active' && (
+    <Button label={t('rentals.close')} onPress={() => setSheet('close')} />
+  );
+  return (
+    <Screen title={t('rentals.rental')} onRefresh={query.refetch} footer={footer}>
+      <RentalCard rental={rental}>
+        {renter.phone && (
+          <FactRow
+            icon="card-account-phone-outline"
+            title={phoneText(renter.phone)}
+            detail={renter.email}
+          />
+        )}
+        <FactRow icon="account-multiple-outline" title={partyText(t, rental)} />
+        {lastPosition && (
+          <FactRow
+            icon="crosshairs-gps"
+            title={coordinatesText(lastPosition)}
+            detail={t('rentals.lastPosition', lastPosition)}
+          />
+        )}
+        <FactRow
+          icon="locker"
+          title={rental.locker.name}
+          detail={t(`lockers.states.${rental.locker.state}`)}
+          onPress={() => navigation.navigate('Locker', { id: rental.lockerId })}
+        />
+      </RentalCard>
+      <PaymentCard amount={priceOf(rental)} card={rental.card} refunds={refunds}>
+        {toApprove && <RefundDecision refund={toApprove} />}
+        {refundableCents(rental) > 0 && (
+          <Button
+            variant="outline"
+            icon="cash-refund"
+            label={t('rentals.refund')}
+            onPress={() => setSheet('refund')}
+          />
+        )}
+      </PaymentCard>
+      <HistoryCard events={rental.events} />
+
+      {sheet === 'refund' && <RefundSheet rental={rental} onClose={closeSheet} />}
+      {sheet === 'close' && (
+        <ConfirmSheet
+          title={t('rentals.close')}
+          body={t('rentals.closeDetail')}
+          label={t('rentals.closeConfirm')}
+          variant="danger"
+          action={close}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { chooseLocale, createTranslator } from '@paddlehatch/rules';
+import { registerRootComponent } from 'expo';
+
+import { createApi } from './api';
+import { createServerClock } from './api/serverClock';
+import { createTokenKeeper } from './api/tokenKeeper';
+import { App } from './App';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import { createServerData } from './stores/serverData';
+import { createSession } from './stores/session';
+import { createShell } from './stores/shell';
+import { createTracker } from './tracking/tracker';
+
+/** Builds the app on this device, and gives its root component. Nothing needs to be mounted. */
+export function startApp({ device, serverUrl }) {
+  const i18n = createTranslator({ en, es }, chooseLocale(device.system.preferences().languages));
+  const { t } = i18n;
+  const tokens = createTokenKeeper(device);
+  const clock = createServerClock(device);
+  const onTokenRefused = () => session.lapse();
+
+  const api = createApi({ serverUrl, device, tokens, clock, i18n, onTokenRefused });
+  const tracker = createTracker({ device, api, clock, t });
+  const serverData = createServerData({ device, api, tracker });
+  const session = createSession({ device, api, tokens, clock, tracker, serverData });
+  const shell = createShell();
+
+  device.location.defineTask(tracker.receiveFixes);
+  device.screen.watch(tracker.matchBooking);
+  device.notifications.prepare({ alarm: t('channels.alarm'), notice: t('channels.notice') });
+
+  const services = {
+    device,
+    serverUrl,
+    i18n,
+    tokens,
+    clock,
+    api,
+    tracker,
+    serverData,
+    session,
+    shell,
+  };
+  function Root() {
+    return <App services={services} />;
+  }
+  registerRootComponent(Root);
+  return Root;
+}
