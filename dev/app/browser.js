@@ -1,0 +1,55 @@
+// The app in a browser, on a stand-in phone.
+import { startApp } from '@paddlehatch/app/src/startApp';
+
+import { followPanel } from './followPanel';
+import ports from './ports.json';
+import { StandInPhone } from './StandInPhone';
+
+const BANNER_SHOWN_FOR = 5000;
+let clockAhead = 0;
+
+function showBanner(notification) {
+  const banner = document.getElementById('notification');
+  banner.querySelector('b').textContent = notification.title;
+  banner.querySelector('span').textContent = notification.body;
+  banner.onclick = () => phone.tapNotification(notification);
+  banner.hidden = false;
+  clearTimeout(banner.timer);
+  banner.timer = setTimeout(() => (banner.hidden = true), BANNER_SHOWN_FOR);
+}
+
+function drawPhoto() {
+  const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
+  const pen = canvas.getContext('2d');
+  pen.fillStyle = 'wheat';
+  pen.fillRect(0, 0, 640, 480);
+  pen.fillStyle = 'darkorange';
+  pen.fill(new Path2D('M-40 130C300 90 520 150 600 240C520 330 300 390-40 350Z'));
+  pen.lineWidth = 5;
+  pen.stroke(new Path2D('M380 150l-20 50 30 25-25 45'));
+  const uri = canvas.toDataURL('image/jpeg');
+  return { uri, base64: uri.split(',')[1] };
+}
+
+const phone = new StandInPhone({
+  now: () => Date.now() + clockAhead,
+  newId: () => crypto.randomUUID(),
+  languages: navigator.languages,
+  // Reloading the page is restarting the app.
+  disk: sessionStorage,
+  photo: drawPhoto(),
+  onNotification: showBanner,
+  onOpenPage: (url) => window.open(url.replace(new URL(url).hostname, window.location.hostname)),
+});
+
+followPanel(window.location.hostname, ({ position, doorLink, isOnline, ahead }) => {
+  clockAhead = ahead;
+  phone.doorLink = doorLink;
+  phone.setOnline(isOnline);
+  phone.moveTo(position).then(() => phone.fireDueNotifications());
+});
+
+startApp({ device: phone.device, serverUrl: `http://${window.location.hostname}:${ports.api}` });
+
+// For the screenshots and for the browser's console.
+window.phone = phone;

@@ -1,0 +1,13 @@
+import ports from './ports.json';
+
+const LOOK_EVERY = 500;
+
+/** Calls back again and again with what the panel says of the phone. */
+export function followPanel(host, onState) {
+  async function look() {
+    const response = await fetch(`http://${host}:${ports.panel}/phone`).catch(() => null);
+    if (response?.ok) onState(await response.json());
+    setTimeout(look, LOOK_EVERY);
+  }
+  look();
+}

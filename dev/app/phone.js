@@ -1,0 +1,36 @@
+// The app on a real phone. All hardware is real, except that the panel can supply the position.
+import { device } from '@paddlehatch/app/src/device';
+import { startApp } from '@paddlehatch/app/src/startApp';
+import Constants from 'expo-constants';
+
+import { followPanel } from './followPanel';
+import ports from './ports.json';
+
+const [host] = Constants.expoConfig.hostUri.split(':');
+const watchers = new Set();
+let usesOwnGps = false;
+let simulated = null;
+
+const simulatedFixes = () => (simulated ? [{ ...simulated, at: Date.now() }] : []);
+
+followPanel(host, (state) => {
+  ({ usesOwnGps, position: simulated } = state);
+  if (!usesOwnGps) watchers.forEach((onFix) => onFix(...simulatedFixes()));
+});
+
+const location = {
+  ...device.location,
+  async watch(onFix) {
+    const stop = await device.location.watch((fix) => usesOwnGps && onFix(fix));
+    watchers.add(onFix);
+    return () => {
+      watchers.delete(onFix);
+      stop();
+    };
+  },
+  defineTask(onFixes) {
+    device.location.defineTask((fixes) => onFixes(usesOwnGps ? fixes : simulatedFixes()));
+  },
+};
+
+startApp({ device: { ...device, location }, serverUrl: `http://${host}:${ports.api}` });

@@ -1,0 +1,111 @@
+import { useEffect } from 'react';
+import { Text } from 'react-native';
+
+import { StandInMap } from './StandInMap';
+
+/** The shape of app/src/device, acting on a StandInPhone. */
+export function standInDevice(phone) {
+  const permission = (name) => ({
+    access: async () => phone.permissions[name],
+    async ask() {
+      if (phone.permissions[name] === 'askable') phone.permissions[name] = phone.answers[name];
+    },
+  });
+
+  const onDisk = (folder) => ({
+    read: async (key) => JSON.parse(phone.disk[folder + key] ?? null),
+    write: async (key, value) => void (phone.disk[folder + key] = JSON.stringify(value)),
+    remove: async (key) => void delete phone.disk[folder + key],
+  });
+
+  async function openPage(url) {
+    phone.pagesOpened.push(url);
+    phone.onOpenPage?.(url);
+  }
+
+  function Viewfinder({ onScan }) {
+    useEffect(() => phone.listen('scan', onScan), [onScan]);
+    return (
+      <Text
+        onPress={() => phone.scan(phone.doorLink)}
+        style={{ position: 'absolute', padding: 60, color: 'white' }}>
+        Tap to scan
+      </Text>
+    );
+  }
+
+  return {
+    MapCanvas: StandInMap,
+    storage: onDisk('storage/'),
+    secrets: onDisk('secrets/'),
+    browser: { open: openPage, openBankCheck: openPage },
+    camera: { ...permission('camera'), Viewfinder },
+    alarm: { sound: async () => void (phone.alarms += 1), silence() {} },
+    haptics: {
+      success: async () => void phone.haptics.push('success'),
+      warning: async () => void phone.haptics.push('warning'),
+    },
+    screen: { isOn: () => phone.isScreenOn, watch: (onChange) => phone.listen('screen', onChange) },
+
+    photos: {
+      pick: async () => phone.photo,
+      async take() {
+        if (phone.permissions.camera !== 'granted') throw new Error('No camera permission');
+        return phone.photo;
+      },
+    },
+
+    network: {
+      watch(_probeUrl, onChange) {
+        onChange(phone.isOnline);
+        return phone.listen('network', onChange);
+      },
+    },
+
+    location: {
+      ...permission('location'),
+      backgroundAccess: permission('background').access,
+      askForBackground: permission('background').ask,
+      defineTask: (onFixes) => phone.listen('task', onFixes),
+      async watch(onFix) {
+        [phone.rememberedFix, phone.currentFix()].filter(Boolean).forEach((fix) => onFix(fix));
+        return phone.listen('fix', onFix);
+      },
+      async startTracking() {
+        // As on Android.
+        if (!phone.isScreenOn || !phone.canTrack) throw new Error('Tracking cannot start');
+        phone.isTracking = true;
+      },
+      stopTracking: async () => void (phone.isTracking = false),
+    },
+
+    notifications: {
+      ...permission('notifications'),
+      async prepare() {},
+      async show(notification) {
+        if (notification.at) phone.scheduled.set(notification.id, notification);
+        else phone.notify(notification);
+      },
+      withdraw: async (id) => void phone.scheduled.delete(id),
+      withdrawAll: async () => phone.scheduled.clear(),
+      watchTaps: (onTap) => phone.listen('tap', onTap),
+    },
+
+    system: {
+      now: () => phone.now(),
+      newId: () => phone.newId(),
+      call: (number) => phone.dialled.push(number),
+      openSettings: () => (phone.settingsOpened += 1),
+      preferences: () => ({
+        languages: phone.languages,
+        region: phone.region,
+        currency: 'EUR',
+        timeZone: 'Europe/Madrid',
+      }),
+      watchLinks(onLink) {
+        if (phone.launchLink) onLink(phone.launchLink);
+        return phone.listen('link', onLink);
+      },
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+
+import { eventually } from '../server/test/support/waiting.js';
+
+const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** Starts the bundler for dev/app, which serves both the phone and the browser preview. */
+export async function startMetro({ port, isOnNetwork }) {
+  const metro = spawn(
+    process.execPath,
+    [EXPO, 'start', isOnNetwork ? '--lan' : '--localhost', '--port', port],
+    {
+      cwd: fileURLToPath(new URL('app', import.meta.url)),
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
+      stdio: ['ignore', isOnNetwork ? 'inherit' : 'ignore', 'inherit'],
+    },
+  );
+  process.on('exit', () => metro.kill());
+
+  await eventually(() => {
+    if (metro.exitCode !== null) throw new Error('The bundler did not start.');
+    return fetch(`http://localhost:${port}/status`).catch(() => false);
+  }, 120_000);
+  return { close: () => metro.kill() };
+}

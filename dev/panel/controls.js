@@ -1,0 +1,59 @@
+import { doorLink, MINUTE } from '@paddlehatch/rules';
+
+import { addSampleBooking } from '../sampleData.js';
+import { pointFrom } from '../standIns/pointFrom.js';
+
+/** What the panel and the screenshots can do to the world. The phone stands at one locker. */
+export function createControls({ world, link }) {
+  const settings = { metres: 35, accuracyM: 8, usesOwnGps: false, lockerId: world.locker.id };
+  const locker = () => world.lockers.find(({ id }) => id === settings.lockerId);
+  let ahead = world.clock.now() - Date.now();
+
+  const actions = {
+    standAt: (lockerId) => (settings.lockerId = lockerId),
+    move: (metres) => (settings.metres = metres),
+    setAccuracy: (accuracyM) => (settings.accuracyM = accuracyM),
+    setOwnGps: (usesOwnGps) => (settings.usesOwnGps = usesOwnGps),
+    setOnline: (isOnline) => (isOnline ? link.restore() : link.cut()),
+    setDoorClosed: (isClosed) => (isClosed ? locker().relay.shutDoor() : locker().relay.openDoor()),
+    setFlag: (flag) => world.setFlag(flag, locker().beach),
+    bookAgain: () => addSampleBooking(world),
+
+    setBehaviour(behaviour) {
+      const { relay } = locker();
+      if (behaviour === 'unplugged') return relay.unplug();
+      relay.behaviour = behaviour;
+      relay.plugIn();
+    },
+
+    skipMinutes(minutes) {
+      ahead += minutes * MINUTE;
+      return world.skip(minutes * MINUTE);
+    },
+  };
+
+  const phoneState = () => ({
+    position: { ...pointFrom(locker(), settings.metres), accuracyM: settings.accuracyM },
+    usesOwnGps: settings.usesOwnGps,
+    doorLink: doorLink(world.settings.publicUrl, locker().code),
+    isOnline: link.isUp,
+    ahead,
+  });
+
+  /** For each action that sets something, the value that it has now. */
+  async function currentValues() {
+    const { relay } = locker();
+    return {
+      standAt: settings.lockerId,
+      move: settings.metres,
+      setAccuracy: settings.accuracyM,
+      setOwnGps: settings.usesOwnGps,
+      setOnline: link.isUp,
+      setDoorClosed: relay.doorClosed,
+      setBehaviour: relay.pluggedIn ? relay.behaviour : 'unplugged',
+      setFlag: (await world.lockerNow(locker())).beach.flag,
+    };
+  }
+
+  return { actions, phoneState, currentValues };
+}

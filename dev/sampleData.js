@@ -1,0 +1,50 @@
+import { readFile } from 'node:fs/promises';
+
+import { DAY, HOUR } from '@paddlehatch/rules';
+
+import { bodyOf } from '../server/test/support/callers.js';
+import { pointFrom } from './standIns/pointFrom.js';
+
+export const LOGINS = {
+  'ana@example.com': 'holds a booking that can be opened now',
+  'olga@example.com': 'is the operator',
+  'new@example.com': 'has not registered yet',
+};
+
+/** Fills the world through the server's own routes. `world.renter` is Ana, at `world.locker`. */
+export async function addSampleData(world) {
+  await world.publishTerms(
+    '1',
+    await readFile(new URL('sampleTerms.txt', import.meta.url), 'utf8'),
+  );
+  world.operator = await world.addOperator('olga@example.com');
+  world.renter = await world.addRenter({ email: 'ana@example.com', phone: '+34612345678' });
+
+  // Open day and night, so that the sample booking works at any hour.
+  world.beach = await world.addBeach({}, { flag: 'green', windKn: 6, gustsKn: 9 });
+  const lighthouse = await world.addBeach(
+    { name: 'Playa del Faro', lat: 39.509, lon: 2.7515, opensAt: '09:00', closesAt: '20:00' },
+    { flag: 'red', windKn: 18, gustsKn: 26, offshore: true },
+  );
+
+  const along = (metres) => pointFrom(world.beach, metres, 10);
+  world.lockers = [];
+  for (const site of [along(4), along(0), along(250), along(-230), { beach: lighthouse }]) {
+    world.lockers.push(await world.addLocker(site));
+  }
+  world.locker = world.lockers[1];
+
+  await addSampleBooking(world);
+  const inDays = (days) => new Date(Math.ceil(world.clock.now() / HOUR) * HOUR + days * DAY);
+  await world.book({ locker: world.lockers[2], startAt: inDays(1).toISOString() });
+
+  const locker = world.lockers[3];
+  const ben = await world.addRenter({ email: 'ben@example.com', name: 'Ben Okafor' });
+  const trip = await world.goOut({ renter: ben, locker, hours: 3 });
+  await bodyOf(trip.upload(world.positionAt(310, locker)));
+  await bodyOf(trip.report({ category: 'damage', text: 'The deck pad is peeling at the tail.' }));
+}
+
+export function addSampleBooking(world) {
+  return world.book({ hours: 2 });
+}

@@ -1,0 +1,71 @@
+import { createGate } from '../../server/test/support/waiting.js';
+
+export async function walkFaults(app, { controls, link }) {
+  await controls.bookAgain();
+  await app.tap('welcome.continue');
+  await app.type('signIn.email', 'ana@example.com');
+  await app.shoot('email', 'signIn.emailTitle');
+  await app.tap('signIn.sendCode');
+  await app.type('signIn.code', '4217');
+  await app.tap('signIn.title');
+  await app.shoot('code', 'refusals.code_not_six_digits');
+  await app.page.reload();
+  await app.signIn('ana@example.com');
+
+  await app.goTo('Profile');
+  const gate = createGate();
+  link.beforeRequest = async () => {
+    await gate.pass();
+    throw new Error('Lost on the way');
+  };
+  await app.tap('payments.title');
+  await app.shoot('loading', 'common.loading');
+  gate.open();
+  await app.shoot('not-loaded', 'common.tryAgain');
+  link.beforeRequest = () => {};
+  await app.tap('common.back');
+
+  await app.page.evaluate(() => {
+    Object.assign(window.phone.answers, { location: 'approximate', background: 'denied' });
+  });
+  await app.tap('booking.windowOpen');
+  await app.tap('booking.open');
+  await app.tap('common.continue');
+  await app.shoot('location-approximate', 'permissions.approximate.title');
+  await app.page.evaluate(() => (window.phone.permissions.location = 'granted'));
+  await app.tap('common.tryAgain');
+  await app.tap('common.continue');
+
+  await app.tap('scanner.type');
+  await app.type('scanner.code', 'K7M2QX');
+  await app.tap('scanner.useCode');
+  await app.shoot('wrong-code', 'refusals.wrong_locker', { locker: 'Locker 2' });
+  controls.setBehaviour('silent');
+  await app.tap('scanner.skip');
+  await app.shoot('unlocking', 'unlock.unlocking');
+  await app.shoot('locker-not-responding', 'switch.title');
+  await app.tap('switch.title');
+  await app.shoot('switch-locker', 'switch.lead');
+  await app.close();
+
+  controls.setBehaviour('jammed');
+  await app.tap('common.tryAgain');
+  await app.tap('door.didNotOpen');
+  await app.shoot('door-stuck', 'collect.stillShut');
+  controls.setBehaviour('working');
+  await app.tap('door.didNotOpen');
+  await app.tap('kit.leash.name');
+  await app.choose('report.categories.missing_item');
+  await app.tap('report.send');
+  await app.shoot('kit-unusable', 'collect.unusable');
+
+  await app.tap('collect.restIsHere');
+  controls.setDoorClosed(true);
+  await app.tap('common.continue');
+  await app.page.getByText(app.t('report.sent')).waitFor({ state: 'hidden' });
+  await app.shoot('distance-control-off', 'water.controlOff');
+  controls.move(540);
+  await app.see('water.headingBack');
+  await app.tap('common.back');
+  await app.shoot('bookings-while-afloat', 'bookings.past');
+}

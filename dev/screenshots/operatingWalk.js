@@ -1,0 +1,45 @@
+export async function walkOperating(app, { world }) {
+  const beach = await world.addBeach({ name: 'Platja de Sant Joan de sa Font Santa i es Trenc' });
+  const { relay } = await world.addLocker({ beach, name: 'By the second lifeguard tower, north' });
+  relay.configure('switch:0', { in_mode: 'follow' });
+
+  await app.signIn('olga@example.com');
+  await app.goTo('Operator');
+  await app.shoot('operator', 'alerts.out_of_range.title');
+  await app.tap('operator.allAlerts', { alerts: (await world.openAlerts()).length });
+  await app.shoot('operator-alerts', 'alerts.unsafe_relay.title');
+  await app.tap('common.back');
+  for (const { id } of await world.openAlerts()) await world.operator.post(`/alerts/${id}/dismiss`);
+
+  await app.choose('rentals.title');
+  await app.shoot('operator-afloat', 'bookingStates.active');
+  await app.tapNamed(/^Ana Ruiz/);
+  await app.shoot('operator-rental', 'history.title');
+  await app.tap('rentals.refund');
+  await app.shoot('operator-refund', 'rentals.sendRefund');
+  await app.close();
+  await app.tap('common.back');
+
+  await app.choose('reports.title');
+  await app.shoot('operator-reports', 'reports.resolve');
+  await app.choose('lockers.title');
+  await app.shoot('operator-lockers', 'lockers.unsafe.in_mode');
+  await app.tapNamed('Cala Serena · Locker 1');
+  await app.shoot('operator-locker', 'lockers.label');
+  await app.tap('lockers.replace');
+  await app.tap('lockers.replaceConfirm');
+  await app.shoot('operator-relay-address', 'lockers.shownOnce');
+  await app.tap('common.done');
+  await app.tap('lockers.edit');
+  await app.shoot('operator-locker-form', 'site.useMine');
+  await app.tap('common.back');
+  await app.tap('common.back');
+
+  await app.choose('beaches.title');
+  await app.tapNamed(`${app.t('flags.red')} · Cala Serena`, 'radio');
+  await app.shoot('operator-flag', 'beaches.set.red');
+  await app.tap('beaches.set.red');
+  await app.shoot('operator-recall', 'rentals.recall.not_reached');
+  await app.tap('beaches.edit');
+  await app.shoot('operator-beach-form', 'beaches.hoursAndPrice');
+}
