@@ -65,7 +65,7 @@ export async function walkFaults(app, { controls, link }) {
   await app.page.getByText(app.t('report.sent')).waitFor({ state: 'hidden' });
   await app.shoot('distance-control-off', 'water.controlOff');
   controls.move(540);
-  await app.see('water.headingBack');
+  await app.tap('water.headingBack');
   await app.tap('common.back');
-  await app.shoot('bookings-while-afloat', 'bookings.past');
+  await app.shoot('bookings-while-afloat', 'bookings.upcoming');
 }

@@ -17,7 +17,7 @@ const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 // A browser has no text-size setting for the app to follow, so this stands in for 200%. The
 // smaller factors are those of maxTextScale in the theme, by font size.
 function doubleText() {
-  const factors = { 38: 1.3, 30: 1.4, 20: 1.6, 17: 1.6, 11.5: 1.15 };
+  const factors = { 36: 1.2, 30: 1.4, 20: 1.6, 17: 1.6, 11.5: 1.15 };
   const texts = [...document.querySelectorAll('[dir=auto], input, textarea')];
   for (const text of texts.filter((each) => getComputedStyle(each).fontFamily.includes('Inter'))) {
     const { fontSize, lineHeight } = getComputedStyle(text);

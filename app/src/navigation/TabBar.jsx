@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { use } from 'react';
+import { use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,11 +19,17 @@ const ICONS = {
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const [height, setHeight] = useState(size.tabBar);
+  const bottom = Math.max(insets.bottom, space.md);
+
+  useEffect(() => {
+    reportHeight(height + bottom);
+  }, [reportHeight, height, bottom]);
 
   return (
     <View
-      onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
-      style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.dock, { bottom }]}>
       <CurrentBookingBar />
       <View role="tablist" style={styles.bar}>
         {state.routes.map(({ key, name }, index) => {
@@ -53,7 +59,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.side,
     right: space.side,
-    bottom: 0,
     gap: space.sm,
     pointerEvents: 'box-none',
   },

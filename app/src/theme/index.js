@@ -51,7 +51,7 @@ const semiBold = { fontFamily: 'Inter_600SemiBold' };
 const bold = { fontFamily: 'Inter_700Bold' };
 
 export const type = {
-  figure: { ...bold, fontSize: 38, lineHeight: 46, letterSpacing: -1 },
+  figure: { ...bold, fontSize: 36, lineHeight: 44, letterSpacing: -1.2 },
   title: { ...bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.5 },
   heading: { ...bold, fontSize: 20, lineHeight: 26 },
   action: { ...bold, fontSize: 17, lineHeight: 22 },
@@ -67,5 +67,5 @@ export const type = {
 
 /** Text follows the phone's setting to 200%. What is large already, or in the tab bar, grows less. */
 export function maxTextScale(variant) {
-  return { figure: 1.3, title: 1.4, heading: 1.6, action: 1.6, tab: 1.15 }[variant] ?? 2;
+  return { figure: 1.2, title: 1.4, heading: 1.6, action: 1.6, tab: 1.15 }[variant] ?? 2;
 }

@@ -24,10 +24,10 @@ export function createLocationFeed({ device, t, onFix }) {
 
     const canLocate = (await location.access()) === 'granted';
     await watchIf(canLocate);
-    if (!canLocate || (await location.backgroundAccess()) !== 'granted') {
+    if ((await location.backgroundAccess()) !== 'granted') {
       isStarted = false;
       await location.stopTracking();
-    } else if (!isStarted) {
+    } else if (canLocate && !isStarted) {
       const text = {
         title: t('notifications.tracking.title'),
         body: t('notifications.tracking.body'),
@@ -37,7 +37,7 @@ export function createLocationFeed({ device, t, onFix }) {
         () => false,
       );
     }
-    return isStarted;
+    return canLocate && isStarted;
   }
 
   async function stop() {

@@ -98,6 +98,8 @@ export function createTracker({ device, api, clock, t }) {
     const corrected = fixes.map((fix) => ({ ...fix, at: clock.fromPhone(fix.at) }));
     const sampled = await Promise.all(corrected.map(takeFix));
     if (!sampled.includes(true)) return;
+    // Location may have been switched back on without the app leaving the screen.
+    if (!rental.get().isGuarded) await matchBooking();
     await recall.announce();
     await queue.upload();
   }

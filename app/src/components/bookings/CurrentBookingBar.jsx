@@ -37,8 +37,8 @@ export function CurrentBookingBar() {
       }
       style={[styles.bar, { backgroundColor: fill }]}>
       <Icon name={active ? 'waves' : 'lock-open-variant-outline'} color={text} />
-      <Copy variant="strong" color={text} numberOfLines={1} style={styles.title}>
-        {dotted(title, booking.locker.name)}
+      <Copy variant="strong" color={text} style={styles.title}>
+        {title}
       </Copy>
       <Icon name="chevron-right" color={text} />
     </Tap>

@@ -1,6 +1,6 @@
 import { KIT_ITEMS, placeText } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { useSlotChoice } from '../../hooks/useSlotChoice';
@@ -20,6 +20,7 @@ import { SlotPicker } from './SlotPicker';
 export function LockerOffer({ locker, offlineSince }) {
   const { t } = useTranslation();
   const { serverData } = useServices();
+  const { width } = useWindowDimensions();
   const { beach } = locker;
   const choice = useSlotChoice(locker);
   const moment = useTimed((now) => momentText(t, beach.flagUpdatedAt, now));
@@ -42,7 +43,7 @@ export function LockerOffer({ locker, offlineSince }) {
         <View style={styles.items}>
           {KIT_ITEMS.map((item) => (
             <View key={item} style={styles.item}>
-              <KitDrawing item={item} size={50} />
+              <KitDrawing item={item} size={Math.min(50, width / 8)} />
               <Copy variant="small">{t(`kit.${item}.short`)}</Copy>
             </View>
           ))}
@@ -54,6 +55,6 @@ export function LockerOffer({ locker, offlineSince }) {
 }
 
 const styles = StyleSheet.create({
-  items: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  items: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   item: { flexGrow: 1, alignItems: 'center', gap: space.xs },
 });

@@ -1,8 +1,9 @@
 import { moneyText, rentalPrice } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { space } from '../../theme';
 import { Button } from '../Button';
 import { Copy } from '../Copy';
 import { Row } from '../Row';
@@ -33,7 +34,7 @@ export function SlotAction({ locker, choice, isOffline }) {
   const price = { amountCents: rentalPrice(locker.beach, hours), currency: locker.beach.currency };
   return (
     <Row>
-      <View accessible>
+      <View accessible style={styles.summary}>
         <Copy variant="action">{moneyText(price, i18n.language)}</Copy>
         <Copy variant="small">{t(slot.isNow ? 'time.nowUntil' : 'time.fromUntil', slot)}</Copy>
       </View>
@@ -46,3 +47,7 @@ export function SlotAction({ locker, choice, isOffline }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { paddingRight: space.md },
+});

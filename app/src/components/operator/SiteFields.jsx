@@ -8,7 +8,11 @@ import { NotLocatedNotice } from '../NotLocatedNotice';
 import { Pair } from '../Pair';
 
 export function siteValues(site) {
-  return { name: site?.name ?? '', lat: String(site?.lat ?? ''), lon: String(site?.lon ?? '') };
+  return {
+    name: site?.name ?? '',
+    lat: site?.lat?.toFixed(6) ?? '',
+    lon: site?.lon?.toFixed(6) ?? '',
+  };
 }
 
 /** The name and position of a beach or a locker. */
@@ -17,7 +21,7 @@ export function SiteFields({ form }) {
   const { control } = form;
   const locate = useLocateMe((position) => {
     for (const name of ['lat', 'lon']) {
-      form.setValue(name, position[name].toFixed(6), { shouldDirty: true, shouldValidate: true });
+      form.setValue(name, siteValues(position)[name], { shouldDirty: true, shouldValidate: true });
     }
   });
 

@@ -4,12 +4,18 @@ import { colors } from '../../theme';
 import { Copy } from '../Copy';
 
 export function HeroFigure({ figure, caption, atEnd }) {
+  const align = atEnd && styles.atEnd;
   return (
-    <View accessible style={[styles.figure, atEnd && styles.atEnd]}>
-      <Copy variant="figure" color={colors.white}>
+    <View accessible style={styles.figure}>
+      <Copy
+        variant="figure"
+        color={colors.white}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={align}>
         {figure}
       </Copy>
-      <Copy variant="small" color={colors.white}>
+      <Copy variant="small" color={colors.white} style={align}>
         {caption}
       </Copy>
     </View>
@@ -17,6 +23,6 @@ export function HeroFigure({ figure, caption, atEnd }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { maxWidth: '100%' },
-  atEnd: { alignItems: 'flex-end', marginLeft: 'auto' },
+  figure: { flex: 1 },
+  atEnd: { textAlign: 'right' },
 });

@@ -36,14 +36,15 @@ export function WaterHero({ booking, emergency, color }) {
         {!emergency && <FlagPill flag={booking.beach.flag} />}
       </Row>
       <RangeDial booking={booking} color={color} isUrgent={Boolean(emergency)} />
-      <Row apart>
+      <View style={styles.figures}>
         <DistanceFigure limitM={booking.beach.maxDistanceM} />
         <TimeFigure endAt={booking.endAt} />
-      </Row>
+      </View>
     </Hero>
   );
 }
 
 const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', gap: space.xs },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.md, maxWidth: '100%' },
 });

@@ -14,18 +14,17 @@ export function WaterNotices({ booking }) {
   const { t } = useTranslation();
   const isNear = useRental((rental) => zoneOf(rental) === 'near');
   const isOverdue = useTimed((now) => now > Date.parse(booking.endAt));
-  const { flag } = booking.beach;
+  const isYellow = booking.beach.flag === 'yellow';
   useAnnouncement(isNear && t('water.near'));
-  useAnnouncement(flag === 'yellow' && t('water.comeIn.yellow'));
+  useAnnouncement(isYellow && t('water.comeIn.yellow'));
 
   return (
     <>
-      {flag !== 'green' && (
+      {isYellow && (
         <Notice
-          tone={flagLooks[flag].tone}
-          icon={flagLooks[flag].icon}
-          title={t(`flags.${flag}`)}
-          body={t(`water.comeIn.${flag}`)}
+          icon={flagLooks.yellow.icon}
+          title={t('flags.yellow')}
+          body={t('water.comeIn.yellow')}
         />
       )}
       {isNear && <Notice icon="radar" title={t('water.near')} body={t('water.nearDetail')} />}

@@ -33,41 +33,47 @@ export function ScannerStep({ title, locker, canSkip, onPass }) {
     else pass(code);
   }
 
-  const footer = (
-    <>
-      {isTyping && <Button label={t('scanner.useCode')} onPress={() => check(typed)} />}
-      <Row>
-        <Button
-          fills
-          variant="outline"
-          icon={isTyping ? 'qrcode-scan' : 'keyboard-outline'}
-          label={t(isTyping ? 'scanner.scan' : 'scanner.type')}
-          onPress={() => setIsTyping(!isTyping)}
-        />
-        {canSkip && <Button fills variant="outline" label={t('scanner.skip')} onPress={pass} />}
-      </Row>
-    </>
-  );
-  return (
-    <Screen title={title} footer={footer}>
-      <PageTitle
-        title={t(isTyping ? 'scanner.type' : 'scanner.scan')}
-        lead={canSkip ? t('scanner.lead', { locker: locker.name }) : t('refusals.code_needed')}
+  const problemNotice = problem && <Notice tone="red" body={problem} />;
+  const otherWays = (
+    <Row>
+      <Button
+        fills
+        variant="outline"
+        icon={isTyping ? 'qrcode-scan' : 'keyboard-outline'}
+        label={t(isTyping ? 'scanner.scan' : 'scanner.type')}
+        onPress={() => setIsTyping(!isTyping)}
       />
-      {problem && <Notice tone="red" body={problem} />}
-      {isTyping ? (
+      {canSkip && <Button fills variant="outline" label={t('scanner.skip')} onPress={pass} />}
+    </Row>
+  );
+
+  if (isTyping) {
+    return (
+      <Screen
+        title={title}
+        footer={<Button label={t('scanner.useCode')} onPress={() => check(typed)} />}>
+        <PageTitle title={t('scanner.code')} />
         <Input
           label={t('scanner.code')}
-          placeholder={t('scanner.code')}
           value={typed}
           onChangeText={setTyped}
           onSubmitEditing={() => check(typed)}
           autoFocus
           autoCapitalize="characters"
         />
-      ) : (
-        <ScanWindow onScan={check} />
-      )}
+        {problemNotice}
+        {otherWays}
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={title} footer={otherWays}>
+      <PageTitle
+        title={t('scanner.scan')}
+        lead={canSkip ? t('scanner.lead', { locker: locker.name }) : t('refusals.code_needed')}
+      />
+      {problemNotice}
+      <ScanWindow onScan={check} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { MAX_LOAD_KG, rentalPrice, withParty } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
@@ -44,6 +45,7 @@ export function BookingConfirmScreen({ navigation, route }) {
   const checkout = useCheckout({
     onBooked: ({ id }) => navigation.reset(overBookings('BookingDetail', { bookingId: id })),
     onRefused({ code }) {
+      Keyboard.dismiss();
       if (code === 'card_declined') card.setValue('cvc', '');
       if (code === 'terms_outdated') setIsPaying(false);
     },

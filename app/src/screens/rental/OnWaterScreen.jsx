@@ -1,7 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { CallButton } from '../../components/CallButton';
 import { Card } from '../../components/Card';
+import { FactRow } from '../../components/FactRow';
 import { WaterAction } from '../../components/rental/WaterAction';
 import { WaterHero } from '../../components/rental/WaterHero';
 import { WaterNotices } from '../../components/rental/WaterNotices';
@@ -10,11 +13,12 @@ import { WayBack } from '../../components/rental/WayBack';
 import { Screen } from '../../components/Screen';
 import { useRental } from '../../hooks/useServices';
 import { overBookings } from '../../navigation/destinations';
-import { colors } from '../../theme';
+import { colors, flagLooks } from '../../theme';
 import { emergencyOf } from '../../tracking/emergency';
 
 /** Shows only what the tracker has saved, so all of it works without a connection. */
 export function OnWaterScreen({ navigation }) {
+  const { t } = useTranslation();
   const booking = useRental((rental) => rental.booking);
   const endedId = useRental((rental) => rental.endedId);
   const emergency = useRental(emergencyOf);
@@ -33,12 +37,21 @@ export function OnWaterScreen({ navigation }) {
       heroColor={color}
       hero={<WaterHero booking={booking} emergency={emergency} color={color} />}
       footer={<WaterAction booking={booking} emergency={emergency} />}>
-      <WaterNotices booking={booking} />
       {emergency && (
         <Card>
+          {emergency === 'recalled' && (
+            <FactRow
+              icon={flagLooks.red.icon}
+              tone="red"
+              title={t('flags.red')}
+              detail={t('water.comeIn.red')}
+            />
+          )}
           <WayBack locker={booking.locker} tone="red" />
+          <CallButton number={booking.beach.operatorPhone} label={t('help.callUs')} />
         </Card>
       )}
+      <WaterNotices booking={booking} />
       <WaterTiles booking={booking} />
     </Screen>
   );

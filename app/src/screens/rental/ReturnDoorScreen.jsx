@@ -45,11 +45,6 @@ export function ReturnDoorScreen({ navigation, route }) {
   if (booking.closedAt) return null;
   return (
     <Screen title={t('return.title')} footer={footer}>
-      <SceneCard
-        eyebrow={placeText(booking)}
-        title={t('return.stow')}
-        detail={t('return.belongings')}
-      />
       {isWaiting ? (
         <DoorWaitCard deadlineAt={deadlineAt} />
       ) : (
@@ -60,6 +55,11 @@ export function ReturnDoorScreen({ navigation, route }) {
           body={t('return.notClosedDetail', { tries: MAX_DOOR_FAILURES })}
         />
       )}
+      <SceneCard
+        eyebrow={placeText(booking)}
+        title={t('return.stow')}
+        detail={t('return.belongings')}
+      />
       <FailureNotice error={error} />
       <ReportButton booking={booking} category="locker_fault" />
     </Screen>

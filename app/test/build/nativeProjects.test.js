@@ -1,0 +1,65 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const root = path.join(__dirname, '../../..');
+const copy = mkdtempSync(path.join(tmpdir(), 'paddlehatch-'));
+const generated = (file) => readFileSync(path.join(copy, file), 'utf8');
+
+// Prebuild writes the native projects without any native SDK. It edits the app, so it gets a copy.
+beforeAll(() => {
+  for (const part of ['app.config.js', 'package.json', 'assets', 'src/locales']) {
+    cpSync(path.join(root, 'app', part), path.join(copy, part), { recursive: true });
+  }
+  symlinkSync(path.join(root, 'node_modules'), path.join(copy, 'node_modules'));
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
+    cwd: copy,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1' },
+    stdio: 'pipe',
+  });
+});
+afterAll(() => rmSync(copy, { recursive: true }));
+
+test('Android asks for background location, the camera and notifications, and little else', () => {
+  const declared = generated('android/app/src/main/AndroidManifest.xml')
+    .match(/<uses-permission [^>]*>/g)
+    .filter((tag) => !tag.includes('tools:node="remove"'))
+    .map((tag) => /permission\.(\w+)/.exec(tag)[1]);
+
+  expect(declared.sort()).toEqual([
+    'ACCESS_BACKGROUND_LOCATION',
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'CAMERA',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
+    'VIBRATE',
+    // Taking a photo needs this on Android 9 and older.
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+test('iOS asks for location, the camera and photos, each in our own words', () => {
+  const plist = generated('ios/Paddlehatch/Info.plist');
+  const prompts = [...plist.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(\w+)/g)];
+
+  expect(Object.fromEntries(prompts.map(([, name, firstWord]) => [name, firstWord]))).toEqual({
+    Camera: 'Paddlehatch',
+    LocationAlwaysAndWhenInUse: 'Paddlehatch',
+    LocationWhenInUse: 'Paddlehatch',
+    PhotoLibrary: 'Paddlehatch',
+  });
+});
+
+test('iOS lets location and the alarm’s audio run in the background', () => {
+  const [modes] = /UIBackgroundModes.*?<\/array>/s.exec(generated('ios/Paddlehatch/Info.plist'));
+  expect(modes.match(/(?<=<string>)\w+/g)).toEqual(expect.arrayContaining(['location', 'audio']));
+});
+
+test('iOS lets our notifications through a Focus', () => {
+  expect(generated('ios/Paddlehatch/Paddlehatch.entitlements')).toContain('time-sensitive');
+});

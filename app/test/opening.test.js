@@ -1,0 +1,125 @@
+import { MINUTE } from '@paddlehatch/rules';
+import { screen } from '@testing-library/react-native';
+
+import { freshApp } from './support/freshApp';
+import { button, goTo, tap, text, type } from './support/gestures';
+
+const { world, app } = freshApp();
+
+async function reachScanner() {
+  const booking = await app.launchWithBooking();
+  await tap('Open locker');
+  await text('Tap to scan');
+  return booking;
+}
+
+test('at the locker, inside the window and under a green flag, Open starts the rental', async () => {
+  const booking = await reachScanner();
+  await tap('Skip');
+
+  expect(await text('Locker 1 is open')).toBeOnTheScreen();
+  expect(await booking.now()).toMatchObject({ state: 'active' });
+  expect(app.phone.haptics).toContain('success');
+});
+
+test('refuses to open the locker from 1 km away, and shows the distance', async () => {
+  await app.standAt(1000);
+  await app.launchWithBooking();
+  await tap('Open locker');
+
+  expect(await text(/^You are 1.0 km away/)).toBeOnTheScreen();
+  expect(world.locker.relay.unlocks).toBe(0);
+});
+
+test('opens after the walk over, though the phone first offers its old fix', async () => {
+  await app.standAt(1000);
+  await app.launchWithBooking();
+  await tap('Open locker');
+  await text(/^You are 1.0 km away/);
+
+  app.phone.rememberedFix = app.phone.currentFix();
+  await app.paddleTo(20);
+  await tap('Try again');
+  await tap('Skip');
+
+  expect(await text('Take your kit')).toBeOnTheScreen();
+});
+
+test('does not open on an old fix from beside the locker', async () => {
+  await app.launchWithBooking();
+  app.phone.rememberedFix = app.phone.currentFix();
+  await app.paddleTo(1000);
+  await tap('Open locker');
+  expect(await text(/^You are 1.0 km away/)).toBeOnTheScreen();
+});
+
+test('a code that is scanned five times at once checks in once', async () => {
+  const checkIns = [];
+  app.link.beforeRequest = ({ url }) => url.endsWith('/check-in') && checkIns.push(url);
+  await reachScanner();
+
+  for (let scans = 0; scans < 5; scans += 1) {
+    app.phone.scan(`https://paddlehatch.example/l/${world.locker.code}\n`);
+  }
+  await text('Take your kit');
+
+  expect([checkIns.length, world.locker.relay.unlocks]).toEqual([1, 1]);
+});
+
+test.each([
+  ['https://paddlehatch.example/l/K7M2QX', 'That is another locker’s code. Yours is Locker 1.'],
+  ['https://chiringuito.example/menu', /^That is not a Paddlehatch code/],
+])('scanning %s opens nothing and says why', async (scanned, message) => {
+  await reachScanner();
+  app.phone.scan(scanned);
+  expect(await text(message)).toBeOnTheScreen();
+  expect(world.locker.relay.unlocks).toBe(0);
+});
+
+test('the code can be typed, however long that takes', async () => {
+  await reachScanner();
+  await tap('Type the code');
+  world.clock.skip(3 * MINUTE);
+  await type('Code on the door', ` ${world.locker.code.toLowerCase()} `);
+  await tap('Open with this code');
+  expect(await text('Take your kit')).toBeOnTheScreen();
+});
+
+test('before the window, the button is off and says when it opens', async () => {
+  await world.book({ startAt: '2027-07-10T11:00:00+02:00' });
+  await app.launchAs(world.renter);
+  await goTo('Bookings');
+  await tap(/Today 11:00–12:00/);
+
+  await text('Opens at 10:50');
+  expect(await button('Open locker')).toBeDisabled();
+  world.clock.skip(50 * MINUTE);
+  expect(await button('Open locker', { disabled: false })).toBeOnTheScreen();
+});
+
+test('a phone whose clock is an hour out still counts down and opens', async () => {
+  app.phone.now = () => world.clock.now() - 60 * MINUTE;
+  await app.launchWithBooking();
+  await text('Open within 30 min');
+  await tap('Open locker');
+  await tap('Skip');
+  expect(await text('Take your kit')).toBeOnTheScreen();
+});
+
+test('a flag that changes shows at once as a condition not met', async () => {
+  await app.launchWithBooking();
+  await screen.findByLabelText(/^Green flag.* Met$/);
+  await world.setFlag('yellow');
+
+  await screen.findByLabelText(/^Yellow flag.* Not met$/);
+  expect(await button('Open locker')).toBeDisabled();
+});
+
+test('with no connection, opening says so and changes nothing', async () => {
+  const booking = await reachScanner();
+  app.setOnline(false);
+  await tap('Skip');
+
+  expect(await text('No connection — try again.')).toBeOnTheScreen();
+  expect(await booking.now()).toMatchObject({ state: 'reserved' });
+});

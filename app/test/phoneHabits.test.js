@@ -1,0 +1,66 @@
+import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import { freshApp } from './support/freshApp';
+import { gone, tap, text } from './support/gestures';
+
+const { world, app } = freshApp();
+
+/** The texts on the screen that were drawn again by `change`. A redraw gives a text new props. */
+async function redrawnBy(change) {
+  const drawnProps = () => screen.getAllByText(/\w/).map((element) => element.props);
+  const before = new Set(drawnProps());
+  await change();
+  return drawnProps()
+    .filter((props) => !before.has(props))
+    .map((props) => props.children);
+}
+
+test('a new fix redraws only the distance', async () => {
+  await app.launchAfloat();
+  await app.paddleTo(100);
+  await text('100 m');
+
+  const redrawn = await redrawnBy(() => app.paddleTo(240).then(() => text('240 m')));
+
+  expect(redrawn).toEqual(['240 m']);
+});
+
+test('a tick of the countdown redraws only the countdown', async () => {
+  await app.launchAfloat();
+  await text('35 m');
+
+  const redrawn = await redrawnBy(() => {
+    world.clock.skip(60_000);
+    return text('59 min');
+  });
+
+  expect(redrawn).toEqual(['59 min']);
+});
+
+test('Android’s back button closes a sheet and stays on the screen', async () => {
+  await app.launchAfloat();
+  await tap('Get help');
+  act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+
+  await gone('Stay with your board');
+  expect(await text('from the locker')).toBeOnTheScreen();
+});
+
+test('after a crash the alarm still sounds, and a restart comes back to the rental', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  app.phone.device.camera.Viewfinder = () => {
+    throw new Error('The camera is broken');
+  };
+  await app.launchAfloat();
+  app.phone.permissions.location = 'switchedOff';
+  await tap('Open locker again');
+  await text('The screen ran into a problem');
+
+  app.phone.permissions.location = 'granted';
+  await app.paddleTo(520);
+  expect(app.phone.alarms).toBe(1);
+
+  await tap('Restart');
+  expect(await text('20 m past the limit')).toBeOnTheScreen();
+});

@@ -1,0 +1,106 @@
+import { MINUTE } from '@paddlehatch/rules';
+import { AccessibilityInfo } from 'react-native';
+
+import { eventually } from '../../server/test/support/waiting';
+import { freshApp } from './support/freshApp';
+import { button, tap, text, tick, type } from './support/gestures';
+
+const { world, app } = freshApp();
+const ALL_BUT_THE_LEASH = ['Board', 'Paddle', 'Life jacket', 'Dry bag'];
+
+let booking;
+beforeEach(async () => {
+  booking = await app.launchAfloat();
+  await tap('Return & close');
+  for (const item of ALL_BUT_THE_LEASH) await tick(item);
+});
+
+async function openToReturn() {
+  await tick('Leash');
+  await tap('Open the locker to return');
+}
+
+async function shutDoorWhenAsked() {
+  await text('Waiting for the door');
+  await world.shutDoor();
+}
+
+test('with every item ticked, the door closing returns the booking and frees the locker', async () => {
+  expect(await button('Open the locker to return')).toBeDisabled();
+  await openToReturn();
+  await shutDoorWhenAsked();
+
+  await text('Thanks for paddling');
+  expect(await booking.now()).toMatchObject({ state: 'returned', locker: { state: 'available' } });
+  await eventually(() => !app.phone.isTracking);
+});
+
+test('with the socket down, polling still hears the door', async () => {
+  app.link.cutSockets();
+  await openToReturn();
+  await shutDoorWhenAsked();
+  expect(await text('Thanks for paddling')).toBeOnTheScreen();
+});
+
+test('a door signal that is missing three times files a fault and closes the booking', async () => {
+  await openToReturn();
+  for (let attempt = 1; attempt <= 3; attempt += 1) {
+    await text('Waiting for the door');
+    await world.skip(MINUTE);
+    if (attempt < 3) {
+      await text('Door not closed — push firmly');
+      await tap('Try again');
+    }
+  }
+
+  await text(/we ended your rental and reported the fault/);
+  expect(await booking.now()).toMatchObject({ state: 'returned' });
+  expect(await world.openReports()).toMatchObject([{ category: 'locker_fault' }]);
+});
+
+test('a screen reader hears that the door has not closed', async () => {
+  await openToReturn();
+  await text('Waiting for the door');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await world.skip(MINUTE);
+  await button('Try again');
+
+  const [heard] = await eventually(() => AccessibilityInfo.announceForAccessibility.mock.lastCall);
+  expect(heard).toBe('Door not closed — push firmly');
+});
+
+test('“Keep paddling” calls the return off', async () => {
+  await openToReturn();
+  await tap('Keep paddling');
+  await text('from the locker');
+  await world.shutDoor();
+  expect(await booking.now()).toMatchObject({ state: 'active' });
+});
+
+test('a missing item is reported in the same action', async () => {
+  await tap('Something is missing');
+  await type('What happened?', 'It snapped');
+  await tap('Report it and open');
+  await shutDoorWhenAsked();
+
+  await text('Thanks for paddling');
+  expect(await world.openReports()).toMatchObject([{ items: ['leash'], text: 'It snapped' }]);
+});
+
+test('an unreachable locker keeps the booking active and offers a call', async () => {
+  world.locker.relay.unplug();
+  await world.lockerBecomes({ online: false });
+  await openToReturn();
+  await text(/^The operator has been alerted/);
+  await tap('Call the operator');
+
+  expect(app.phone.dialled).toEqual(['+34600111222']);
+  expect(await booking.now()).toMatchObject({ state: 'active' });
+});
+
+test('“Forgot something?” opens the door once more', async () => {
+  await openToReturn();
+  await shutDoorWhenAsked();
+  await tap('Forgot something?');
+  expect(await text('The door is open')).toBeOnTheScreen();
+});

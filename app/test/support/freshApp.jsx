@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+
+import { SECOND } from '@paddlehatch/rules';
+import { render, screen } from '@testing-library/react-native';
+
+import { StandInPhone } from '../../../dev/app/StandInPhone';
+import { startMobileLink } from '../../../dev/standIns/mobileLink';
+import { pointFrom } from '../../../dev/standIns/pointFrom';
+import { freshWorld } from '../../../server/test/support/freshWorld';
+import { eventually } from '../../../server/test/support/waiting';
+import { createTokenKeeper } from '../../src/api/tokenKeeper';
+import { startApp } from '../../src/startApp';
+import { tap, text } from './gestures';
+
+/** Before each test of the file, makes a new world and a phone that stands 35 m from its locker. */
+export function freshApp(options) {
+  const world = freshWorld(options);
+
+  const app = {
+    /** As when the system wakes the app for a fix: nothing is mounted. */
+    startInBackground: () => startApp({ device: app.phone.device, serverUrl: app.link.url }),
+
+    launch() {
+      const Root = app.startInBackground();
+      render(<Root />);
+    },
+
+    async launchAs({ token }) {
+      await createTokenKeeper(app.phone.device).write(token);
+      app.launch();
+    },
+
+    kill() {
+      screen.unmount();
+      app.phone.kill();
+    },
+
+    /** Ends on Booking Detail, for a booking that starts now. */
+    async launchWithBooking() {
+      const booking = await world.book();
+      await app.launchAs(world.renter);
+      await tap(/^Check-in is open/);
+      return booking;
+    },
+
+    /** Ends on On Water. */
+    async launchAfloat() {
+      const booking = await world.goOut();
+      await app.launchAs(world.renter);
+      app.phone.tapNotification(await eventually(() => app.phone.scheduled.get('stopped')));
+      await text('from the locker');
+      return booking;
+    },
+
+    standAt: (metres, fix) => app.phone.moveTo({ ...pointFrom(world.locker, metres), ...fix }),
+
+    /** One fix every 30 s, at each of these distances. */
+    async paddleTo(...distances) {
+      for (const metres of distances) {
+        world.clock.skip(30 * SECOND);
+        await app.standAt(metres);
+      }
+    },
+
+    setOnline(isOnline) {
+      if (isOnline) app.link.restore();
+      else app.link.cut();
+      app.phone.setOnline(isOnline);
+    },
+
+    notifiedTitles: () => app.phone.notified.map((notification) => notification.title),
+  };
+
+  beforeEach(async () => {
+    app.link = await startMobileLink({ serverPort: world.server.port });
+    app.phone = new StandInPhone({
+      now: () => world.clock.now().getTime(),
+      newId: randomUUID,
+      position: pointFrom(world.locker, 35),
+    });
+    app.phone.grantEverything();
+  });
+  afterEach(() => app.link.close());
+
+  return { world, app };
+}
