@@ -1,6 +1,7 @@
 -- Up Migration
 
 CREATE EXTENSION IF NOT EXISTS btree_gist;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 CREATE TABLE terms_versions (
   version text PRIMARY KEY,
@@ -26,6 +27,7 @@ CREATE TABLE users (
 CREATE UNIQUE INDEX ON users (email) WHERE deletion_requested_at IS NULL;
 CREATE INDEX ON users (deletion_requested_at)
   WHERE deletion_requested_at IS NOT NULL AND email IS NOT NULL;
+CREATE INDEX ON users USING gin (email gin_trgm_ops, phone gin_trgm_ops);
 CREATE INDEX ON users (role) WHERE role = 'operator';
 
 CREATE TABLE sign_in_codes (
@@ -211,7 +213,7 @@ CREATE TABLE reports (
   created_at timestamptz NOT NULL,
   UNIQUE (booking_id, cause, items)
 );
-CREATE INDEX ON reports (created_at) WHERE status = 'open';
+CREATE INDEX ON reports ((category <> 'safety'), created_at DESC, id) WHERE status = 'open';
 CREATE INDEX ON reports (user_id);
 
 CREATE TABLE report_photos (

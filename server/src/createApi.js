@@ -28,21 +28,27 @@ function callController(context, { input, inputIn, controller, send = sendJson }
 /** Mounts the table of routes on Express. */
 export function createApi(context, { trustProxy = 'loopback' }) {
   const api = express().set('trust proxy', trustProxy).set('etag', false);
-  api.use(logRequests(context.logger), helmet(), (_request, response, next) => {
-    response.setHeader('Cache-Control', 'no-store');
-    // Phones correct their own clocks by this.
-    response.setHeader('Server-Time', context.clock.now().toISOString());
-    next();
-  });
+  api.use(
+    logRequests(context.logger),
+    helmet.strictTransportSecurity(),
+    helmet.xContentTypeOptions(),
+    (_request, response, next) => {
+      response.setHeader('Cache-Control', 'no-store');
+      // Phones correct their own clocks by this.
+      response.setHeader('Server-Time', context.clock.now().toISOString());
+      next();
+    },
+  );
 
   for (const [name, route] of Object.entries(routes)) {
     const [method, path] = name.split(' ');
-    api[method.toLowerCase()](
-      path,
+    const steps = [
+      !path.startsWith('/api/') && helmet(),
       identifyCaller(context, route.access),
-      express.json({ limit: route.maxBodyBytes ?? MAX_BODY_BYTES }),
+      method !== 'GET' && express.json({ limit: route.maxBodyBytes ?? MAX_BODY_BYTES }),
       callController(context, route),
-    );
+    ];
+    api[method.toLowerCase()](path, steps.filter(Boolean));
   }
 
   api.use((_request, _response, next) => next(new Refusal('not_found')));

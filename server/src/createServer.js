@@ -5,6 +5,7 @@ import { createAnnouncer } from './controllers/announcements.js';
 import { createApi } from './createApi.js';
 import { createJobs } from './jobs/jobs.js';
 import { routeSockets } from './routes/socketRoutes.js';
+import { createBriefCache } from './services/briefCache.js';
 import { openDatabase } from './services/database.js';
 import { createListener } from './services/listener.js';
 import { createLiveHub } from './services/liveHub.js';
@@ -32,7 +33,7 @@ export function createServer({ settings, gateway, mailer, clock, logger }) {
     relays,
     spend: createRateLimits(db.pool, tokens),
     publicUrl: settings.publicUrl,
-    mapCache: {},
+    cache: createBriefCache(clock),
   };
 
   const announcer = createAnnouncer(context);

@@ -6,7 +6,7 @@ import { mapBeach, mapLockers } from './map.js';
 const GATHER_FOR = 250;
 
 /** Decides which phones hear of what. Renters hear of the map and of their own bookings only. */
-export function createAnnouncer({ db, clock, hub, mapCache, logger }) {
+export function createAnnouncer({ db, clock, hub, cache, logger }) {
   const changedLockerIds = new Set();
   let gatherTimer = null;
 
@@ -29,14 +29,17 @@ export function createAnnouncer({ db, clock, hub, mapCache, logger }) {
 
   return {
     async changed({ beachId, lockerId, bookingId, userId }) {
-      if (beachId || lockerId) mapCache.listing = null;
+      cache.clear();
       if (lockerId) changedLockerIds.add(lockerId);
       gatherTimer ??= setTimeout(announceGathered, GATHER_FOR);
 
       if (userId) hub.sendTo([userId], 'booking', { id: bookingId });
       if (beachId) hub.sendToAll('beach', mapBeach(await beachById(db, beachId), clock.now()));
     },
-    alert: async ({ alertId }) => tellOperators('alert', await alertById(db, alertId)),
+    async alert({ alertId }) {
+      cache.clear();
+      await tellOperators('alert', await alertById(db, alertId));
+    },
     stop: () => clearTimeout(gatherTimer),
   };
 }

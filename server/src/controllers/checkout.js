@@ -17,11 +17,11 @@ export async function listSlots({ db, clock }, { id, hours }, caller) {
   const offer = await offerAt(db, id, caller.id);
   const days = timetable(offer.beach, hours, now).map(({ date, slots }) => ({
     date,
-    slots: slots.filter((slot) => !slotRefusal(slot, offer, now)).map(timesOf),
+    slots: slots.filter((slot) => !slotRefusal(slot, offer)).map(timesOf),
   }));
 
   const immediate = slotStartingNow(offer.beach, hours, now);
-  const startNowRefusal = slotRefusal(immediate, offer, now);
+  const startNowRefusal = slotRefusal(immediate, offer);
   return { days, startNow: startNowRefusal ? null : timesOf(immediate), startNowRefusal };
 }
 
@@ -57,7 +57,7 @@ async function holdSlot(tx, { order, renter, now }) {
   await lockLocker(tx, order.lockerId);
   const offer = await offerAt(tx, order.lockerId, renter.id);
   const slot = slotOrdered(order, offer.beach, now);
-  enforce(slotRefusal(slot, offer, now));
+  enforce(slotRefusal(slot, offer));
 
   const { id: beachId, currency } = offer.beach;
   const price = { amountCents: rentalPrice(offer.beach, order.hours), currency };

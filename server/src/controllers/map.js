@@ -1,14 +1,12 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
-import { HOUR, SECOND } from '@paddlehatch/rules';
+import { HOUR } from '@paddlehatch/rules';
 
 import { allBeaches } from '../models/beaches.js';
 import { lockerByCode, lockersOnMap } from '../models/lockers.js';
 import { orNotFound } from '../utils/Refusal.js';
 import { fitsOpeningHours, slotStartingNow, TURNAROUND } from '../utils/slots.js';
-
-const LISTING_LIFE = SECOND;
 
 export function mapBeach(beach, now) {
   return { ...beach, openNow: fitsOpeningHours(beach, slotStartingNow(beach, 1, now)) };
@@ -26,14 +24,8 @@ async function buildListing(db, now) {
   return { json, gzipped: await promisify(gzip)(json) };
 }
 
-/** Everyone gets the same bytes, so they are kept for a second or until something changes. */
-export function showMap({ db, clock, mapCache }) {
-  const now = clock.now();
-  if (!mapCache.listing || now - mapCache.builtAt > LISTING_LIFE) {
-    mapCache.builtAt = now;
-    mapCache.listing = buildListing(db, now);
-  }
-  return mapCache.listing;
+export function showMap({ db, cache }) {
+  return cache.remember('map', (now) => buildListing(db, now));
 }
 
 export async function showDoor({ db }, { code }) {

@@ -16,9 +16,13 @@ import { enforce, orNotFound } from '../utils/Refusal.js';
 import { withBooking } from './bookings.js';
 import { endBooking } from './transitions.js';
 
-export async function showToday({ db, clock }) {
+export function showToday({ db, cache }) {
+  return cache.remember('today', (now) => countToday(db, now));
+}
+
+async function countToday(db, now) {
   const timeZones = await beachTimeZones(db);
-  const midnights = timeZones.map((zone) => new Date(+startOfDay(new TZDate(clock.now(), zone))));
+  const midnights = timeZones.map((zone) => new Date(+startOfDay(new TZDate(now, zone))));
   const [afloat, lockers, openReports, openAlerts, takings] = await Promise.all([
     countAfloat(db),
     countLockers(db),

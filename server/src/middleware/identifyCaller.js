@@ -19,9 +19,10 @@ export function regionOf(request) {
 /** Sets `request.caller`, or refuses. `access` is 'public', 'user' or 'operator'. */
 export function identifyCaller(context, access) {
   return async (request, _response, next) => {
-    const user = access === 'public' ? {} : await holderOfToken(context, bearerToken(request));
-    if (access === 'operator' && user.role !== 'operator') throw new Refusal('operators_only');
-    request.caller = { ...user, ip: request.ip, locale: localeOf(request) };
+    const caller =
+      access === 'public' ? { ip: request.ip } : await holderOfToken(context, bearerToken(request));
+    if (access === 'operator' && caller.role !== 'operator') throw new Refusal('operators_only');
+    request.caller = Object.assign(caller, { locale: localeOf(request) });
     next();
   };
 }

@@ -123,11 +123,12 @@ export function pageOfRentalsAfloat(db, { beachId, page }) {
 
 const rentalsOfPeople = rentalsWhere(
   pageWhere(`b.user_id = ANY (ARRAY(
-    SELECT id FROM users WHERE strpos(email, $3) > 0 OR strpos(phone, $4) > 0
+    SELECT id FROM users WHERE email LIKE $3 OR phone LIKE $4
     ORDER BY length(email) LIMIT 50))`),
 );
 
 /** The rentals of the 50 people at most whose email or phone holds that part. */
 export function pageOfRentalsFound(db, { emailPart, phonePart, page }) {
-  return rentalsOfPeople(db, ...pageBounds(page), emailPart, phonePart);
+  const holding = (part) => part && `%${part.replace(/[\\%_]/g, '\\$&')}%`;
+  return rentalsOfPeople(db, ...pageBounds(page), holding(emailPart), holding(phonePart));
 }

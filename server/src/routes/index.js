@@ -16,11 +16,12 @@ import { reportRoutes } from './reportRoutes.js';
  * - `send(response, result, caller)` and `maxBodyBytes`, where the defaults do not serve
  */
 export const routes = {
+  // Express tries them in order, so the busiest come first.
+  ...bookingRoutes,
+  ...checkoutRoutes,
   'GET /api/health': { access: 'public', controller: checkHealth },
   'POST /live/negotiate': { access: 'user', controller: negotiate },
   ...accountRoutes,
-  ...checkoutRoutes,
-  ...bookingRoutes,
   ...reportRoutes,
   ...operatorRoutes,
   ...pageRoutes,

@@ -15,7 +15,7 @@ function slotFrom(start, hours, { timeZone }) {
 }
 
 export function slotStartingNow(beach, hours, now) {
-  return slotFrom(now.getTime(), hours, beach);
+  return { ...slotFrom(now.getTime(), hours, beach), isNow: true };
 }
 
 export function fitsOpeningHours({ opensAt, closesAt, timeZone }, slot) {
@@ -54,9 +54,9 @@ export function clashRefusal(slot, taken) {
 }
 
 /** For a slot of the timetable, or for one that starts now. Listing and booking both ask this. */
-export function slotRefusal(slot, { beach, locker, taken }, now) {
+export function slotRefusal(slot, { beach, locker, taken }) {
   if (locker.state === 'out_of_service') return { code: 'locker_out_of_service' };
-  return clashRefusal(slot, taken) ?? (slot.start <= now ? nowRefusal(slot, beach, locker) : null);
+  return clashRefusal(slot, taken) ?? (slot.isNow ? nowRefusal(slot, beach, locker) : null);
 }
 
 function nowRefusal(slot, beach, locker) {

@@ -26,7 +26,12 @@ export function createRelays({ db, listener, clock, logger }) {
   });
 
   /** Whether the lock behind this connection was released within 5 s. */
-  async function unlock({ connectionId, onceFor }) {
+  function unlock({ connectionId, onceFor }) {
+    const connection = connections.get(connectionId);
+    return connection ? connection.unlock(onceFor) : askOtherProcesses({ connectionId, onceFor });
+  }
+
+  async function askOtherProcesses({ connectionId, onceFor }) {
     const commandId = randomUUID();
     const answer = new Promise((resolve) => awaitedAnswers.set(commandId, resolve));
     const timer = setTimeout(awaitedAnswers.get(commandId), ANSWER_WITHIN, false);
