@@ -12,6 +12,11 @@ export const ALARM_REPEATS_AFTER = 55 * SECOND;
 /** `level` is the highest line that was crossed and has not re-armed: inside, near or beyond. */
 export const RANGE_AT_LOCKER = { level: 'inside', fix: null, unconfirmed: null, alarmedAt: null };
 
+/** What some receivers report when they have no position at all. */
+export function isBlankFix(fix) {
+  return fix.lat === 0 && fix.lon === 0;
+}
+
 export function isWeakFix(fix) {
   return fix.accuracyM > WEAK_ACCURACY_M;
 }
@@ -22,8 +27,7 @@ export function isWeakFix(fix) {
  */
 export function advanceRange(range, fix, { locker, maxDistanceM }) {
   const newest = range.unconfirmed ?? range.fix;
-  const isBlank = fix.lat === 0 && fix.lon === 0;
-  if (isBlank || (newest && fix.at <= newest.at)) return { range, alert: null };
+  if (isBlankFix(fix) || (newest && fix.at <= newest.at)) return { range, alert: null };
 
   const follows = (earlier) => earlier && metresBetween(earlier, fix) <= JUMP_M;
   if (!follows(range.fix ?? locker) && !follows(range.unconfirmed)) {

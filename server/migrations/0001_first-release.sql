@@ -113,6 +113,8 @@ CREATE TABLE bookings (
   ),
   turned_away boolean NOT NULL DEFAULT false,
   locker_failed boolean NOT NULL DEFAULT false,
+  -- Switched away from a locker whose door may have opened unseen.
+  left_door_unwatched boolean NOT NULL DEFAULT false,
   first_unlock_at timestamptz,
   last_unlock_at timestamptz,
   door_opened_at timestamptz,

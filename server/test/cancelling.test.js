@@ -70,6 +70,14 @@ describe('30 minutes after the start', () => {
     expect(await booking.now()).toMatchObject({ state: 'no_show' });
   });
 
+  test('a locker that was out of service for part of the window refunds by itself', async () => {
+    for (const outOfService of [true, false]) {
+      await world.operator.put(`/lockers/${world.locker.id}/service`, { outOfService });
+    }
+    await world.skip(30 * MINUTE);
+    expect(await booking.now()).toMatchObject({ state: 'refunded_cancel' });
+  });
+
   test('a renter whom the locker turned away is refunded by itself', async () => {
     world.locker.relay.unplug();
     await world.lockerBecomes({ online: false });

@@ -14,6 +14,21 @@ describe('a lock that answers while the door stays shut', () => {
     world.locker.relay.behaviour = 'jammed';
     await bodyOf(booking.checkIn());
     await bodyOf(booking.reopen());
+    world.clock.skip(MINUTE);
+  });
+
+  test('gives no refund to someone who cancels and then pulls the released door', async () => {
+    await bodyOf(booking.reopen());
+    setTimeout(() => world.locker.relay.openDoor(), 500);
+    expect(await refusalOf(booking.cancel())).toBe('cannot_cancel');
+  });
+
+  test('puts a refund to the operator if the renter gives up by returning instead', async () => {
+    for (let attempt = 0; attempt < 3; attempt += 1) {
+      await booking.startReturn();
+      await world.skip(MINUTE);
+    }
+    expect(await booking.now()).toMatchObject({ refunds: [{ status: 'awaiting_approval' }] });
   });
 
   test('ends in a full refund with nobody’s approval', async () => {
@@ -53,19 +68,35 @@ describe('a locker that does not respond', () => {
       refunds: [{ status: 'pending', amountCents: 1200 }],
     });
   });
+});
 
-  test('needs approval when it went dark with the unlock on its way', async () => {
-    const booking = await world.book();
+describe('a locker that goes dark with the unlock on its way', () => {
+  let booking;
+  beforeEach(async () => {
+    booking = await world.book();
     const { relay } = world.locker;
     relay.behaviour = 'silent';
     const unplugged = eventually(() => relay.unlocks).then(() => relay.unplug());
     await Promise.all([booking.checkIn(), unplugged]);
     await world.lockerBecomes({ online: false });
     await world.skip(MINUTE);
+  });
 
-    const { refunds } = await bodyOf(booking.cancel());
+  test('alerts the operator, since the renter may have the board', async () => {
+    expect(await world.openAlerts()).toMatchObject([{ kind: 'unlock_unconfirmed' }]);
+  });
 
-    expect(refunds).toMatchObject([{ status: 'awaiting_approval' }]);
+  test('is refunded only with approval, and goes out of service', async () => {
+    expect(await bodyOf(booking.cancel())).toMatchObject({
+      refunds: [{ status: 'awaiting_approval' }],
+      locker: { state: 'out_of_service' },
+    });
+  });
+
+  test('still needs approval after a switch to another locker', async () => {
+    await bodyOf(booking.post('switch', { lockerId: (await world.addLocker()).id }));
+    await world.skip(30 * MINUTE);
+    expect(await booking.now()).toMatchObject({ refunds: [{ status: 'awaiting_approval' }] });
   });
 });
 

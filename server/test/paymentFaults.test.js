@@ -99,6 +99,13 @@ test('a charge that comes to light after its slot was given up is refunded', asy
   expect(world.gateway.refunded).toMatchObject([{ paymentId: order.requestId, amountCents: 1200 }]);
 });
 
+test('a charge that is only recovered after the check-in window is refunded', async () => {
+  world.gateway.after = (call) => call === 'charge' && fail();
+  await send(world.order());
+  await world.skip(40 * MINUTE);
+  expect(world.gateway.refunded).toMatchObject([{ amountCents: 1200 }]);
+});
+
 test('a charge for the wrong amount buys nothing and goes back', async () => {
   world.gateway.charge = async () => ({ status: 'paid', amountCents: 700 });
   expect(await refusalOf(send(world.order()))).toBe('payment_unconfirmed');
@@ -169,6 +176,12 @@ describe('a refund', () => {
 
     expect(world.gateway.refunded).toHaveLength(1);
     expect(world.gateway.refunds.size).toBe(idsUsed);
+  });
+
+  test('that is still unpaid after a day is brought to the operator', async () => {
+    world.gateway.before = fail;
+    await world.skip(24 * HOUR);
+    expect(await world.openAlerts('refund_failing')).toHaveLength(1);
   });
 
   test('that keeps failing is brought to the operator', async () => {

@@ -51,6 +51,12 @@ test('after the return, only positions from before it are kept', async () => {
   expect(await held()).toEqual([{ distanceM: 200 }]);
 });
 
+test('a blank fix, and one from long before or after, are not kept', async () => {
+  const odd = [{ lat: 0, lon: 0 }, { at: '1900-06-01T00:00:00Z' }, { at: '2090-06-01T00:00:00Z' }];
+  await bodyOf(booking.upload(...odd.map((changes) => ({ ...nextPosition(600), ...changes }))));
+  expect(await held()).toEqual([]);
+});
+
 test('a batch past the limit is refused', async () => {
   const batch = Array(501).fill(world.positionAt(10));
   expect(await refusalOf(booking.upload(...batch))).toBe('too_many_positions');

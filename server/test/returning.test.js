@@ -105,7 +105,33 @@ test('an unreachable locker is no failure: the booking stays and the operator is
     await world.skip(MINUTE);
   }
 
-  expect(await booking.now()).toMatchObject({ state: 'active', returning: { failures: 0 } });
+  expect(await booking.now()).toMatchObject({ state: 'active', returning: null });
+  expect(await world.openAlerts()).toMatchObject([{ kind: 'renter_locked_out' }]);
+});
+
+test('a relay that comes back with its door shut does not end a return that was refused', async () => {
+  const { relay } = world.locker;
+  await booking.reopen();
+  await world.lockerBecomes({ doorClosed: false });
+  relay.unplug();
+  relay.shutDoor();
+  await world.lockerBecomes({ online: false });
+  await booking.startReturn();
+
+  relay.plugIn();
+  await world.lockerBecomes({ doorClosed: true });
+
+  expect(await booking.now()).toMatchObject({ state: 'active' });
+});
+
+test('a renter who is locked out again after the alert was dismissed raises a new one', async () => {
+  world.locker.relay.unplug();
+  await world.lockerBecomes({ online: false });
+  await booking.reopen();
+  await world.operator.post(`/alerts/${(await world.openAlerts())[0].id}/dismiss`);
+
+  await booking.startReturn();
+
   expect(await world.openAlerts()).toMatchObject([{ kind: 'renter_locked_out' }]);
 });
 

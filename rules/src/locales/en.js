@@ -120,8 +120,13 @@ export const en = {
       advice: '{{amount, money}} is waiting for you, because the renter may have reached the kit.',
     },
     refund_failing: {
-      title: 'Refund keeps failing',
-      advice: 'The gateway has refused {{amount, money}} several times. Look it up there.',
+      title: 'Refund is stuck',
+      advice: 'The gateway has not paid it after several tries. Look it up there.',
+    },
+    unlock_unconfirmed: {
+      title: 'Unlock not confirmed',
+      advice:
+        'The locker did not answer, but its door may have opened. Ask the renter if they have the board.',
     },
     unsafe_relay: {
       title: 'Unsafe relay settings',

@@ -121,8 +121,13 @@ export const es = {
         'Hay {{amount, money}} pendientes de tu aprobación, porque el cliente pudo acceder al equipo.',
     },
     refund_failing: {
-      title: 'Un reembolso sigue fallando',
-      advice: 'La pasarela ha rechazado {{amount, money}} varias veces. Revísalo allí.',
+      title: 'Un reembolso está atascado',
+      advice: 'La pasarela no lo ha pagado tras varios intentos. Revísalo allí.',
+    },
+    unlock_unconfirmed: {
+      title: 'Apertura sin confirmar',
+      advice:
+        'La taquilla no respondió, pero la puerta pudo abrirse. Pregunta al cliente si tiene la tabla.',
     },
     unsafe_relay: {
       title: 'Ajustes del relé inseguros',

@@ -1,4 +1,4 @@
-import { GREEN_FLAG_LIFE, MINUTE } from '@paddlehatch/rules';
+import { DAY, GREEN_FLAG_LIFE, MINUTE } from '@paddlehatch/rules';
 
 import { alertsDue, clearSettledAlerts } from '../models/alertConditions.js';
 import { alertById, insertAlert, markCleared, pageOfOpenAlerts } from '../models/alerts.js';
@@ -32,6 +32,7 @@ export async function raiseTimedAlerts({ db, clock }) {
     doorOpenInRental: ago(5 * MINUTE),
     offline: ago(5 * MINUTE),
     flagSet: ago(GREEN_FLAG_LIFE),
+    refundOwed: ago(DAY),
   });
 
   for (const alert of due) {

@@ -1,39 +1,49 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { cancelGround, CHECK_IN_GRACE } from '@paddlehatch/rules';
 
 import { reservationsStartedBefore, wasUsedByAnother } from '../models/bookings.js';
 import { ANSWER_WITHIN } from '../services/relays/relayConnection.js';
 import { Refusal } from '../utils/Refusal.js';
 import { showBooking, withBooking, withOwnBooking } from './bookings.js';
-import { withdrawLocker } from './lockerService.js';
+import { withdrawIfOpenedUnseen } from './lockerService.js';
 import { refundTheRest } from './refunds.js';
 import { fileDoorFault } from './reports.js';
 import { endBooking } from './transitions.js';
 
 const RENTERS_OWN_CHOICE = ['early', 'deletion'];
 
-function isUnlockUnderWay({ booking, now }) {
-  return booking.state === 'reserved' && now - Date.parse(booking.lastUnlockAt) < ANSWER_WITHIN;
+/** For how many more milliseconds the last unlock might still open the door. */
+function unlockTimeLeft({ booking, now }) {
+  if (!booking.lastUnlockAt) return 0;
+  return Math.max(0, Date.parse(booking.lastUnlockAt) + ANSWER_WITHIN - now);
 }
 
 export async function endWithRefund(step, reason) {
   const state = RENTERS_OWN_CHOICE.includes(reason) ? 'cancelled' : 'refunded_cancel';
   await endBooking(step, { state, reason });
-  const needsApproval = step.booking.mayHaveReachedKit || isUnlockUnderWay(step);
+  const needsApproval = step.booking.mayHaveReachedKit || unlockTimeLeft(step) > 0;
   await refundTheRest(step, { reason, needsApproval });
+  await withdrawIfOpenedUnseen(step);
 }
 
 export async function cancelForRefund(context, { id }, caller) {
+  await letDoorSettle(context, await showBooking(context, { id }, caller));
   await withOwnBooking(context, id, caller, async (step) => {
-    const { tx, booking, now } = step;
+    const { booking, now } = step;
     if (['cancelled', 'refunded_cancel'].includes(booking.state)) return;
 
     const ground = cancelGround(booking, now);
     if (!ground) throw new Refusal('cannot_cancel');
     await endWithRefund(step, ground);
     if (ground === 'door_stuck') await fileDoorFault(step, ground);
-    if (ground === 'kit') await withdrawLocker(tx, { lockerId: booking.lockerId, now });
   });
   return showBooking(context, { id }, caller);
+}
+
+/** Whether the door stayed shut is not known while the lock may still be released. */
+async function letDoorSettle({ clock }, booking) {
+  while (unlockTimeLeft({ booking, now: clock.now() }) > 0) await sleep(100);
 }
 
 export async function closeMissedBookings(context) {
@@ -44,7 +54,7 @@ export async function closeMissedBookings(context) {
 }
 
 async function closeAsMissed(step) {
-  if (step.booking.state !== 'reserved' || isUnlockUnderWay(step)) return;
+  if (step.booking.state !== 'reserved' || unlockTimeLeft(step) > 0) return;
   if (await couldNotHaveStarted(step)) await endWithRefund(step, 'could_not_start');
   else await endBooking(step, { state: 'no_show', reason: 'no_show' });
 }
@@ -52,10 +62,12 @@ async function closeAsMissed(step) {
 async function couldNotHaveStarted({ tx, booking }) {
   const { beach, locker, startAt } = booking;
   const stayedGreen = beach.flag === 'green' && Date.parse(beach.flagSince) <= Date.parse(startAt);
+  const wasOnline = locker.online || Date.parse(locker.lastSeenAt) > Date.parse(startAt);
   return (
     booking.turnedAway ||
     !stayedGreen ||
     locker.state === 'out_of_service' ||
+    !wasOnline ||
     wasUsedByAnother(tx, booking, startAt)
   );
 }

@@ -1,11 +1,11 @@
 import { activeRefusal, checkInRefusal } from '@paddlehatch/rules';
 
-import { markTurnedAway, markUnlockSent } from '../models/bookings.js';
+import { markTurnedAway } from '../models/bookings.js';
 import { saveItemCheck } from '../models/itemChecks.js';
 import { enforce, Refusal } from '../utils/Refusal.js';
 import { logStep, showBooking, withOwnBooking } from './bookings.js';
 import { activateBooking } from './transitions.js';
-import { enforceOnline, provePresence, releaseLock } from './unlocking.js';
+import { alertOnceWhileOpen, clearUnlock, releaseLock } from './unlocking.js';
 
 const LOCKER_FAULTS = ['locker_out_of_service', 'board_still_out', 'locker_not_responding'];
 const NOT_THE_RENTERS_FAULT = [...LOCKER_FAULTS, 'flag_not_green'];
@@ -31,21 +31,21 @@ export async function checkIn(context, { id, ...proof }, caller) {
 
 /** Gives the locker to open, or nothing when an earlier tap has opened it. */
 async function clearFirstUnlock(step, proof) {
-  const { tx, booking, locker, now } = step;
+  const { booking, locker, now } = step;
   if (booking.state === 'active') return null;
 
   enforce(checkInRefusal(booking, now));
   if (booking.anotherBoardOut) throw new Refusal('board_out');
-  provePresence(step, proof);
-  enforceOnline(locker);
-  // Committed before the unlock, so that the door can start the rental if the answer is lost.
-  await markUnlockSent(tx, booking.id, now);
+  await clearUnlock(step, proof);
   return locker;
 }
 
 async function noteTurnedAway(step, cause) {
   await markTurnedAway(step.tx, step.booking.id, LOCKER_FAULTS.includes(cause));
   await logStep(step, 'turned_away', { cause });
+  if (cause === 'locker_not_responding' && step.booking.lastUnlockAt) {
+    await alertOnceWhileOpen(step, 'unlock_unconfirmed');
+  }
 }
 
 export function confirmKit(context, { id, items }, caller) {

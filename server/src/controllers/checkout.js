@@ -1,7 +1,7 @@
 import { cardExpiryRefusal, cardScheme, HOUR, MINUTE, rentalPrice } from '@paddlehatch/rules';
 
-import { insertHold, takenSpans } from '../models/bookings.js';
-import { lockerById, lockLocker } from '../models/lockers.js';
+import { insertHold } from '../models/bookings.js';
+import { lockerOffer, lockLocker } from '../models/lockers.js';
 import { countDeclines, insertPayment, paymentById } from '../models/payments.js';
 import { lockUser } from '../models/users.js';
 import { enforce, orNotFound, Refusal } from '../utils/Refusal.js';
@@ -14,22 +14,15 @@ const DECLINES_PER_HOUR = 10;
 
 export async function listSlots({ db, clock }, { id, hours }, caller) {
   const now = clock.now();
-  const offer = await offerAt(db, id, caller.id);
+  const offer = orNotFound(await lockerOffer(db, id, caller.id));
   const days = timetable(offer.beach, hours, now).map(({ date, slots }) => ({
     date,
-    slots: slots.filter((slot) => !slotRefusal(slot, offer)).map(timesOf),
+    slots: slots.filter((slot) => !slotRefusal(slot, offer)).map((slot) => slot.times),
   }));
 
   const immediate = slotStartingNow(offer.beach, hours, now);
   const startNowRefusal = slotRefusal(immediate, offer);
-  return { days, startNow: startNowRefusal ? null : timesOf(immediate), startNowRefusal };
-}
-
-const timesOf = ({ startAt, endAt }) => ({ startAt, endAt });
-
-async function offerAt(db, lockerId, userId) {
-  const locker = orNotFound(await lockerById(db, lockerId));
-  return { locker, beach: locker.beach, taken: await takenSpans(db, { lockerId, userId }) };
+  return { days, startNow: startNowRefusal ? null : immediate.times, startNowRefusal };
 }
 
 /** Hold, charge, settle. A repeat of the request only asks what became of the first. */
@@ -55,7 +48,7 @@ async function holdSlot(tx, { order, renter, now }) {
   enforce(cardExpiryRefusal(order.card, now));
 
   await lockLocker(tx, order.lockerId);
-  const offer = await offerAt(tx, order.lockerId, renter.id);
+  const offer = orNotFound(await lockerOffer(tx, order.lockerId, renter.id));
   const slot = slotOrdered(order, offer.beach, now);
   enforce(slotRefusal(slot, offer));
 

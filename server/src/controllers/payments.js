@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { MINUTE } from '@paddlehatch/rules';
 
-import { deleteHold, markReserved } from '../models/bookings.js';
+import { deleteHold, reserveHold } from '../models/bookings.js';
 import { bookingById } from '../models/bookingViews.js';
 import { logEvent } from '../models/events.js';
 import { lockLockerOfBooking } from '../models/lockers.js';
@@ -19,6 +19,8 @@ import { insertRefund } from '../models/refunds.js';
 import { orNotFound, Refusal } from '../utils/Refusal.js';
 
 const TIME_FOR_BANK_CHECK = 10 * MINUTE;
+// Later than this after the start, too little of the check-in window is left to be fair.
+const CONFIRM_WITHIN = 15 * MINUTE;
 const RECOVER_AGAIN_AFTER = MINUTE;
 
 /** Puts one question about the payment to the gateway, and settles on the answer. */
@@ -36,7 +38,7 @@ export async function askGateway({ db, clock, logger }, payment, ask, { giveUpHo
 async function settle(tx, { id, bookingId }, outcome, now) {
   const [locker] = await lockLockerOfBooking(tx, bookingId);
   const payment = await lockPayment(tx, id);
-  const step = { tx, payment, lockerId: locker?.id, now };
+  const step = { tx, payment, locker, now };
 
   if (payment.status === 'paid') return payment;
   if (outcome.status === 'paid') return settleAsPaid(step, outcome);
@@ -53,15 +55,17 @@ async function settle(tx, { id, bookingId }, outcome, now) {
 
 /** Money that was taken buys the held slot, or goes straight back. */
 async function settleAsPaid(step, { amountCents }) {
-  const { tx, payment, lockerId, now } = step;
+  const { tx, payment, locker, now } = step;
   const { id: paymentId, bookingId, userId, currency } = payment;
 
-  if (bookingId && amountCents === payment.amountCents) {
-    const booking = { id: bookingId, userId, lockerId };
+  const isRightAmount = amountCents === payment.amountCents;
+  if (isRightAmount && (await reserveHold(tx, bookingId, new Date(now - CONFIRM_WITHIN)))) {
+    const booking = { id: bookingId, userId, lockerId: locker.id };
+    const mail = { userId, aboutId: bookingId, now };
     const details = { amount: { amountCents, currency } };
-    await markReserved(tx, bookingId);
     await logEvent(tx, { kind: 'booked', booking, actorId: userId, details, now });
-    await queueMail(tx, { userId, kind: 'receipt', aboutId: bookingId, now });
+    await queueMail(tx, { ...mail, kind: 'receipt' });
+    if (!locker.inService) await queueMail(tx, { ...mail, kind: 'locker_closed' });
   } else {
     await releaseHold(step);
     const refund = { id: randomUUID(), paymentId, amountCents, reason: 'not_booked' };
@@ -70,10 +74,10 @@ async function settleAsPaid(step, { amountCents }) {
   return savePaymentOutcome(tx, paymentId, { status: 'paid', amountCents });
 }
 
-async function releaseHold({ tx, payment, lockerId }) {
+async function releaseHold({ tx, payment, locker }) {
   if (!payment.bookingId) return;
   await deleteHold(tx, payment.bookingId);
-  await publish(tx, 'changed', { lockerId });
+  await publish(tx, 'changed', { lockerId: locker.id });
 }
 
 export function refreshPayment(context, payment) {

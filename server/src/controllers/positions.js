@@ -1,4 +1,10 @@
-import { advanceRange, metresBetween, MINUTE, RANGE_AT_LOCKER } from '@paddlehatch/rules';
+import {
+  advanceRange,
+  isBlankFix,
+  metresBetween,
+  MINUTE,
+  RANGE_AT_LOCKER,
+} from '@paddlehatch/rules';
 
 import { markRecallAcknowledged, markRecallDelivered } from '../models/bookings.js';
 import {
@@ -20,9 +26,8 @@ export async function recordPositions({ db, clock }, { id, positions }, caller) 
   const now = clock.now();
   const booking = orNotFound(await trackedBooking(db, { bookingId: id, userId: caller.id }));
 
-  const latest = booking.closedAt ?? +now + CLOCK_ERROR_ALLOWED;
   const samples = positions
-    .filter((position) => booking.checkedInAt && Date.parse(position.at) <= latest)
+    .filter((position) => isFromTrip(position, booking, now))
     .map((position) => ({ ...position, distanceM: Math.round(metresBetween(booking, position)) }));
   if (samples.length > 0) await insertSamples(db, id, samples);
 
@@ -39,6 +44,12 @@ export async function recordPositions({ db, clock }, { id, positions }, caller) 
     maxDistanceM,
     distanceM: samples.reduce(newer, booking.newest)?.distanceM ?? null,
   };
+}
+
+function isFromTrip(position, { checkedInAt, closedAt }, now) {
+  if (!checkedInAt || isBlankFix(position)) return false;
+  const at = Date.parse(position.at);
+  return at >= checkedInAt - CLOCK_ERROR_ALLOWED && at <= (closedAt ?? +now + CLOCK_ERROR_ALLOWED);
 }
 
 function newer(held, sample) {

@@ -12,10 +12,8 @@ import {
   renewGatewayId,
 } from '../models/refunds.js';
 import { orNotFound, Refusal } from '../utils/Refusal.js';
-import { raiseAlert, raiseBookingAlert } from './alerts.js';
+import { raiseBookingAlert } from './alerts.js';
 import { logStep, withBooking } from './bookings.js';
-
-const FAILURES_BEFORE_ALERT = 3;
 
 // The sum of a booking's refunds is safe because they are only added under its locker's lock.
 async function addRefund(step, { id, amountCents, reason, needsApproval }) {
@@ -75,19 +73,10 @@ async function payRefund({ db, gateway, clock }, refund) {
 
   await db.transaction(async (tx) => {
     const now = clock.now();
-    if (outcome === 'failed') await noteFailure(tx, refund, now);
+    if (outcome === 'failed') await renewGatewayId(tx, refund);
     if (outcome === 'succeeded' && (await moveRefund(tx, id, { from: 'pending', to: outcome }))) {
       await queueMail(tx, { userId, kind: 'refund', aboutId: id, now });
       await publish(tx, 'changed', { userId, bookingId });
     }
   });
-}
-
-async function noteFailure(tx, refund, now) {
-  await renewGatewayId(tx, refund);
-  if (refund.failures + 1 < FAILURES_BEFORE_ALERT) return;
-
-  const { id, beachId, bookingId, amountCents, currency } = refund;
-  const details = { amount: { amountCents, currency } };
-  await raiseAlert(tx, { kind: 'refund_failing', occasion: id, beachId, bookingId, details }, now);
 }

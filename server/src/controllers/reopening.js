@@ -4,7 +4,7 @@ import { wasUsedByAnother } from '../models/bookings.js';
 import { enforce, Refusal } from '../utils/Refusal.js';
 import { logStep, showBooking, withOwnBooking } from './bookings.js';
 import { callReturnOff } from './returning.js';
-import { letRenterIn, provePresence } from './unlocking.js';
+import { clearUnlock, letRenterIn } from './unlocking.js';
 
 /** Opens the door for a break, or for something left inside just after the rental. */
 export async function reopenLocker(context, { id, ...proof }, caller) {
@@ -14,7 +14,7 @@ export async function reopenLocker(context, { id, ...proof }, caller) {
     if (hasEnded(booking) && (await wasUsedByAnother(tx, booking, booking.closedAt))) {
       throw new Refusal('next_renter_in');
     }
-    const presence = provePresence(step, proof);
+    const presence = await clearUnlock(step, proof);
     await callReturnOff(step);
     await logStep(step, 'reopened', presence);
     return { booking, locker };

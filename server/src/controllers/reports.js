@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { isKitUnusable } from '@paddlehatch/rules';
+
 import { logEvent } from '../models/events.js';
 import { lockLocker } from '../models/lockers.js';
 import {
@@ -28,6 +30,9 @@ async function fileReport({ tx, booking, locker, now, actorId }, report) {
   const details = { category };
   await logEvent(tx, { kind: 'reported', booking, lockerId: locker.id, actorId, details, now });
   if (alertKind) await raiseAlert(tx, { kind: alertKind, occasion: id, ...where }, now);
+  if (booking?.state === 'active' && isKitUnusable(report.items)) {
+    await withdrawLocker(tx, { lockerId: locker.id, now });
+  }
 }
 
 /** A report that a step of the rental files in the renter's name. */

@@ -1,10 +1,4 @@
-import {
-  activeRefusal,
-  DOOR_WAIT,
-  isKitUnusable,
-  MAX_DOOR_FAILURES,
-  missingItems,
-} from '@paddlehatch/rules';
+import { activeRefusal, DOOR_WAIT, MAX_DOOR_FAILURES, missingItems } from '@paddlehatch/rules';
 
 import { markReturnCalledOff, markReturnStarted } from '../models/bookings.js';
 import { saveItemCheck } from '../models/itemChecks.js';
@@ -16,10 +10,10 @@ import {
 } from '../models/returnAttempts.js';
 import { enforce, Refusal } from '../utils/Refusal.js';
 import { logStep, showBooking, withBooking, withOwnBooking } from './bookings.js';
-import { withdrawLocker } from './lockerService.js';
+import { refundTheRest } from './refunds.js';
 import { fileDoorFault, fileStepReport } from './reports.js';
 import { endBooking } from './transitions.js';
-import { letRenterIn, provePresence } from './unlocking.js';
+import { clearUnlock, letRenterIn } from './unlocking.js';
 
 /** Opens the door for the kit. It is the door closing that ends the booking. */
 export async function startReturn(context, { id, ...request }, caller) {
@@ -28,7 +22,13 @@ export async function startReturn(context, { id, ...request }, caller) {
   await change(failAttemptIfExpired);
   const cleared = await change((step) => clearReturn(step, request));
   if (cleared) {
-    await letRenterIn(context, cleared);
+    try {
+      await letRenterIn(context, cleared);
+    } catch (error) {
+      // A relay that comes back and reports its door shut must not end a return that never began.
+      if (!cleared.booking.returning) await change(callReturnOff);
+      throw error;
+    }
     await change(startWaitingForDoor);
   }
   return showBooking(context, { id }, caller);
@@ -39,7 +39,7 @@ async function clearReturn(step, { items, report, ...proof }) {
   if (booking.state === 'returned') return null;
 
   enforce(activeRefusal(booking));
-  const presence = provePresence(step, proof);
+  const presence = await clearUnlock(step, proof);
   await accountForKit(step, items, report);
   await markReturnStarted(tx, booking.id, now);
   await logStep(step, 'return_started', presence);
@@ -56,9 +56,6 @@ async function accountForKit(step, items, report) {
 
   const { text } = report;
   await fileStepReport(step, { cause: 'return', category: 'missing_item', items: missing, text });
-  if (isKitUnusable(missing)) {
-    await withdrawLocker(tx, { lockerId: booking.lockerId, now });
-  }
 }
 
 async function startWaitingForDoor(step) {
@@ -78,6 +75,9 @@ async function failAttemptIfExpired(step) {
   if (booking.returning.failures + 1 >= MAX_DOOR_FAILURES) {
     await endBooking(step, { state: 'returned', reason: 'door_not_closed' });
     await fileDoorFault(step, 'door_not_closed');
+    // Either they never got the board or the sensor is dead. An operator can tell which.
+    if (!booking.doorOpenedAt)
+      await refundTheRest(step, { reason: 'door_stuck', needsApproval: true });
   }
 }
 

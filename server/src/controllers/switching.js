@@ -7,6 +7,7 @@ import { lockUser } from '../models/users.js';
 import { Refusal } from '../utils/Refusal.js';
 import { TURNAROUND } from '../utils/slots.js';
 import { lockBooking, logStep, showBooking } from './bookings.js';
+import { withdrawIfOpenedUnseen } from './lockerService.js';
 
 async function lockersFreeFor(db, booking, now) {
   const lockers = await unbookedLockers(db, {
@@ -37,7 +38,8 @@ export async function switchLocker(context, { id, lockerId }, caller) {
     const target = free.find((locker) => locker.id === lockerId);
     if (!target) throw new Refusal('slot_taken');
 
-    await moveToLocker(tx, id, lockerId);
+    await moveToLocker(tx, id, lockerId, booking.mayHaveReachedKit, now);
+    await withdrawIfOpenedUnseen({ tx, booking, now });
     await logStep({ tx, booking, now, actorId: caller.id }, 'switched', { locker: target.name });
     await publish(tx, 'changed', { lockerId });
   });

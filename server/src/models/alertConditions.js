@@ -27,6 +27,10 @@ export function alertsDue(db, since) {
        UNION ALL
        SELECT 'stale_flag', ${occasion('h.id', 'h.flag_updated_at')}, h.id, NULL, NULL
        FROM beaches h WHERE h.flag = 'green' AND h.flag_updated_at < $6
+       UNION ALL
+       SELECT 'refund_failing', r.id::text, p.beach_id, NULL, p.booking_id
+       FROM refunds r JOIN payments p ON p.id = r.payment_id
+       WHERE r.status = 'pending' AND (r.failures >= 3 OR r.created_at <= $7)
      ) due
      WHERE NOT EXISTS (SELECT FROM alerts WHERE kind = due.kind AND occasion = due.occasion)`,
     [
@@ -36,6 +40,7 @@ export function alertsDue(db, since) {
       since.doorOpenInRental,
       since.offline,
       since.flagSet,
+      since.refundOwed,
     ],
   );
 }
@@ -49,6 +54,8 @@ export function clearSettledAlerts(db, now) {
      WHERE h.id = a.beach_id AND a.cleared_at IS NULL AND CASE
        WHEN a.kind IN ('overdue', 'out_of_range', 'renter_locked_out')
          THEN ${booking('b.closed_at >= a.created_at')}
+       WHEN a.kind = 'unlock_unconfirmed'
+         THEN ${booking('b.checked_in_at IS NOT NULL AND b.locker_id = a.locker_id')}
        WHEN a.kind = 'recall_silent' THEN h.flag <> 'red'
          OR ${booking(`b.state <> 'active' OR b.recall_acknowledged_at >= h.flag_since`)}
        WHEN a.kind IN ('safety_report', 'missing_item_report', 'door_fault')

@@ -6,6 +6,7 @@ const URGENT_KINDS = ['recall_silent', 'out_of_range', 'overdue', 'safety_report
 const KINDS_BY_URGENCY = [
   ...URGENT_KINDS,
   'renter_locked_out',
+  'unlock_unconfirmed',
   'door_fault',
   'door_open',
   'missing_item_report',
@@ -53,6 +54,14 @@ export async function pageOfOpenAlerts(db, page) {
 export async function countOpenAlerts(db) {
   const row = await db.row('SELECT count(*)::int AS open FROM alerts WHERE cleared_at IS NULL');
   return row.open;
+}
+
+export async function countClearedAlerts(db, bookingId, kind) {
+  const cleared = await db.rows(
+    'SELECT id FROM alerts WHERE booking_id = $1 AND kind = $2 AND cleared_at IS NOT NULL',
+    [bookingId, kind],
+  );
+  return cleared.length;
 }
 
 /** Nothing, if it was cleared before. */

@@ -13,9 +13,11 @@ const RECALL = `CASE
   WHEN b.recall_delivered_at >= h.flag_since THEN 'delivered'
   ELSE 'not_reached' END`;
 
+const KIT_CHECKED = 'EXISTS (SELECT FROM item_checks WHERE booking_id = b.id)';
+
 // The door is known to have stayed shut only if the relay has watched it since the first unlock.
-const MAY_HAVE_REACHED_KIT = `b.door_opened_at IS NOT NULL
-  OR EXISTS (SELECT FROM item_checks WHERE booking_id = b.id)
+const MAY_HAVE_REACHED_KIT = `b.door_opened_at IS NOT NULL OR b.left_door_unwatched
+  OR ${KIT_CHECKED}
   OR (b.first_unlock_at IS NOT NULL
     AND (l.online_since <= b.first_unlock_at AND l.door_closed) IS NOT TRUE)`;
 
@@ -34,7 +36,7 @@ const COLUMNS = `b.id, b.user_id, b.locker_id, b.state, b.start_at, b.end_at, b.
   ARRAY(SELECT unnest(items) FROM reports WHERE booking_id = b.id) AS reported_items,
   json_build_object('brand', p.card_brand, 'last4', p.card_last4) AS card,
   ${REFUNDS_JSON} AS refunds, ${RECALL} AS recall, ${RETURNING} AS returning,
-  ${MAY_HAVE_REACHED_KIT} AS may_have_reached_kit,
+  ${MAY_HAVE_REACHED_KIT} AS may_have_reached_kit, ${KIT_CHECKED} AS kit_checked,
   NOT ${renterHasAnother(`state = 'returned'`)} AS first_rental,
   ${renterHasAnother(`closed_at IS NULL AND state = 'active'`)} AS another_board_out,
   ${LOCKER_JSON} AS locker, ${BEACH_JSON} AS beach`;

@@ -2,12 +2,21 @@
 import { TURNAROUND } from '../utils/slots.js';
 
 export function insertHold(tx, { userId, lockerId, slot, adults, children, priceCents, currency }) {
+  const { startAt, endAt } = slot.times;
   const freeAt = new Date(slot.end + TURNAROUND);
   return tx.row(
     `INSERT INTO bookings (user_id, locker_id, start_at, end_at, free_at, adults, children,
        price_cents, currency, weight_confirmed, state)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, true, 'held') RETURNING id`,
-    [userId, lockerId, slot.startAt, slot.endAt, freeAt, adults, children, priceCents, currency],
+    [userId, lockerId, startAt, endAt, freeAt, adults, children, priceCents, currency],
+  );
+}
+
+/** Nothing, if the hold is gone or started before `earliestStart`. */
+export function reserveHold(tx, id, earliestStart) {
+  return tx.row(
+    `UPDATE bookings SET state = 'reserved' WHERE id = $1 AND start_at >= $2 RETURNING id`,
+    [id, earliestStart],
   );
 }
 
@@ -24,7 +33,6 @@ const setting = (assignments) => {
   return (tx, id, ...values) => tx.rows(text, [id, ...values]);
 };
 
-export const markReserved = setting(`state = 'reserved'`);
 export const markActive = setting(`state = 'active', checked_in_at = $2`);
 export const markEnded = setting('state = $2, end_reason = $3, closed_at = $4');
 export const markTurnedAway = setting('turned_away = true, locker_failed = locker_failed OR $2');
@@ -37,17 +45,16 @@ export const markReturnCalledOff = setting('return_started_at = NULL');
 export const markRecallDelivered = setting('recall_delivered_at = $2');
 export const markRecallAcknowledged = setting('recall_acknowledged_at = $2');
 export const moveToLocker = setting(
-  'locker_id = $2, locker_failed = false, first_unlock_at = NULL, last_unlock_at = NULL',
+  `locker_id = $2, left_door_unwatched = $3, turned_away = turned_away OR start_at <= $4,
+   locker_failed = false, first_unlock_at = NULL, last_unlock_at = NULL`,
 );
 
-/** The spans, in milliseconds, that this locker and this renter are already spoken for. */
-export function takenSpans(db, { lockerId, userId }) {
-  return db.rows(
-    `SELECT round(date_part('epoch', start_at) * 1000) AS start,
-       round(date_part('epoch', end_at) * 1000) AS end,
-       locker_id = $1 AS on_locker, user_id = $2 AS own
-     FROM bookings WHERE closed_at IS NULL AND (locker_id = $1 OR user_id = $2)`,
-    [lockerId, userId],
+/** Those whose start has passed lost part of their window, so they can be no no-show. */
+export async function excuseWaitingRenters(tx, lockerId, now) {
+  await tx.rows(
+    `UPDATE bookings SET turned_away = true
+     WHERE locker_id = $1 AND closed_at IS NULL AND start_at <= $2`,
+    [lockerId, now],
   );
 }
 

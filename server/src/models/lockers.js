@@ -33,6 +33,19 @@ export async function lockerById(db, id) {
   return row && withServiceDetails(row);
 }
 
+/** A locker, its beach, and the spans in milliseconds that it or this renter is `taken` for. */
+export function lockerOffer(db, lockerId, userId) {
+  return db.row(
+    `SELECT ${LOCKER_JSON} AS locker, ${BEACH_JSON} AS beach, (
+       SELECT coalesce(json_agg(json_build_object(
+         'start', extract(epoch FROM start_at) * 1000, 'end', extract(epoch FROM end_at) * 1000,
+         'onLocker', locker_id = $1, 'own', user_id = $2)), '[]')
+       FROM bookings WHERE closed_at IS NULL AND (locker_id = $1 OR user_id = $2)) AS taken
+     FROM lockers l JOIN beaches h ON h.id = l.beach_id WHERE l.id = $1`,
+    [lockerId, userId],
+  );
+}
+
 export async function lockerByCode(db, code) {
   const row = await db.row(`${WITH_SERVICE_DETAILS} WHERE l.code = $1`, [code]);
   return row && withServiceDetails(row);

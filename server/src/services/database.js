@@ -32,8 +32,14 @@ function queriesOn(connection) {
   return { rows, row: async (text, values) => (await rows(text, values))[0] };
 }
 
+/** With the system's own keep-alive, a connection that dies silently would go unnoticed for hours. */
+export function connectionSettings(connectionString) {
+  const keepAlive = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+  return { connectionString, connectionTimeoutMillis: 10_000, ...keepAlive };
+}
+
 export function openDatabase(databaseUrl, logger) {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool(connectionSettings(databaseUrl));
   // Without both handlers, a PostgreSQL restart would end this process.
   const logLoss = (err) => logger.warn({ err }, 'database connection lost');
   pool.on('error', logLoss);

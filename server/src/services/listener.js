@@ -3,6 +3,7 @@ import { EventEmitter } from 'node:events';
 import pg from 'pg';
 
 import { CHANNEL } from '../models/notices.js';
+import { connectionSettings } from './database.js';
 
 const RETRY_AFTER = 500;
 
@@ -17,7 +18,7 @@ export function createListener(databaseUrl, logger) {
   let isClosed = false;
 
   async function listen() {
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    client = new pg.Client(connectionSettings(databaseUrl));
     client.on('error', (err) => logger.warn({ err }, 'listener connection lost'));
     client.on('notification', ({ payload }) => {
       const { topic, ...notice } = JSON.parse(payload);

@@ -11,7 +11,8 @@ const timetables = new LRUCache({ max: 200 });
 
 function slotFrom(start, hours, { timeZone }) {
   const end = start + hours * HOUR;
-  return { start, end, startAt: beachTime(start, timeZone), endAt: beachTime(end, timeZone) };
+  const times = { startAt: beachTime(start, timeZone), endAt: beachTime(end, timeZone) };
+  return { start, end, times };
 }
 
 export function slotStartingNow(beach, hours, now) {
@@ -20,9 +21,9 @@ export function slotStartingNow(beach, hours, now) {
 
 export function fitsOpeningHours({ opensAt, closesAt, timeZone }, slot) {
   if (opensAt === '00:00' && closesAt === '24:00') return true;
-  const date = calendarDateOf(slot.startAt);
+  const date = calendarDateOf(slot.times.startAt);
   const lastMoment = beachTime(slot.end - 1, timeZone);
-  return slot.startAt >= `${date}T${opensAt}` && lastMoment < `${date}T${closesAt}`;
+  return slot.times.startAt >= `${date}T${opensAt}` && lastMoment < `${date}T${closesAt}`;
 }
 
 /** The grid of a beach's week, as `[{date, slots}]`, before any booking is taken off. */
@@ -39,7 +40,7 @@ export function timetable(beach, hours, now) {
 
   const days = Array.from({ length: DAYS_ON_OFFER }, (_, index) => {
     const date = calendarDateOf(new Date(today + index * DAY).toISOString());
-    return { date, slots: slots.filter((slot) => calendarDateOf(slot.startAt) === date) };
+    return { date, slots: slots.filter((slot) => calendarDateOf(slot.times.startAt) === date) };
   });
   timetables.set(key, days);
   return days;
