@@ -39,7 +39,7 @@ module.exports = ({ assets = './assets' }) => ({
       foregroundImage: `${assets}/adaptive-icon.png`,
       monochromeImage: `${assets}/monochrome-icon.png`,
     },
-    permissions: ['POST_NOTIFICATIONS', 'VIBRATE'],
+    permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'VIBRATE'],
     blockedPermissions: [
       'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'android.permission.READ_EXTERNAL_STORAGE',

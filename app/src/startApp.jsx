@@ -26,7 +26,8 @@ export function startApp({ device, serverUrl }) {
   const session = createSession({ device, api, tokens, clock, tracker, serverData });
   const shell = createShell();
 
-  device.location.defineTask(tracker.receiveFixes);
+  // Android may end the app as soon as the task is done, which would cut an alarm short.
+  device.location.defineTask((fixes) => tracker.receiveFixes(fixes).then(device.alarm.finished));
   device.screen.watch(tracker.matchBooking);
   device.notifications.prepare({ alarm: t('channels.alarm'), notice: t('channels.notice') });
 

@@ -118,3 +118,9 @@ test('a missing paddle is reported, and a refund is asked for', async () => {
   expect(await text('€12 refund requested')).toBeOnTheScreen();
   expect(await world.openReports()).toMatchObject([{ items: ['paddle'] }]);
 });
+
+test('a renter who missed the kit check can go back to it', async () => {
+  await app.launchAfloat();
+  await tap('Check your kit');
+  expect(await text('Take your kit')).toBeOnTheScreen();
+});

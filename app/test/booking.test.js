@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { bodyOf } from '../../server/test/support/callers';
 import { TEST_CARDS } from '../../server/test/support/FakePaymentGateway';
+import { eventually } from '../../server/test/support/waiting';
 import { BEACH } from '../../server/test/support/World';
 import { freshApp } from './support/freshApp';
 import { button, choose, goTo, tap, text, tick, type } from './support/gestures';
@@ -190,4 +191,15 @@ test('a booking more than two hours ahead is cancelled, and its refund is follow
   await world.runJobs();
 
   expect(await text('€12 refunded')).toBeOnTheScreen();
+});
+
+test('walking away from the bank’s check frees the slot', async () => {
+  await reachConfirm();
+  await pay(TEST_CARDS.bankCheck);
+  await text('Confirm with your bank');
+  await tap('Close');
+  await tap('Back');
+
+  const isFree = async () => (await world.db.rows('SELECT id FROM bookings')).length === 0;
+  expect(await eventually(isFree)).toBe(true);
 });

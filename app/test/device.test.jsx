@@ -12,6 +12,9 @@ import { AppState, Platform, Vibration } from 'react-native';
 
 import { device } from '../src/device';
 
+// The alarm sets a timer for the length of its sound.
+jest.useFakeTimers();
+
 const { alarm, camera, location, MapCanvas, network, notifications, photos, secrets } = device;
 
 test.each([
@@ -123,6 +126,16 @@ test('the viewfinder passes on the text of a QR code', () => {
   expect(onScan).toHaveBeenCalledWith('K7M2QX');
 });
 
+test('a pin is named, and its picture is a prop on Android and a child on iOS', () => {
+  render(<MapCanvas pins={[{ lat: 1, lon: 2, image: 7, label: 'Locker 1' }]} />);
+  const { title, image, children } = screen.UNSAFE_getByType('Marker').props;
+  const picture = Platform.select({ android: image, ios: children?.props.source });
+  expect([title, picture]).toEqual(['Locker 1', 7]);
+});
+
 test('without a key there is a map on iOS only', () => {
-  expect(Boolean(MapCanvas)).toBe(Platform.OS === 'ios');
+  jest.isolateModules(() => {
+    require('expo-constants').default.expoConfig.extra.hasAndroidMapsKey = false;
+    expect(Boolean(require('../src/device/map').MapCanvas)).toBe(Platform.OS === 'ios');
+  });
 });

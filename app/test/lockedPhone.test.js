@@ -121,3 +121,22 @@ test('a rental that the operator has closed stops tracking at the next upload', 
   expect([app.phone.isTracking, app.phone.scheduled.size]).toEqual([false, 0]);
   expect(app.notifiedTitles()).toEqual(['Your rental has ended']);
 });
+
+test('a red flag arrives even when the phone has no position to send', async () => {
+  await world.setFlag('red');
+  await app.phone.tell('task', []);
+  expect(app.notifiedTitles()).toEqual(['Red flag: return to shore']);
+});
+
+test('the alarm still sounds after the phone’s clock is put an hour ahead', async () => {
+  app.phone.now = () => world.clock.now().getTime() + HOUR;
+  await app.paddleTo(100, 520);
+  expect(app.phone.alarms).toBe(1);
+});
+
+test('a reminder that the system holds back is shown by the fix before it, once', async () => {
+  world.clock.skip(43 * MINUTE);
+  await app.paddleTo(100, 100, 100, 100, 100);
+  expect(app.notifiedTitles()).toEqual(['15 minutes left']);
+  expect(app.phone.scheduled.has('endingSoon')).toBe(false);
+});

@@ -73,3 +73,10 @@ test('with notifications refused, On Water says so and the alarm still sounds', 
   await app.paddleTo(520);
   expect(app.phone.alarms).toBe(1);
 });
+
+test('on a phone that was never asked, On Water asks instead of pointing to Settings', async () => {
+  Object.assign(app.phone.permissions, { location: 'askable', background: 'askable' });
+  await app.launchAfloat();
+  await tap('Allow');
+  expect(await eventually(() => app.phone.isTracking)).toBe(true);
+});

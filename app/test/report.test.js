@@ -56,3 +56,15 @@ test('a camera that is refused is named, with a way to Settings', async () => {
   await tap('Take photo');
   expect(await button('Open Settings')).toBeOnTheScreen();
 });
+
+test('what is added after a lost reply is not lost', async () => {
+  app.link.beforeReply = () => Promise.reject(new Error('Lost'));
+  await tap('Send report');
+  await text('No connection — try again.');
+  app.link.beforeReply = () => {};
+  await type('What happened?', 'It is sinking');
+  await tap('Send report');
+
+  await text('Report sent. Thank you');
+  expect((await world.openReports())[0].text).toBe('It is sinking');
+});

@@ -27,7 +27,7 @@ export function StandInMap({ focus, pins, onPressPin, onRegionChange }) {
       </Svg>
       {pins.map((pin) => (
         <Pressable
-          key={pin.key}
+          key={pin.lockers[0].id}
           role="button"
           aria-label={pin.label}
           onPress={() => onPressPin(pin)}

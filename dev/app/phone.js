@@ -20,6 +20,9 @@ followPanel(host, (state) => {
 
 const location = {
   ...device.location,
+  // Expo Go has no background location, and throws when it is asked about it.
+  backgroundAccess: () => device.location.backgroundAccess().catch(() => 'denied'),
+  askForBackground: () => device.location.askForBackground().catch(() => {}),
   async watch(onFix) {
     const stop = await device.location.watch((fix) => usesOwnGps && onFix(fix));
     watchers.add(onFix);

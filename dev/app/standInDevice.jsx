@@ -40,7 +40,7 @@ export function standInDevice(phone) {
     secrets: onDisk('secrets/'),
     browser: { open: openPage, openBankCheck: openPage },
     camera: { ...permission('camera'), Viewfinder },
-    alarm: { sound: async () => void (phone.alarms += 1), silence() {} },
+    alarm: { sound: async () => void (phone.alarms += 1), async finished() {}, silence() {} },
     haptics: {
       success: async () => void phone.haptics.push('success'),
       warning: async () => void phone.haptics.push('warning'),

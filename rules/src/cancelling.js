@@ -16,6 +16,10 @@ export function isLockerAtFault(booking, now) {
   );
 }
 
+export function canClaimForKit(booking, now) {
+  return booking.state === 'active' && now - Date.parse(booking.checkedInAt) <= KIT_CLAIM_GRACE;
+}
+
 /** The ground on which the renter may now cancel for a full refund, or null. */
 export function cancelGround(booking, now) {
   if (booking.state === 'reserved') {
@@ -24,8 +28,7 @@ export function cancelGround(booking, now) {
     if (now <= Date.parse(freeCancelDeadline(booking))) return 'early';
   }
   if (booking.state === 'active') {
-    const isJustIn = now - Date.parse(booking.checkedInAt) <= KIT_CLAIM_GRACE;
-    if (isJustIn && isKitUnusable(booking.reportedItems)) return 'kit';
+    if (canClaimForKit(booking, now) && isKitUnusable(booking.reportedItems)) return 'kit';
     if (!booking.doorOpenedAt) return 'door_stuck';
   }
   return null;

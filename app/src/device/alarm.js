@@ -2,7 +2,9 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
 import { Vibration } from 'react-native';
 
+const SOUND_LASTS = 6000;
 let player;
+let playing = Promise.resolve();
 
 export const haptics = {
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
@@ -22,7 +24,10 @@ export const alarm = {
     player ??= createAudioPlayer(require('../../assets/alarm.wav'));
     await player.seekTo(0);
     player.play();
+    playing = new Promise((resolve) => setTimeout(resolve, SOUND_LASTS));
   },
+
+  finished: () => playing,
 
   silence() {
     Vibration.cancel();

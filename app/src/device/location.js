@@ -34,16 +34,17 @@ export const location = {
 
   /** Fixes while the app is on screen. Resolves with `stop`. */
   async watch(onFix) {
-    const options = { ...EVERY_FIX, timeInterval: 2000 };
+    // Declining Google's dialog about accuracy would fail the watch, though GPS alone works.
+    const options = { ...EVERY_FIX, timeInterval: 2000, mayShowUserSettingsDialog: false };
     const watcher = await Location.watchPositionAsync(options, (found) => onFix(toFix(found)));
     return () => watcher.remove();
   },
 
   /** Must be called as the app's entry module loads: the task can run with nothing mounted. */
   defineTask(onFixes) {
-    TaskManager.defineTask(TASK, async ({ data, error }) => {
-      if (!error) await onFixes(data.locations.map(toFix));
-    });
+    TaskManager.defineTask(TASK, ({ data, error }) =>
+      onFixes(error ? [] : data.locations.map(toFix)),
+    );
   },
 
   /** Android refuses this unless the app is on screen. */

@@ -1,17 +1,33 @@
 import Constants from 'expo-constants';
 import { useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Image, Platform, StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 
-// Apple's map centres a picture on its point, so a pin of 60 is lifted onto its tip.
-const TIP_OFFSET = { x: 0, y: -30 };
+const PIN_SIZE = { width: 60, height: 60 };
+
+function Pin({ pin, onPress }) {
+  // The title is the only name that reaches a screen reader.
+  const marker = {
+    coordinate: { latitude: pin.lat, longitude: pin.lon },
+    title: pin.label,
+    onPress,
+  };
+
+  // Android can clip a view inside a marker, and on iOS the `image` prop draws nothing.
+  if (Platform.OS === 'android') return <Marker {...marker} image={pin.image} />;
+  return (
+    <Marker {...marker} centerOffset={{ x: 0, y: -PIN_SIZE.height / 2 }}>
+      <Image source={pin.image} style={PIN_SIZE} />
+    </Marker>
+  );
+}
 
 function NativeMap({ focus, pins, showsUser, animated, onPressPin, onRegionChange }) {
   const map = useRef(null);
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (isReady) map.current.animateToRegion(focus, animated ? 400 : 1);
+    if (isReady) map.current.animateToRegion(focus, animated ? 400 : 0);
   }, [focus, animated, isReady]);
 
   return (
@@ -27,17 +43,9 @@ function NativeMap({ focus, pins, showsUser, animated, onPressPin, onRegionChang
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={(region) => onRegionChange(region)}>
-      {pins.map((pin) => (
-        <Marker
-          key={pin.key}
-          coordinate={{ latitude: pin.lat, longitude: pin.lon }}
-          image={pin.image}
-          centerOffset={TIP_OFFSET}
-          tracksViewChanges={false}
-          accessibilityRole="button"
-          accessibilityLabel={pin.label}
-          onPress={() => onPressPin(pin)}
-        />
+      {pins.map((pin, index) => (
+        // By index, because Android's map loses track of a marker that is added in mid-list.
+        <Pin key={index} pin={pin} onPress={() => onPressPin(pin)} />
       ))}
     </MapView>
   );

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from './useServices';
 
@@ -45,6 +45,12 @@ export function useCheckout({ onBooked, onRefused }) {
     const timer = setInterval(() => ask(look), LOOK_AGAIN_AFTER);
     return () => clearInterval(timer);
   }, [api, ask, pending, isAsking]);
+
+  // Left behind, the hidden hold would keep this renter from booking again until it expires.
+  const abandonIfPending = useEffectEvent(() => {
+    if (pending) api.checkout.abandon(requestId).catch(() => {});
+  });
+  useEffect(() => () => abandonIfPending(), []);
 
   return {
     pending,

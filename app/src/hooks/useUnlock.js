@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { freshPosition } from '../tracking/freshPosition';
-import { readPermissions } from './usePermissions';
+import { askForPermissions, readPermissions } from './usePermissions';
 import { useServices } from './useServices';
 
 const TIME_TO_ARRIVE = 15 * SECOND;
@@ -30,12 +30,7 @@ export function useUnlock({ booking, purpose, request }) {
 
   async function askPermissions() {
     setStep({ name: 'locating' });
-    await device.location.ask();
-    await device.notifications.ask();
-    await device.camera.ask();
-    // Last, because Android leaves the app for its own settings page to ask this.
-    if ((await device.location.access()) === 'granted') await device.location.askForBackground();
-    await serverData.refetch('permissions');
+    await askForPermissions(services);
     await locate();
   }
 

@@ -15,7 +15,12 @@ export function createSession({ device, api, tokens, clock, tracker, serverData 
 
   /** Asks nothing of the server, so starting offline never signs anyone out. */
   async function restore() {
-    const [token] = await Promise.all([tokens.read(), serverData.restore(), tracker.ready]);
+    // A secret that the phone can no longer decrypt is as good as none.
+    const [token] = await Promise.all([
+      tokens.read().catch(() => null),
+      serverData.restore(),
+      tracker.ready,
+    ]);
     if (token) hold(token);
     else await lapse();
   }

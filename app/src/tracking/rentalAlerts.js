@@ -1,8 +1,12 @@
-import { compassPointTo, MINUTE } from '@paddlehatch/rules';
+import { compassPointTo, MINUTE, SECOND } from '@paddlehatch/rules';
 
 const REMINDERS = { endingSoon: -15 * MINUTE, overdue: 15 * MINUTE };
+const REMINDER_LEAD = 45 * SECOND;
 const SILENCE_ALLOWED = 3 * MINUTE;
 const IDS = ['warning', 'alarm', 'recall', 'comeIn', 'stopped', ...Object.keys(REMINDERS)];
+
+const remindersFor = (endAt) =>
+  Object.entries(REMINDERS).map(([id, fromEnd]) => ({ id, at: Date.parse(endAt) + fromEnd }));
 
 /** Everything that the phone says by itself during a rental. None of it needs a connection. */
 export function createRentalAlerts({ device, clock, t }) {
@@ -15,6 +19,11 @@ export function createRentalAlerts({ device, clock, t }) {
     const title = t(`notifications.${id}.title`);
     const body = t(`notifications.${id}.body`, values);
     return notifications.show({ id, title, body, urgency, opens, at: at && clock.toPhone(at) });
+  }
+
+  async function replace(id, notification) {
+    await notifications.withdraw(id);
+    await notify(id, notification);
   }
 
   function sound(id, values) {
@@ -37,14 +46,23 @@ export function createRentalAlerts({ device, clock, t }) {
     },
 
     remindOfEnd({ endAt }) {
-      const ahead = Object.entries(REMINDERS)
-        .map(([id, fromEnd]) => ({ id, at: Date.parse(endAt) + fromEnd }))
-        .filter(({ at }) => at > clock.now());
+      const ahead = remindersFor(endAt).filter(({ at }) => at - REMINDER_LEAD > clock.now());
       return all(...ahead.map(({ id, at }) => notify(id, { values: { endAt }, at })));
     },
 
+    /** Android may hold a scheduled reminder back, so a fix just before its time shows it itself. */
+    remindIfDue({ endAt }, { lastFixAt, fixAt }) {
+      const isJustAhead = (at) =>
+        lastFixAt < at - REMINDER_LEAD && at - REMINDER_LEAD <= fixAt && fixAt < at;
+      const due = remindersFor(endAt).filter(({ at }) => isJustAhead(at));
+      return all(...due.map(({ id }) => replace(id, { values: { endAt } })));
+    },
+
     /** The system shows this unless another fix comes in time, even if the app is dead by then. */
-    expectNextFix: () => all(notify('stopped', { at: clock.now() + SILENCE_ALLOWED })),
+    expectNextFix(isGuarded) {
+      const urgency = isGuarded ? 'alarm' : 'notice';
+      return all(replace('stopped', { urgency, at: clock.now() + SILENCE_ALLOWED }));
+    },
 
     ended: (bookingId) =>
       all(notify('ended', { opens: { screen: 'BookingDetail', params: { bookingId } } })),

@@ -1,15 +1,11 @@
-import { advanceRange, hasEnded, RANGE_AT_LOCKER, SECOND } from '@paddlehatch/rules';
+import { hasEnded, MINUTE, RANGE_AT_LOCKER } from '@paddlehatch/rules';
 
 import { createLocationFeed } from './locationFeed';
 import { createPositionQueue } from './positionQueue';
 import { createRecall } from './recall';
 import { createRentalAlerts } from './rentalAlerts';
 import { createSavedState } from './savedState';
-
-// iOS sends a fix every second. Android's come every 30 s, and sometimes a little early.
-const SAMPLE_EVERY = 28 * SECOND;
-const CLOCK_TOLERANCE = 5 * SECOND;
-const TRAIL_LENGTH = 40;
+import { takeFix } from './takeFix';
 
 const NO_RENTAL = {
   booking: null,
@@ -33,6 +29,7 @@ export function createTracker({ device, api, clock, t }) {
   const recall = createRecall({ rental, alerts, api, clock });
   const ready = Promise.all([rental.loaded, queue.loaded, clock.loaded]);
   let matching = ready;
+  let calledServerAt = 0;
 
   /** The one place where tracking and reminders are brought in line with the booking. */
   function matchBooking() {
@@ -48,7 +45,7 @@ export function createTracker({ device, api, clock, t }) {
     }
     await alerts.remindOfEnd(booking);
     const isGuarded = await feed.start(wasGuarded);
-    if (wasGuarded === null) await alerts.expectNextFix();
+    if (wasGuarded === null) await alerts.expectNextFix(isGuarded);
     await rental.change({ isGuarded });
   }
 
@@ -96,39 +93,24 @@ export function createTracker({ device, api, clock, t }) {
     if (!rental.get().booking) return matchBooking();
 
     const corrected = fixes.map((fix) => ({ ...fix, at: clock.fromPhone(fix.at) }));
-    const sampled = await Promise.all(corrected.map(takeFix));
-    if (!sampled.includes(true)) return;
+    const kept = await Promise.all(
+      corrected.map((fix) => takeFix({ rental, alerts, queue, clock }, fix)),
+    );
+    const isSampled = kept.includes(true);
+    if (!isSampled && clock.now() - calledServerAt < MINUTE) return;
+    calledServerAt = clock.now();
+
     // Location may have been switched back on without the app leaving the screen.
     if (!rental.get().isGuarded) await matchBooking();
     await recall.announce();
-    await queue.upload();
+    await (isSampled ? queue.upload() : askForNews());
   }
 
-  /** Resolves with whether the fix was kept as a sample. */
-  async function takeFix(fix) {
-    const { booking, range: before, trail } = rental.get();
-    // The system may begin with a fix that it remembers from the way to the beach.
-    if (fix.at < Date.parse(booking.checkedInAt) - CLOCK_TOLERANCE) return false;
-
-    const { maxDistanceM } = booking.beach;
-    const { range, alert } = advanceRange(before, fix, { locker: booking.locker, maxDistanceM });
-    const isDue = fix.at - (trail.at(-1)?.at ?? 0) >= SAMPLE_EVERY;
-    if (range.fix === before.fix || !(alert || isDue)) {
-      await rental.change({ range });
-      return false;
-    }
-
-    await Promise.all([
-      alert && alerts.range(alert, range.fix, booking),
-      rental.change({
-        range,
-        trail: [...trail, fix].slice(-TRAIL_LENGTH),
-        ...(alert === 'alarm' && { isHeadingBack: false }),
-      }),
-      queue.add(booking.id, fix),
-      alerts.expectNextFix(),
-    ]);
-    return true;
+  /** A red flag must get through even when there is no position to send. */
+  async function askForNews() {
+    const id = rental.get().booking?.id;
+    const reply = id && (await api.bookings.sendPositions(id, []).catch(() => null));
+    if (reply) await hearUploadReply(id, reply);
   }
 
   async function headBack() {

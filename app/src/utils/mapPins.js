@@ -26,8 +26,7 @@ export function pinsIn(index, region, screenWidth) {
     const points = feature.properties.cluster ? index.getLeaves(feature.id, Infinity) : [feature];
     const lockers = points.map((point) => point.properties.locker);
     const [lon, lat] = feature.geometry.coordinates;
-    const picture = pictureFor(lockers);
-    return { key: `${lockers[0].id} ${lockers.length} ${picture}`, lat, lon, lockers, picture };
+    return { lat, lon, lockers, picture: pictureFor(lockers) };
   });
 }
 

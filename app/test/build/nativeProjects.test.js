@@ -37,6 +37,7 @@ test('Android asks for background location, the camera and notifications, and li
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
     // Taking a photo needs this on Android 9 and older.
     'WRITE_EXTERNAL_STORAGE',

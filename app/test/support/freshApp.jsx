@@ -48,7 +48,7 @@ export function freshApp(options) {
       const booking = await world.goOut();
       await app.launchAs(world.renter);
       app.phone.tapNotification(await eventually(() => app.phone.scheduled.get('stopped')));
-      await text('from the locker');
+      await text('500 m limit');
       return booking;
     },
 

@@ -10,7 +10,7 @@ jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Ma
 
 jest.mock('expo-constants', () => ({
   __esModule: true,
-  default: { expoConfig: { extra: { serverUrl: 'set by the test', hasAndroidMapsKey: false } } },
+  default: { expoConfig: { extra: { serverUrl: 'set by the test', hasAndroidMapsKey: true } } },
 }));
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));

@@ -37,7 +37,8 @@ export async function raiseTimedAlerts({ db, clock }) {
 
   for (const alert of due) {
     const rental = alert.bookingId && (await rentalById(db, alert.bookingId));
-    const details = rental?.lastPosition && { position: rental.lastPosition };
+    const position = rental?.state === 'active' && rental.lastPosition;
+    const details = position ? { position } : {};
     await db.transaction((tx) => raiseAlert(tx, { ...alert, details }, now));
   }
 }

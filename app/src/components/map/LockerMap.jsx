@@ -1,4 +1,5 @@
 import { placeText } from '@paddlehatch/rules';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -31,7 +32,12 @@ export function LockerMap({ lockers, focus, showsUser, onFocus, onChoose }) {
   const [region, setRegion] = useState(focus);
   const [sideBySide, setSideBySide] = useState(null);
 
-  const index = useMemo(() => indexLockers(lockers), [lockers]);
+  // Android's map ignores the removal of a pin while another screen covers it.
+  const isFocused = useIsFocused();
+  const [drawn, setDrawn] = useState(lockers);
+  if (isFocused && drawn !== lockers) setDrawn(lockers);
+
+  const index = useMemo(() => indexLockers(drawn), [drawn]);
   const pins = pinsIn(index, region, width).map((pin) => ({
     ...pin,
     image: pinImages[pin.picture],

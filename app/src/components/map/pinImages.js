@@ -1,4 +1,4 @@
-// Pictures, because views inside markers get clipped on Android. `npm run artwork` draws them.
+// `npm run artwork` draws these.
 export const pinImages = {
   beaches: require('../../../assets/pins/beaches.png'),
   'locker-free-green': require('../../../assets/pins/locker-free-green.png'),

@@ -1,24 +1,38 @@
 import { isWeakFix, MINUTE } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
-import { usePermissions } from '../../hooks/usePermissions';
+import { askForPermissions, usePermissions } from '../../hooks/usePermissions';
 import { useRental, useServices, useShell } from '../../hooks/useServices';
 import { useTimed } from '../../hooks/useTimed';
+import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { SettingsButton } from '../SettingsButton';
 
 /** Whatever weakens the phone's watch over the renter. */
 export function GuardNotices() {
   const { t } = useTranslation();
-  const { tracker } = useServices();
+  const services = useServices();
   const permissions = usePermissions();
   const isGuarded = useRental((rental) => rental.isGuarded);
   const isOnline = useShell((shell) => shell.isOnline);
   const isWeak = useTimed((now) => {
-    const { fix } = tracker.store.getState().range;
+    const { fix } = services.tracker.store.getState().range;
     return Boolean(fix) && (isWeakFix(fix) || now - fix.at > 2 * MINUTE);
   });
   if (!permissions) return null;
+
+  // Settings has no row for a permission that was never asked for, as after a reinstall.
+  const wayToAllow = (access) =>
+    access === 'askable' ? (
+      <Button
+        variant="outline"
+        label={t('permissions.allow')}
+        onPress={() => askForPermissions(services)}
+      />
+    ) : (
+      <SettingsButton />
+    );
+  const canLocate = permissions.location === 'granted';
 
   return (
     <>
@@ -27,13 +41,13 @@ export function GuardNotices() {
           tone="red"
           icon="map-marker-off-outline"
           title={t('water.controlOff')}
-          body={t(permissions.location === 'granted' ? 'water.onlyOnScreen' : 'water.noLocation')}>
-          <SettingsButton />
+          body={t(canLocate ? 'water.onlyOnScreen' : 'water.noLocation')}>
+          {wayToAllow(canLocate ? permissions.background : permissions.location)}
         </Notice>
       )}
       {permissions.notifications !== 'granted' && (
         <Notice icon="bell-off-outline" title={t('water.muted')} body={t('water.mutedDetail')}>
-          <SettingsButton />
+          {wayToAllow(permissions.notifications)}
         </Notice>
       )}
       {isWeak && (

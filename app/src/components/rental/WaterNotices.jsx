@@ -9,6 +9,7 @@ import { Notice } from '../Notice';
 import { WeatherWarnings } from '../WeatherWarnings';
 import { GuardNotices } from './GuardNotices';
 import { KeepPaddlingButton } from './KeepPaddlingButton';
+import { KitCheckButton } from './KitCheckButton';
 
 export function WaterNotices({ booking }) {
   const { t } = useTranslation();
@@ -41,6 +42,7 @@ export function WaterNotices({ booking }) {
         </Notice>
       )}
       <GuardNotices />
+      <KitCheckButton booking={booking} />
       <WeatherWarnings beach={booking.beach} />
     </>
   );

@@ -10,6 +10,7 @@ import { FailureNotice } from '../../components/FailureNotice';
 import { Notice } from '../../components/Notice';
 import { NotLoadedScreen } from '../../components/NotLoadedScreen';
 import { PaymentCard } from '../../components/PaymentCard';
+import { KitCheckButton } from '../../components/rental/KitCheckButton';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { WeatherWarnings } from '../../components/WeatherWarnings';
@@ -40,6 +41,7 @@ export function BookingDetailScreen({ route }) {
           body={t(`booking.endings.${endReason}`)}
         />
       )}
+      <KitCheckButton booking={booking} />
       <ObstacleNotice booking={booking} />
       {booking.state === 'reserved' && (
         <>

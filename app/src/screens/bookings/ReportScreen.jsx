@@ -1,6 +1,5 @@
 import { REPORT_CATEGORIES, reportFields } from '@paddlehatch/rules';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -12,6 +11,7 @@ import { CategoryField } from '../../components/report/CategoryField';
 import { PhotoField } from '../../components/report/PhotoField';
 import { ReportTextField } from '../../components/report/ReportTextField';
 import { useBooking } from '../../hooks/useBookings';
+import { useRequestId } from '../../hooks/useRequestId';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 
@@ -21,16 +21,16 @@ const schema = z.object({ ...reportFields, photo: z.object({ base64: z.string() 
 export function ReportScreen({ route }) {
   const { bookingId, category = null, item } = route.params;
   const { t } = useTranslation();
-  const { api, device, serverData, shell } = useServices();
+  const { api, serverData, shell } = useServices();
   const { data: booking } = useBooking(bookingId);
-  const [requestId] = useState(device.system.newId);
+  const requestIdFor = useRequestId();
 
   const form = useSchemaForm(schema, { category, text: '', photo: null });
   const send = useMutation({
     mutationFn: ({ photo, ...report }) =>
       api.bookings.report({
         ...report,
-        requestId,
+        requestId: requestIdFor([report, photo]),
         bookingId,
         items: item ? [item] : [],
         photo: photo?.base64,

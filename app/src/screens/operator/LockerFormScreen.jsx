@@ -5,8 +5,9 @@ import { z } from 'zod';
 
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
-import { RelayAddressSheet } from '../../components/operator/RelayAddressSheet';
+import { RelayAddress } from '../../components/operator/RelayAddress';
 import { SiteFields, siteValues } from '../../components/operator/SiteFields';
+import { Sheet } from '../../components/Sheet';
 import { useOperatorAction } from '../../hooks/useOperator';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
@@ -22,6 +23,7 @@ export function LockerFormScreen({ route }) {
   );
 
   const relayUrl = !hasSeenAddress && save.data?.relayUrl;
+  const dismiss = () => setHasSeenAddress(true);
   return (
     <FormScreen
       title={t(locker ? 'lockers.edit' : 'lockers.add')}
@@ -31,7 +33,9 @@ export function LockerFormScreen({ route }) {
       <SiteFields form={form} />
       <Notice tone="navy" icon="information-outline" body={t('lockers.positionMatters')} />
       {relayUrl && (
-        <RelayAddressSheet relayUrl={relayUrl} onClose={() => setHasSeenAddress(true)} />
+        <Sheet title={t('lockers.relayAddress')} onClose={dismiss}>
+          <RelayAddress relayUrl={relayUrl} onDone={dismiss} />
+        </Sheet>
       )}
     </FormScreen>
   );

@@ -9,8 +9,8 @@ import { FactRow } from '../../components/FactRow';
 import { NotLoadedScreen } from '../../components/NotLoadedScreen';
 import { HistoryCard } from '../../components/operator/HistoryCard';
 import { LockerStatusCard } from '../../components/operator/LockerStatusCard';
+import { NewAddressSheet } from '../../components/operator/NewAddressSheet';
 import { OpenRentalRows } from '../../components/operator/OpenRentalRows';
-import { RelayAddressSheet } from '../../components/operator/RelayAddressSheet';
 import { Screen } from '../../components/Screen';
 import { useOperatorAction, useOperatorRecord } from '../../hooks/useOperator';
 import { useServices } from '../../hooks/useServices';
@@ -23,10 +23,6 @@ export function LockerScreen({ navigation, route }) {
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
 
-  const replace = useOperatorAction(
-    (operator) => operator.replaceRelayUrl(id),
-    () => setSheet('address'),
-  );
   const open = useOperatorAction(
     (operator) => operator.openLocker(id),
     () => {
@@ -84,19 +80,7 @@ export function LockerScreen({ navigation, route }) {
           onClose={closeSheet}
         />
       )}
-      {sheet === 'replace' && (
-        <ConfirmSheet
-          title={t('lockers.replace')}
-          body={t('lockers.replaceDetail')}
-          label={t('lockers.replaceConfirm')}
-          variant="danger"
-          action={replace}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet === 'address' && replace.data && (
-        <RelayAddressSheet relayUrl={replace.data.relayUrl} onClose={closeSheet} />
-      )}
+      {sheet === 'replace' && <NewAddressSheet lockerId={id} onClose={closeSheet} />}
     </Screen>
   );
 }

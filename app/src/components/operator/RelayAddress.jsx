@@ -4,15 +4,11 @@ import { Share } from 'react-native';
 import { Button } from '../Button';
 import { Copy } from '../Copy';
 import { Notice } from '../Notice';
-import { Sheet } from '../Sheet';
 
-export function RelayAddressSheet({ relayUrl, onClose }) {
+export function RelayAddress({ relayUrl, onDone }) {
   const { t } = useTranslation();
   return (
-    <Sheet
-      title={t('lockers.relayAddress')}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}>
+    <>
       <Copy>{t('lockers.relayAddressDetail')}</Copy>
       <Copy variant="strong" selectable>
         {relayUrl}
@@ -24,6 +20,7 @@ export function RelayAddressSheet({ relayUrl, onClose }) {
         label={t('lockers.copy')}
         onPress={() => Share.share({ message: relayUrl })}
       />
-    </Sheet>
+      <Button label={t('common.done')} onPress={onDone} />
+    </>
   );
 }

@@ -1,0 +1,23 @@
+import { canClaimForKit } from '@paddlehatch/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useTimed } from '../../hooks/useTimed';
+import { Button } from '../Button';
+
+/** The way back to the kit check for a renter who missed it, while a claim is still possible. */
+export function KitCheckButton({ booking }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isInTime = useTimed((now) => canClaimForKit(booking, now));
+  if (booking.kitChecked || !isInTime) return null;
+
+  return (
+    <Button
+      variant="outline"
+      icon="clipboard-check-outline"
+      label={t('collect.resume')}
+      onPress={() => navigation.navigate('Collect', { bookingId: booking.id })}
+    />
+  );
+}
