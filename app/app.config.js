@@ -14,6 +14,7 @@ const permissionTexts = ({ systemPrompts }) => ({
   },
 });
 
+// dev/app is a second Expo project with this same config, so it says where the assets are.
 module.exports = ({ assets = './assets' }) => ({
   name: 'Paddlehatch',
   slug: 'paddlehatch',

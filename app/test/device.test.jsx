@@ -119,6 +119,17 @@ test('a system prompt over the app is not the screen going off', () => {
   expect(onChange.mock.calls).toEqual([[false], [true]]);
 });
 
+test('the link that started the app is passed on', async () => {
+  expect(await new Promise(device.system.watchLinks)).toBe('paddlehatch://l/K7M2QX');
+});
+
+test('a phone with no region still gives its languages', () => {
+  expect(device.system.preferences()).toMatchObject({
+    languages: ['de', 'en-GB'],
+    region: undefined,
+  });
+});
+
 test('the viewfinder passes on the text of a QR code', () => {
   const onScan = jest.fn();
   render(<camera.Viewfinder torch onScan={onScan} />);

@@ -11,7 +11,7 @@ const SAFE_CONFIG = {
 };
 
 /** What the locker does with an unlock. */
-export const BEHAVIOURS = {
+const BEHAVIOURS = {
   working: { answers: true, opens: true },
   lagging: { answers: true, opens: true, after: LAG },
   jammed: { answers: true, opens: false },

@@ -10,7 +10,11 @@ export function currencyDecimals(currency) {
 }
 
 export function rentalPrice(beach, hours) {
-  return beach.hourlyRateCents * hours;
+  return { amountCents: beach.hourlyRateCents * hours, currency: beach.currency };
+}
+
+export function priceOf({ priceCents, currency }) {
+  return { amountCents: priceCents, currency };
 }
 
 /** The share of the price for the time that was left at `stoppedAt`. */

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '../theme';
-import { Copy } from './Copy';
+import { Headline } from './Headline';
 
 /** The dark head of a screen. Give the Frame the same `heroColor`. */
 export function Hero({ eyebrow, title, end, color = colors.navy, children }) {
@@ -10,12 +10,7 @@ export function Hero({ eyebrow, title, end, color = colors.navy, children }) {
       {title && (
         <View style={styles.top}>
           <View style={styles.titles}>
-            <Copy variant="capitals" color={colors.orange}>
-              {eyebrow}
-            </Copy>
-            <Copy variant="title" color={colors.white}>
-              {title}
-            </Copy>
+            <Headline eyebrow={eyebrow} title={title} />
           </View>
           {end}
         </View>

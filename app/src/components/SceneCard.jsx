@@ -3,17 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../theme';
 import { Copy } from './Copy';
 import { BeachDrawing } from './drawings/BeachDrawing';
+import { Headline } from './Headline';
 
 export function SceneCard({ eyebrow, title, detail, door }) {
   return (
     <View style={styles.card}>
       <View style={styles.words}>
-        <Copy variant="capitals" color={colors.orange}>
-          {eyebrow}
-        </Copy>
-        <Copy variant="title" color={colors.white}>
-          {title}
-        </Copy>
+        <Headline eyebrow={eyebrow} title={title} />
         <Copy variant="small" color={colors.mist}>
           {detail}
         </Copy>

@@ -48,10 +48,6 @@ export function dotted(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
-export function priceOf({ priceCents, currency }) {
-  return { amountCents: priceCents, currency };
-}
-
 /** A failed call's message is written for people. Any other error's is not. */
 export function failureText(t, error) {
   return 'isRefusal' in error ? error.message : t('common.wentWrong');

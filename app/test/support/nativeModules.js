@@ -52,6 +52,14 @@ jest.mock('expo-audio', () => {
   return { setAudioModeAsync: jest.fn(), createAudioPlayer: () => player };
 });
 
+jest.mock('expo-linking', () => ({
+  getInitialURL: async () => 'paddlehatch://l/K7M2QX',
+  addEventListener: jest.fn(),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'de', regionCode: null }, { languageTag: 'en-GB' }],
+  getCalendars: () => [{ timeZone: 'Europe/Berlin' }],
+}));
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => {

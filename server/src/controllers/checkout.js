@@ -53,7 +53,7 @@ async function holdSlot(tx, { order, renter, now }) {
   enforce(slotRefusal(slot, offer));
 
   const { id: beachId, currency } = offer.beach;
-  const price = { amountCents: rentalPrice(offer.beach, order.hours), currency };
+  const price = rentalPrice(offer.beach, order.hours);
   if (order.priceCents !== price.amountCents || (order.currency ?? currency) !== currency) {
     throw new Refusal('price_changed', { price });
   }

@@ -18,7 +18,8 @@ const KINDS_BY_URGENCY = [
 ];
 
 const ALERTS = `SELECT a.id, a.kind, a.beach_id, a.locker_id, a.booking_id, a.details, a.created_at,
-    h.name AS beach_name, h.time_zone, (SELECT name FROM lockers WHERE id = a.locker_id) AS locker_name,
+    h.name AS beach_name, h.time_zone,
+    (SELECT name FROM lockers WHERE id = a.locker_id) AS locker_name,
     (SELECT ${RENTER_JSON} FROM bookings b JOIN users u ON u.id = b.user_id
      WHERE b.id = a.booking_id) AS renter
   FROM alerts a JOIN beaches h ON h.id = a.beach_id`;

@@ -5,7 +5,7 @@ export const REFUNDS_JSON = `(
   ) ORDER BY created_at), '[]') FROM refunds WHERE payment_id = p.id)`;
 
 const WITH_PAYMENT = `r.id, r.payment_id, r.amount_cents, r.reason, r.status, r.gateway_id,
-  r.failures, r.created_at, p.user_id, p.booking_id, p.beach_id, p.currency,
+  p.user_id, p.booking_id, p.beach_id, p.currency,
   json_build_object('brand', p.card_brand, 'last4', p.card_last4) AS card`;
 
 /** Nothing, if the id is taken. */
@@ -37,7 +37,8 @@ export function moveRefund(tx, id, { from, to }) {
 /** Takes due refunds for this process. Each comes due again after 1 to 60 minutes. */
 export function claimDueRefunds(db, now) {
   return db.rows(
-    `UPDATE refunds r SET due_at = $1::timestamptz + least(2 ^ least(failures, 6), 60) * interval '1 min'
+    `UPDATE refunds r
+     SET due_at = $1::timestamptz + least(2 ^ least(failures, 6), 60) * interval '1 min'
      FROM payments p WHERE p.id = r.payment_id AND r.id = ANY (ARRAY(
        SELECT id FROM refunds WHERE status = 'pending' AND due_at <= $1
        ORDER BY due_at LIMIT 50 FOR NO KEY UPDATE SKIP LOCKED))

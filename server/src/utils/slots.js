@@ -47,7 +47,7 @@ export function timetable(beach, hours, now) {
 }
 
 /** `taken` holds the open bookings of the locker (`onLocker`) and of the renter (`own`). */
-export function clashRefusal(slot, taken) {
+function clashRefusal(slot, taken) {
   const within = (gap, other) => slot.start < other.end + gap && other.start < slot.end + gap;
   if (taken.some((other) => other.own && within(0, other))) return { code: 'own_overlap' };
   const isTaken = taken.some((other) => other.onLocker && within(TURNAROUND, other));

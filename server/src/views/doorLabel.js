@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 
+import { phoneText } from '@paddlehatch/rules';
 import QRCode from 'qrcode';
 
 import { BRAND, MARK } from './brand.js';
@@ -44,7 +45,8 @@ export async function doorLabel(locker, link) {
   const centred = { align: 'center', color: BRAND.ink };
   line(inBoth('label.scan'), { ...centred, y: 302, size: 11, font: REGULAR });
   line(locker.code, { ...centred, y: 324, size: 34, characterSpacing: 5 });
-  line(`${inBoth('label.help')}: ${locker.beach.operatorPhone}`, { ...centred, y: 382, size: 12 });
+  const phone = phoneText(locker.beach.operatorPhone);
+  line(`${inBoth('label.help')}: ${phone}`, { ...centred, y: 382, size: 12 });
 
   page.end();
   return buffer(page);

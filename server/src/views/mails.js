@@ -1,4 +1,12 @@
-import { alertText, cardText, checkInWindow, moneyText, placeText } from '@paddlehatch/rules';
+import {
+  alertText,
+  cardText,
+  checkInWindow,
+  moneyText,
+  phoneText,
+  placeText,
+  priceOf,
+} from '@paddlehatch/rules';
 
 import { letterHtml, letterText } from './letter.js';
 import { translatorFor } from './translate.js';
@@ -26,10 +34,10 @@ export const receiptMail = mail((t, booking, locale) => ({
   paragraphs: [t('mail.receipt.body', checkInWindow(booking)), t('mail.receipt.cancelling')],
   facts: [
     ...whereAndWhen(t, booking),
-    [t('mail.paid'), moneyText({ ...booking, amountCents: booking.priceCents }, locale)],
+    [t('mail.paid'), moneyText(priceOf(booking), locale)],
     [t('mail.card'), cardText(booking.card)],
     [t('mail.reference'), booking.paymentId],
-    [t('mail.help'), booking.beach.operatorPhone],
+    [t('mail.help'), phoneText(booking.beach.operatorPhone)],
   ],
 }));
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTimed } from '../../hooks/useTimed';
 import { Button } from '../Button';
-import { Copy } from '../Copy';
+import { GuardedButton } from '../GuardedButton';
 
 /** The main action of Booking Detail. */
 export function BookingAction({ booking }) {
@@ -20,19 +20,12 @@ export function BookingAction({ booking }) {
 
   if (booking.state === 'reserved') {
     return (
-      <>
-        {obstacle && (
-          <Copy variant="small" centered>
-            {obstacle}
-          </Copy>
-        )}
-        <Button
-          icon="lock-open-variant-outline"
-          label={t('booking.open')}
-          disabled={Boolean(obstacle)}
-          onPress={() => unlock('checkIn')}
-        />
-      </>
+      <GuardedButton
+        icon="lock-open-variant-outline"
+        label={t('booking.open')}
+        obstacle={obstacle}
+        onPress={() => unlock('checkIn')}
+      />
     );
   }
   if (booking.state === 'active') {

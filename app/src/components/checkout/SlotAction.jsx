@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Button } from '../Button';
 import { Copy } from '../Copy';
+import { GuardedButton } from '../GuardedButton';
 import { Row } from '../Row';
 
 function obstacleOf({ locker, slot, isOffline }) {
@@ -20,18 +21,9 @@ export function SlotAction({ locker, choice, isOffline }) {
   const { slot, hours, query } = choice;
 
   const obstacle = obstacleOf({ locker, slot, isOffline });
-  if (obstacle) {
-    return (
-      <>
-        <Copy variant="small" centered>
-          {t(obstacle)}
-        </Copy>
-        <Button label={t('locker.book')} disabled />
-      </>
-    );
-  }
+  if (obstacle) return <GuardedButton label={t('locker.book')} obstacle={t(obstacle)} />;
 
-  const price = { amountCents: rentalPrice(locker.beach, hours), currency: locker.beach.currency };
+  const price = rentalPrice(locker.beach, hours);
   return (
     <Row>
       <View accessible style={styles.summary}>

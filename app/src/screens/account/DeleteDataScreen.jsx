@@ -3,11 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Copy } from '../../components/Copy';
 import { FactRow } from '../../components/FactRow';
+import { GuardedButton } from '../../components/GuardedButton';
 import { Screen } from '../../components/Screen';
 import { useBookingList } from '../../hooks/useBookings';
 import { useRental, useServices } from '../../hooks/useServices';
@@ -21,19 +21,12 @@ export function DeleteDataScreen() {
   const remove = useMutation({ mutationFn: session.deleteAccount });
 
   const footer = (
-    <>
-      {isAfloat && (
-        <Copy variant="small" centered>
-          {t('refusals.board_out')}
-        </Copy>
-      )}
-      <Button
-        variant="danger"
-        label={t('deletion.title')}
-        disabled={isAfloat}
-        onPress={() => setIsConfirming(true)}
-      />
-    </>
+    <GuardedButton
+      variant="danger"
+      label={t('deletion.title')}
+      obstacle={isAfloat && t('refusals.board_out')}
+      onPress={() => setIsConfirming(true)}
+    />
   );
   return (
     <Screen title={t('deletion.title')} footer={footer}>

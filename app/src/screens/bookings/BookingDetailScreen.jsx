@@ -1,3 +1,4 @@
+import { priceOf } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
 import { BookingAction } from '../../components/bookings/BookingAction';
@@ -15,7 +16,6 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { WeatherWarnings } from '../../components/WeatherWarnings';
 import { useBooking } from '../../hooks/useBookings';
-import { priceOf } from '../../utils/texts';
 
 const ENDED_WELL = { tone: 'green', icon: 'check-circle' };
 const ENDED_OTHERWISE = { tone: 'navy', icon: 'information-outline' };

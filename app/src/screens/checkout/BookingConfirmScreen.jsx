@@ -52,7 +52,7 @@ export function BookingConfirmScreen({ navigation, route }) {
   });
 
   const { beach } = locker;
-  const price = { amountCents: rentalPrice(beach, hours), currency: beach.currency };
+  const price = rentalPrice(beach, hours);
   const pay = card.handleSubmit((details) =>
     checkout.pay({
       ...chosenParty,

@@ -1,4 +1,4 @@
-import { coordinatesText, phoneText, refundableCents } from '@paddlehatch/rules';
+import { coordinatesText, phoneText, priceOf, refundableCents } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ import { RentalCard } from '../../components/operator/RentalCard';
 import { PaymentCard } from '../../components/PaymentCard';
 import { Screen } from '../../components/Screen';
 import { useOperatorAction, useOperatorRecord } from '../../hooks/useOperator';
-import { partyText, priceOf } from '../../utils/texts';
+import { partyText } from '../../utils/texts';
 
 export function RentalScreen({ navigation, route }) {
   const { id } = route.params;

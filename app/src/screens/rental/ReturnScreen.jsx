@@ -5,10 +5,10 @@ import { z } from 'zod';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
 import { Divided } from '../../components/Divided';
 import { KitDrawing } from '../../components/drawings/KitDrawing';
 import { FactRow } from '../../components/FactRow';
+import { GuardedButton } from '../../components/GuardedButton';
 import { Notice } from '../../components/Notice';
 import { PageTitle } from '../../components/PageTitle';
 import { ReportTextField } from '../../components/report/ReportTextField';
@@ -42,19 +42,12 @@ export function ReturnScreen({ navigation, route }) {
   }
 
   const footer = (
-    <>
-      {!isComplete && (
-        <Copy variant="small" centered>
-          {t('refusals.items_unaccounted')}
-        </Copy>
-      )}
-      <Button
-        icon="lock-open-variant-outline"
-        label={t('return.open')}
-        disabled={!isComplete}
-        onPress={openDoor}
-      />
-    </>
+    <GuardedButton
+      icon="lock-open-variant-outline"
+      label={t('return.open')}
+      obstacle={!isComplete && t('refusals.items_unaccounted')}
+      onPress={openDoor}
+    />
   );
   return (
     <Screen title={t('return.title')} footer={footer}>
