@@ -7,19 +7,20 @@ import { eventually } from '../server/test/support/waiting.js';
 const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Starts the bundler for dev/app, which serves both the phone and the browser preview. */
-export async function startMetro({ port, isOnNetwork }) {
+export async function startMetro({ port, address }) {
   const metro = spawn(
     process.execPath,
-    [EXPO, 'start', isOnNetwork ? '--lan' : '--localhost', '--port', port],
+    [EXPO, 'start', address ? '--lan' : '--localhost', '--port', port],
     {
       cwd: fileURLToPath(new URL('app', import.meta.url)),
       env: {
         ...process.env,
+        EXPO_PUBLIC_DEV_HOST: address,
         EXPO_OFFLINE: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_NO_TELEMETRY: '1',
       },
-      stdio: ['ignore', isOnNetwork ? 'inherit' : 'ignore', 'inherit'],
+      stdio: ['ignore', address ? 'inherit' : 'ignore', 'inherit'],
     },
   );
   process.on('exit', () => metro.kill());

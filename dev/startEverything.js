@@ -33,7 +33,7 @@ export async function startEverything({ address, startAt }) {
   const link = await startMobileLink({ serverPort: world.server.port, port: ports.api, host });
   const controls = createControls({ world, link });
   const panel = await startPanel({ world, controls, ports, host });
-  const metro = await startMetro({ port: ports.metro, isOnNetwork: Boolean(address) });
+  const metro = await startMetro({ port: ports.metro, address });
 
   const stop = () => Promise.all([metro, panel, link, world].map((part) => part.close()));
   return { world, link, controls: controls.actions, stop };

@@ -1,12 +1,11 @@
 // The app on a real phone. All hardware is real, except that the panel can supply the position.
 import { device } from '@paddlehatch/app/src/device';
 import { startApp } from '@paddlehatch/app/src/startApp';
-import Constants from 'expo-constants';
 
 import { followPanel } from './followPanel';
 import ports from './ports.json';
 
-const [host] = Constants.expoConfig.hostUri.split(':');
+const host = process.env.EXPO_PUBLIC_DEV_HOST;
 const watchers = new Set();
 let usesOwnGps = false;
 let simulated = null;

@@ -56,6 +56,12 @@ export async function walkBooking(app, { controls }) {
   await app.tap('common.done');
   await app.goTo('Profile');
   await app.shoot('profile', 'profile.details');
+  await app.tap('profile.details');
+  await app.type('profile.name', 'María Fernández');
+  await app.shoot('your-details', 'profile.party');
+  await app.tap('common.back');
+  await app.shoot('discard', 'discard.title');
+  await app.tap('discard.leave');
   await app.tap('payments.title');
   await app.shoot('payments', 'payments.paid', { amount: price });
   await app.tap('common.back');

@@ -68,4 +68,7 @@ export async function walkFaults(app, { controls, link }) {
   await app.tap('water.headingBack');
   await app.tap('common.back');
   await app.shoot('bookings-while-afloat', 'bookings.upcoming');
+  await app.goTo('Profile');
+  await app.tap('profile.signOut');
+  await app.shoot('sign-out-while-afloat', 'signOut.boardOut');
 }

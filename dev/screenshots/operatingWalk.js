@@ -13,6 +13,10 @@ export async function walkOperating(app, { world }) {
 
   await app.choose('rentals.title');
   await app.shoot('operator-afloat', 'bookingStates.active');
+  await app.tap('rentals.find');
+  await app.type('rentals.searchBy', '612 34');
+  await app.shoot('operator-search', 'bookingStates.returned');
+  await app.tap('common.back');
   await app.tapNamed(/^Ana Ruiz/);
   await app.shoot('operator-rental', 'history.title');
   await app.tap('rentals.refund');
@@ -24,8 +28,11 @@ export async function walkOperating(app, { world }) {
   await app.shoot('operator-reports', 'reports.resolve');
   await app.choose('lockers.title');
   await app.shoot('operator-lockers', 'lockers.unsafe.in_mode');
-  await app.tapNamed('Cala Serena · Locker 1');
+  await app.tapNamed('Cala Serena · Locker 3');
   await app.shoot('operator-locker', 'lockers.label');
+  await app.tapNamed(app.t('lockers.states.out_of_service'), 'switch');
+  await app.shoot('operator-out-of-service', 'lockers.withdraw.action');
+  await app.close();
   await app.tap('lockers.replace');
   await app.tap('lockers.replaceConfirm');
   await app.shoot('operator-relay-address', 'lockers.shownOnce');

@@ -33,6 +33,9 @@ export async function walkRental(app, { controls }) {
   await app.tap('return.title');
   await app.tick('kit.board.name');
   await app.shoot('return', 'return.question');
+  await app.tap('return.somethingMissing');
+  await app.shoot('return-missing-item', 'return.unticked');
+  await app.close();
   for (const item of KIT_ITEMS.slice(1)) await app.tick(`kit.${item}.name`);
   await app.tap('return.open');
   await app.shoot('return-waiting', 'return.waiting');

@@ -13,9 +13,9 @@ import { endBooking } from './transitions.js';
 
 const RENTERS_OWN_CHOICE = ['early', 'deletion'];
 
-/** For how many more milliseconds the last unlock might still open the door. */
+/** For how many more milliseconds the last unlock might yet open a door that never has. */
 function unlockTimeLeft({ booking, now }) {
-  if (!booking.lastUnlockAt) return 0;
+  if (!booking.lastUnlockAt || booking.doorOpenedAt) return 0;
   return Math.max(0, Date.parse(booking.lastUnlockAt) + ANSWER_WITHIN - now);
 }
 
