@@ -72,6 +72,7 @@ CREATE TABLE beaches (
   gusts_kn int,
   offshore boolean NOT NULL DEFAULT false
 );
+CREATE INDEX ON beaches (name);
 
 -- A locker's state is not stored: it follows from these columns and from its active booking.
 CREATE TABLE lockers (
@@ -93,6 +94,7 @@ CREATE TABLE lockers (
   door_moved_at timestamptz
 );
 CREATE INDEX ON lockers (beach_id);
+CREATE INDEX ON lockers (beach_id) WHERE NOT in_service OR online_since IS NULL;
 
 CREATE TABLE bookings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -27,7 +27,7 @@ function callController(context, { input, inputIn, controller, send = sendJson }
 
 /** Mounts the table of routes on Express. */
 export function createApi(context, { trustProxy = 'loopback' }) {
-  const api = express().set('trust proxy', trustProxy).set('etag', false);
+  const api = express().set('trust proxy', trustProxy).disable('etag').disable('x-powered-by');
   api.use(
     logRequests(context.logger),
     helmet.strictTransportSecurity(),

@@ -51,15 +51,17 @@ export async function lockerByCode(db, code) {
   return row && withServiceDetails(row);
 }
 
-/** Those that need attention come first. */
+/** Those that need attention come first. Each group is read by index, only as far as needed. */
 export async function pageOfLockers(db, { search, page }) {
-  const order = `l.in_service AND l.online_since IS NOT NULL, h.name, ${BY_NAME}`;
+  const isWell = '(l.in_service AND l.online_since IS NOT NULL)';
+  const firstIds = (group) => `ARRAY(
+    SELECT l.id FROM lockers l JOIN beaches h ON h.id = l.beach_id
+    WHERE ${group} AND strpos(lower(concat_ws(' ', h.name, l.name, l.code)), lower($1)) > 0
+    ORDER BY h.name, ${BY_NAME} LIMIT $2::int + $3::int)`;
   const rows = await db.rows(
-    `${WITH_SERVICE_DETAILS} WHERE l.id = ANY (ARRAY(
-       SELECT l.id FROM lockers l JOIN beaches h ON h.id = l.beach_id
-       WHERE $1 = '' OR strpos(lower(concat_ws(' ', h.name, l.name, l.code)), lower($1)) > 0
-       ORDER BY ${order} LIMIT $2 OFFSET $3))
-     ORDER BY ${order}`,
+    `${WITH_SERVICE_DETAILS}
+     WHERE l.id = ANY ((${firstIds(`NOT ${isWell}`)} || ${firstIds(isWell)})[$3 + 1 : $3 + $2])
+     ORDER BY ${isWell}, h.name, ${BY_NAME}`,
     [search, ...pageBounds(page)],
   );
   return rows.map(withServiceDetails);
