@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
+import { eventually } from '../../server/test/support/waiting';
 import { freshApp } from './support/freshApp';
 import { gone, tap, text } from './support/gestures';
 
@@ -18,10 +19,9 @@ async function redrawnBy(change) {
 
 test('a new fix redraws only the distance', async () => {
   await app.launchAfloat();
-  await app.paddleTo(100);
-  await text('100 m');
+  await text('35 m');
 
-  const redrawn = await redrawnBy(() => app.paddleTo(240).then(() => text('240 m')));
+  const redrawn = await redrawnBy(() => app.standAt(240).then(() => text('240 m')));
 
   expect(redrawn).toEqual(['240 m']);
 });
@@ -63,4 +63,19 @@ test('after a crash the alarm still sounds, and a restart comes back to the rent
 
   await tap('Restart');
   expect(await text('20 m past the limit')).toBeOnTheScreen();
+});
+
+test('a Spanish phone gets its screens, notifications and server messages in Spanish', async () => {
+  app.phone.languages = ['ca-ES', 'es-ES'];
+  await world.goOut();
+  await app.launchAs(world.renter);
+  await eventually(() => app.phone.isTracking);
+  await app.paddleTo(520, 35);
+  expect(app.notifiedTitles()).toEqual(['Vuelve ya']);
+
+  world.locker.relay.unplug();
+  app.phone.tapNotification(app.phone.notified[0]);
+  await tap('Abrir de nuevo');
+
+  expect(await text('La taquilla no responde')).toBeOnTheScreen();
 });
