@@ -64,6 +64,10 @@ export function placeText({ beach, locker }) {
   return `${beach.name} · ${locker.name}`;
 }
 
+export function lockerText(locker) {
+  return placeText({ beach: locker.beach, locker });
+}
+
 export function cardText({ brand, last4 }) {
   return `${brand} •••• ${last4}`;
 }

@@ -9,7 +9,6 @@ class CallFailure extends Error {
     const code = response ? (response.data?.code ?? 'server_fault') : 'no_connection';
     super(response?.data?.code ? response.data.message : refusalText(t, { code }));
     this.code = code;
-    this.values = response?.data?.values;
     this.isRefusal = Boolean(response?.data?.code) && response.status < 500;
   }
 }

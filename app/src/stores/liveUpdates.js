@@ -90,7 +90,7 @@ export function startLiveUpdates(services) {
       onDown: () => (isLive = false),
     }),
     poll(['bookings', 'operator'], POLL_RENTALS_EVERY),
-    poll(['map', 'slots'], POLL_MAP_EVERY),
+    poll(['map'], POLL_MAP_EVERY),
     device.screen.watch((isOn) => isOn && catchUp()),
     device.network.watch(`${serverUrl}/api/health`, (isOnline) => {
       if (isOnline && !shell.store.getState().isOnline) catchUp();

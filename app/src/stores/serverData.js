@@ -28,17 +28,16 @@ export function createServerData({ device, api, tracker }) {
     return { queryKey: [name], queryFn, staleTime: 30_000 };
   }
 
-  async function keep(name, data) {
-    queries.setQueryData([name], data);
-    await device.storage.write(name, data);
-  }
-
   return {
     queries,
     refetch,
     profileQuery: keptOffline('profile', api.account.profile),
     mapQuery: keptOffline('map', api.checkout.map),
-    keepProfile: (profile) => keep('profile', profile),
+
+    async keepProfile(profile) {
+      queries.setQueryData(['profile'], profile);
+      await device.storage.write('profile', profile);
+    },
 
     /** Shows a booking from a reply at once. The door may have moved since, so it refetches too. */
     keepBooking(booking) {

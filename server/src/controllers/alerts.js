@@ -58,7 +58,7 @@ export async function dismissAlert({ db, clock }, { id }, caller) {
     const { kind, beachId, lockerId, bookingId } = orNotFound(await alertById(tx, id));
     if (!(await markCleared(tx, id, now))) return;
 
-    const where = lockerId || bookingId ? { booking: { id: bookingId, lockerId } } : { beachId };
+    const where = lockerId || bookingId ? { bookingId, lockerId } : { beachId };
     const details = { alert: kind };
     await logEvent(tx, { kind: 'alert_dismissed', ...where, actorId: caller.id, details, now });
   });

@@ -9,9 +9,12 @@ export async function listBookings({ db }, { page }, caller) {
 }
 
 /** Someone else's booking looks exactly like one that does not exist. */
-export async function showBooking({ db }, { id }, caller) {
-  const booking = await bookingById(db, id);
+function ownedBy(caller, booking) {
   return orNotFound(booking?.userId === caller.id && booking);
+}
+
+export async function showBooking({ db }, { id }, caller) {
+  return ownedBy(caller, await bookingById(db, id));
 }
 
 /** Locks the booking's locker, and any other, then reads the booking as it now stands. */
@@ -36,7 +39,7 @@ export function withBooking({ db, clock }, { id, actorId }, work) {
 
 export function withOwnBooking(context, id, caller, work) {
   return withBooking(context, { id, actorId: caller.id }, (step) => {
-    orNotFound(step.booking.userId === caller.id);
+    ownedBy(caller, step.booking);
     return work(step);
   });
 }

@@ -59,17 +59,17 @@ function newer(held, sample) {
 /** Replays the trip through the phone's own rule, so that a glitch or a wobble alerts nobody. */
 async function alertIfOutOfRange(db, booking, now) {
   const { id: bookingId, lockerId, beachId, maxDistanceM } = booking;
-  const exits = [];
+  let exits = 0;
   let range = RANGE_AT_LOCKER;
   for (const sample of await samplesOf(db, bookingId)) {
     const next = advanceRange(range, sample, { locker: booking, maxDistanceM });
     range = next.range;
-    if (next.alert === 'alarm') exits.push(range.fix);
+    if (next.alert === 'alarm') exits += 1;
   }
-  if (exits.length === 0) return;
+  if (exits === 0) return;
 
   const details = { position: localPosition(range.fix, booking.timeZone) };
-  const alert = { kind: 'out_of_range', occasion: `${bookingId} ${exits.length}`, details };
+  const alert = { kind: 'out_of_range', occasion: `${bookingId} ${exits}`, details };
   await db.transaction((tx) => raiseAlert(tx, { ...alert, beachId, lockerId, bookingId }, now));
 }
 

@@ -81,15 +81,9 @@ export function resolveReport({ db, clock }, { id }, caller) {
   return db.transaction(async (tx) => {
     const wasOpen = await markResolved(tx, id);
     const report = orNotFound(await reportById(tx, id));
-    const booking = { id: report.bookingId, lockerId: report.lockerId };
-    if (wasOpen) {
-      await logEvent(tx, {
-        kind: 'report_resolved',
-        booking,
-        actorId: caller.id,
-        now: clock.now(),
-      });
-    }
+    const { bookingId, lockerId } = report;
+    const action = { bookingId, lockerId, actorId: caller.id, now: clock.now() };
+    if (wasOpen) await logEvent(tx, { kind: 'report_resolved', ...action });
     return report;
   });
 }

@@ -5,12 +5,13 @@ import { CHANNEL, noticeText } from './notices.js';
 export async function logEvent(db, event) {
   const { kind, now, actorId, booking, beachId, details = {} } = event;
   const lockerId = event.lockerId ?? booking?.lockerId;
-  const change = { beachId, lockerId, bookingId: booking?.id, userId: booking?.userId };
+  const bookingId = event.bookingId ?? booking?.id;
+  const change = { beachId, lockerId, bookingId, userId: booking?.userId };
   await db.rows(
     `INSERT INTO events (kind, at, actor_id, beach_id, locker_id, booking_id, details)
      VALUES ($1, $2, $3, $4, $5, $6, $7)
      RETURNING pg_notify('${CHANNEL}', $8)`,
-    [kind, now, actorId, beachId, lockerId, booking?.id, details, noticeText('changed', change)],
+    [kind, now, actorId, beachId, lockerId, bookingId, details, noticeText('changed', change)],
   );
 }
 

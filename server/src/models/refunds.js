@@ -5,7 +5,7 @@ export const REFUNDS_JSON = `(
   ) ORDER BY created_at), '[]') FROM refunds WHERE payment_id = p.id)`;
 
 const WITH_PAYMENT = `r.id, r.payment_id, r.amount_cents, r.reason, r.status, r.gateway_id,
-  p.user_id, p.booking_id, p.beach_id, p.currency,
+  p.user_id, p.booking_id, p.currency,
   json_build_object('brand', p.card_brand, 'last4', p.card_last4) AS card`;
 
 /** Nothing, if the id is taken. */

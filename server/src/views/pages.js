@@ -1,4 +1,4 @@
-import { doorLink, placeText } from '@paddlehatch/rules';
+import { doorLink, lockerText } from '@paddlehatch/rules';
 
 import { letterHtml } from './letter.js';
 import { translatorFor } from './translate.js';
@@ -7,7 +7,7 @@ import { translatorFor } from './translate.js';
 export function doorPage(locale, locker) {
   const t = translatorFor(locale);
   return letterHtml(locale, {
-    title: placeText({ beach: locker.beach, locker }),
+    title: lockerText(locker),
     paragraphs: [t('pages.door.body'), t('pages.door.install')],
     action: { label: t('pages.openApp'), url: doorLink('paddlehatch:/', locker.code) },
   });

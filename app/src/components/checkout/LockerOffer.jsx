@@ -1,4 +1,4 @@
-import { KIT_ITEMS, placeText } from '@paddlehatch/rules';
+import { KIT_ITEMS, lockerText } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -28,7 +28,7 @@ export function LockerOffer({ locker, offlineSince }) {
 
   return (
     <Screen
-      title={placeText({ beach, locker })}
+      title={lockerText(locker)}
       onRefresh={() => serverData.refetch('map', 'slots')}
       footer={<SlotAction locker={locker} choice={choice} isOffline={Boolean(offlineSince)} />}>
       {offlineSince && <OfflineNotice asOf={offlineSince} />}

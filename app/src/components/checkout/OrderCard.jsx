@@ -1,4 +1,4 @@
-import { freeCancelDeadline, HOUR, inOffsetOf, moneyText, placeText } from '@paddlehatch/rules';
+import { freeCancelDeadline, HOUR, inOffsetOf, moneyText, lockerText } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
 import { useTimed } from '../../hooks/useTimed';
@@ -20,7 +20,7 @@ export function OrderCard({ locker, slot, hours, price }) {
   });
 
   return (
-    <Card title={placeText({ beach: locker.beach, locker })}>
+    <Card title={lockerText(locker)}>
       <FactRow
         icon="clock-outline"
         title={when}

@@ -1,4 +1,4 @@
-import { placeText } from '@paddlehatch/rules';
+import { lockerText } from '@paddlehatch/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ function pinLabel(t, lockers) {
   const count = t('map.lockers', { count: lockers.length });
   if (!isOneBeach(lockers)) return count;
   const what =
-    lockers.length > 1 ? [beach.name, count] : [placeText({ beach, locker }), offerText(t, locker)];
+    lockers.length > 1 ? [beach.name, count] : [lockerText(locker), offerText(t, locker)];
   return dotted(...what, t(`flags.${beach.flag}`));
 }
 

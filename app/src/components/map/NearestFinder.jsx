@@ -1,4 +1,4 @@
-import { placeText } from '@paddlehatch/rules';
+import { lockerText } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -48,7 +48,7 @@ export function NearestFinder({ lockers, isOffline, onFound, onChoose }) {
           </Row>
           <View>
             <Copy variant="heading" numberOfLines={2}>
-              {placeText({ beach: locker.beach, locker })}
+              {lockerText(locker)}
             </Copy>
             <Copy variant="small">
               {isOffline ? t('refusals.no_connection') : offerText(t, locker)}

@@ -1,3 +1,5 @@
+import { rentalPrice } from '@paddlehatch/rules';
+
 import { dotted } from '../../utils/texts';
 
 export const AVAILABILITY_LOOKS = {
@@ -8,7 +10,7 @@ export const AVAILABILITY_LOOKS = {
 
 /** "Free now · €12 an hour" */
 export function offerText(t, { availability, beach }) {
-  const rate = { amountCents: beach.hourlyRateCents, currency: beach.currency };
+  const rate = rentalPrice(beach, 1);
   return dotted(
     t(`map.availability.${availability}`),
     availability !== 'closed' && t('map.rate', { rate }),

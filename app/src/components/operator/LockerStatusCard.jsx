@@ -1,4 +1,4 @@
-import { placeText } from '@paddlehatch/rules';
+import { lockerText } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,7 +39,7 @@ export function LockerStatusCard({ locker, onPress }) {
       <FactRow
         icon={online ? 'wifi' : 'wifi-off'}
         tone={online ? 'green' : 'red'}
-        title={placeText({ beach: locker.beach, locker })}
+        title={lockerText(locker)}
         detail={connection}
         onPress={onPress}
       />

@@ -1,4 +1,4 @@
-import { placeText } from '@paddlehatch/rules';
+import { lockerText } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,7 @@ export function ServiceSheet({ locker, onClose }) {
   const change = outOfService ? 'withdraw' : 'reinstate';
   return (
     <ConfirmSheet
-      title={placeText({ beach: locker.beach, locker })}
+      title={lockerText(locker)}
       body={t(`lockers.${change}.detail`)}
       label={t(`lockers.${change}.action`)}
       variant={outOfService ? 'danger' : 'main'}

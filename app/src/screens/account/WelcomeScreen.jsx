@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Copy } from '../../components/Copy';
 import { BeachDrawing } from '../../components/drawings/BeachDrawing';
 import { FactRow } from '../../components/FactRow';
+import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
 import { colors, radius, space } from '../../theme';
 
@@ -19,12 +19,7 @@ export function WelcomeScreen({ navigation }) {
   const hero = (
     <View style={styles.hero}>
       <View style={styles.titles}>
-        <Copy variant="capitals" color={colors.orange}>
-          Paddlehatch
-        </Copy>
-        <Copy variant="title" color={colors.white}>
-          {t('welcome.title')}
-        </Copy>
+        <Headline eyebrow="Paddlehatch" title={t('welcome.title')} />
       </View>
       <BeachDrawing />
       <View style={styles.lip} />
