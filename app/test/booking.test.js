@@ -4,10 +4,11 @@ import { bodyOf } from '../../server/test/support/callers';
 import { TEST_CARDS } from '../../server/test/support/FakePaymentGateway';
 import { eventually } from '../../server/test/support/waiting';
 import { BEACH } from '../../server/test/support/World';
+import { freshWorld } from '../../server/test/support/freshWorld';
 import { freshApp } from './support/freshApp';
 import { button, choose, goTo, tap, text, tick, type } from './support/gestures';
 
-const { world, app } = freshApp({ startAt: '2027-07-10T05:30:00Z' });
+const { world, app } = freshApp(freshWorld({ startAt: '2027-07-10T05:30:00Z' }));
 const bookings = async () => (await bodyOf(world.renter.get('/bookings'))).bookings;
 
 async function openLockerDetail() {

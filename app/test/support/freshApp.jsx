@@ -7,15 +7,14 @@ import { StandInPhone } from '../../../dev/app/StandInPhone';
 import { startMobileLink } from '../../../dev/standIns/mobileLink';
 import { pointFrom } from '../../../dev/standIns/pointFrom';
 import { freshWorld } from '../../../server/test/support/freshWorld';
+import { BEACH } from '../../../server/test/support/World';
 import { eventually } from '../../../server/test/support/waiting';
 import { createTokenKeeper } from '../../src/api/tokenKeeper';
 import { startApp } from '../../src/startApp';
 import { tap, text } from './gestures';
 
 /** Before each test of the file, makes a new world and a phone that stands 35 m from its locker. */
-export function freshApp(options) {
-  const world = freshWorld(options);
-
+export function freshApp(world = freshWorld()) {
   const app = {
     /** As when the system wakes the app for a fix: nothing is mounted. */
     startInBackground: () => startApp({ device: app.phone.device, serverUrl: app.link.url }),
@@ -76,7 +75,7 @@ export function freshApp(options) {
     app.phone = new StandInPhone({
       now: () => world.clock.now().getTime(),
       newId: randomUUID,
-      position: pointFrom(world.locker, 35),
+      position: pointFrom(BEACH, 35),
     });
     app.phone.grantEverything();
   });

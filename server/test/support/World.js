@@ -44,8 +44,9 @@ export class World {
     publicUrl = 'https://paddlehatch.example',
     bankUrl,
     logger,
+    tokenSecret = randomUUID(),
   }) {
-    this.settings = { databaseUrl, publicUrl, tokenSecret: randomUUID() };
+    this.settings = { databaseUrl, publicUrl, tokenSecret };
     this.clock = createSkippingClock(startAt);
     this.gateway = new FakePaymentGateway(bankUrl);
     this.inbox = await startMailInbox();
@@ -183,6 +184,10 @@ export class World {
   /** A paid booking, with the calls that its renter can make on it from beside the locker. */
   async book({ renter = this.renter, locker = this.locker, ...changes } = {}) {
     const booking = await bodyOf(renter.post('/bookings', this.order({ locker, ...changes })));
+    return this.withCalls(booking, renter, locker);
+  }
+
+  withCalls(booking, renter, locker) {
     const path = `/bookings/${booking.id}`;
     const post = (action, body) => renter.post(`${path}/${action}`, body);
     const atLocker = (body) => ({ position: this.positionAt(20, locker), ...body });
