@@ -52,7 +52,8 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [toolingImports] }] },
   },
   {
-    files: ['**/test/**'],
+    files: ['**/test/**', 'dev/jest/**'],
     extends: [jestPlugin.configs['flat/recommended']],
+    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*'] }] },
   },
 ]);

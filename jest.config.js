@@ -4,6 +4,8 @@ process.env.TZ = 'America/Los_Angeles';
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const importMeta = 'babel-plugin-transform-import-meta';
+
+// Packages that Jest cannot load until Babel has been over them.
 const shippedAsSource = [
   '(jest-)?react-native',
   '@react-native',
@@ -11,14 +13,20 @@ const shippedAsSource = [
   '@?expo',
   '@shopify/flash-list',
   'standard-navigation',
-  'supercluster',
-  'kdbush',
 ];
+const shippedAsModules = ['supercluster', 'kdbush', 'camelcase', 'map-obj', 'quick-lru'];
+const allPackagesBut = (names) => [`/node_modules/(?!${names.join('|')})`];
 
-const phoneProject = (platform) => ({
-  displayName: platform,
+const onNode = {
+  transform: {
+    '\\.js$': ['babel-jest', { plugins: [importMeta, '@babel/plugin-transform-modules-commonjs'] }],
+  },
+  transformIgnorePatterns: allPackagesBut(shippedAsModules),
+  setupFilesAfterEnv: ['<rootDir>/rules/test/support/seed.js'],
+};
+
+const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/app/test/*.test.{js,jsx}'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
@@ -29,28 +37,42 @@ const phoneProject = (platform) => ({
       },
     ],
   },
-  transformIgnorePatterns: [`/node_modules/(?!${shippedAsSource.join('|')})`],
+  transformIgnorePatterns: allPackagesBut([...shippedAsSource, ...shippedAsModules]),
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/app/test/support/setup.js'],
 });
 
+// Jest runs these only if a test of such a project is selected.
+const withDatabase = {
+  globalSetup: '<rootDir>/dev/jest/globalSetup.js',
+  globalTeardown: '<rootDir>/dev/jest/globalTeardown.js',
+};
+
 module.exports = {
   testTimeout: 60_000,
-  globalSetup: '<rootDir>/server/test/support/globalSetup.js',
-  globalTeardown: '<rootDir>/server/test/support/globalTeardown.js',
+  // The tests spend much of their time waiting for PostgreSQL, so no core is kept free.
+  maxWorkers: '100%',
   projects: [
+    { displayName: 'rules', testMatch: ['<rootDir>/rules/test/*.test.js'], ...onNode },
+    { displayName: 'project', testMatch: ['<rootDir>/{app/test/build,test}/*.test.js'], ...onNode },
     {
-      displayName: 'node',
-      testMatch: ['<rootDir>/{rules/test,server/test,app/test/build}/*.test.js'],
-      transform: {
-        '\\.js$': [
-          'babel-jest',
-          { plugins: [importMeta, '@babel/plugin-transform-modules-commonjs'] },
-        ],
-      },
-      setupFilesAfterEnv: ['<rootDir>/rules/test/support/seed.js'],
+      displayName: 'server',
+      testMatch: ['<rootDir>/server/test/*.test.js'],
+      ...onNode,
+      ...withDatabase,
     },
-    phoneProject('ios'),
-    phoneProject('android'),
+    {
+      displayName: 'ios',
+      testMatch: ['<rootDir>/app/test/*.test.{js,jsx}'],
+      ...onPhone('ios'),
+      ...withDatabase,
+    },
+    {
+      // Only device/ differs by platform.
+      displayName: 'android',
+      testMatch: ['<rootDir>/app/test/{device,wholeRental}.test.{js,jsx}'],
+      ...onPhone('android'),
+      ...withDatabase,
+    },
   ],
 };

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
-import { eventually } from '../server/test/support/waiting.js';
+import { eventually } from './harness/waiting.js';
 
 const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
 

@@ -2,7 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import { DAY, HOUR } from '@paddlehatch/rules';
 
-import { bodyOf } from '../server/test/support/callers.js';
+import { book, goOut } from './harness/bookings.js';
+import { addBeach, addLocker } from './harness/fleet.js';
+import { addOperator, addRenter, addTerms } from './harness/people.js';
 import { pointFrom } from './standIns/pointFrom.js';
 
 export const LOGINS = {
@@ -13,16 +15,17 @@ export const LOGINS = {
 
 /** Fills the world through the server's own routes. `world.renter` is Ana, at `world.locker`. */
 export async function addSampleData(world) {
-  await world.publishTerms(
-    '1',
-    await readFile(new URL('sampleTerms.txt', import.meta.url), 'utf8'),
-  );
-  world.operator = await world.addOperator('olga@example.com');
-  world.renter = await world.addRenter({ email: 'ana@example.com', phone: '+34612345678' });
+  await addTerms(world, {
+    version: '1',
+    text: await readFile(new URL('sampleTerms.txt', import.meta.url), 'utf8'),
+  });
+  world.operator = await addOperator(world, 'olga@example.com');
+  world.renter = await addRenter(world, { email: 'ana@example.com', phone: '+34612345678' });
 
   // Open day and night, so that the sample booking works at any hour.
-  world.beach = await world.addBeach({}, { flag: 'green', windKn: 6, gustsKn: 9 });
-  const lighthouse = await world.addBeach(
+  world.beach = await addBeach(world, {}, { flag: 'green', windKn: 6, gustsKn: 9 });
+  const lighthouse = await addBeach(
+    world,
     { name: 'Playa del Faro', lat: 39.509, lon: 2.7515, opensAt: '09:00', closesAt: '20:00' },
     { flag: 'red', windKn: 18, gustsKn: 26, offshore: true },
   );
@@ -30,21 +33,21 @@ export async function addSampleData(world) {
   const along = (metres) => pointFrom(world.beach, metres, 10);
   world.lockers = [];
   for (const site of [along(4), along(0), along(250), along(-230), { beach: lighthouse }]) {
-    world.lockers.push(await world.addLocker(site));
+    world.lockers.push(await addLocker(world, site));
   }
   world.locker = world.lockers[1];
 
   await addSampleBooking(world);
   const inDays = (days) => new Date(Math.ceil(world.clock.now() / HOUR) * HOUR + days * DAY);
-  await world.book({ locker: world.lockers[2], startAt: inDays(1).toISOString() });
+  await book(world, { locker: world.lockers[2], startAt: inDays(1).toISOString() });
 
   const locker = world.lockers[3];
-  const ben = await world.addRenter({ email: 'ben@example.com', name: 'Ben Okafor' });
-  const trip = await world.goOut({ renter: ben, locker, hours: 3 });
-  await bodyOf(trip.upload(world.positionAt(310, locker)));
-  await bodyOf(trip.report({ category: 'damage', text: 'The deck pad is peeling at the tail.' }));
+  const ben = await addRenter(world, { email: 'ben@example.com', name: 'Ben Okafor' });
+  const trip = await goOut(world, { renter: ben, locker, hours: 3 });
+  await trip.upload(locker.positionAt(310));
+  await trip.report({ category: 'damage', text: 'The deck pad is peeling at the tail.' });
 }
 
 export function addSampleBooking(world) {
-  return world.book({ hours: 2 });
+  return book(world, { hours: 2 });
 }

@@ -1,14 +1,16 @@
 import { createRequire } from 'node:module';
 
 import { createLogger } from '../server/src/services/logger.js';
-import { recreateMigratedDatabase } from '../server/test/support/database.js';
-import { freePort } from '../server/test/support/serverProcess.js';
-import { World } from '../server/test/support/World.js';
+import { recreateMigratedDatabase } from './harness/databases.js';
+import { freePort } from './harness/serverProcess.js';
+import { World } from './harness/World.js';
 import { startMetro } from './metro.js';
 import { createControls } from './panel/controls.js';
 import { startPanel } from './panel/panelServer.js';
 import { addSampleData } from './sampleData.js';
+import { createRunningClock } from './standIns/clocks.js';
 import { startMobileLink } from './standIns/mobileLink.js';
+import { FakePaymentGateway } from './standIns/paymentGateway.js';
 
 export const ports = createRequire(import.meta.url)('./app/ports.json');
 
@@ -22,9 +24,9 @@ export async function startEverything({ address, startAt }) {
   const world = new World();
   await world.start({
     databaseUrl: await recreateMigratedDatabase('paddlehatch_dev'),
-    startAt,
+    clock: createRunningClock(startAt),
     publicUrl: `${origin}:${ports.api}`,
-    bankUrl: `${origin}:${ports.panel}/bank`,
+    gateway: new FakePaymentGateway(`${origin}:${ports.panel}/bank`),
     logger: createLogger({ level: 'warn' }),
   });
   await addSampleData(world);

@@ -5,6 +5,7 @@ import { createApi } from './api';
 import { createServerClock } from './api/serverClock';
 import { createTokenKeeper } from './api/tokenKeeper';
 import { App } from './App';
+import { DEFAULT_TIMEOUTS } from './config/timeouts';
 import en from './locales/en.json';
 import es from './locales/es.json';
 import { createServerData } from './stores/serverData';
@@ -13,14 +14,14 @@ import { createShell } from './stores/shell';
 import { createTracker } from './tracking/tracker';
 
 /** Builds the app on this device, and gives its root component. Nothing needs to be mounted. */
-export function startApp({ device, serverUrl }) {
+export function startApp({ device, serverUrl, timeouts = DEFAULT_TIMEOUTS }) {
   const i18n = createTranslator({ en, es }, chooseLocale(device.system.preferences().languages));
   const { t } = i18n;
   const tokens = createTokenKeeper(device);
   const clock = createServerClock(device);
   const onTokenRefused = () => session.lapse();
 
-  const api = createApi({ serverUrl, device, tokens, clock, i18n, onTokenRefused });
+  const api = createApi({ serverUrl, device, tokens, clock, i18n, timeouts, onTokenRefused });
   const tracker = createTracker({ device, api, clock, t });
   const serverData = createServerData({ device, api, tracker });
   const session = createSession({ device, api, tokens, clock, tracker, serverData });
@@ -34,6 +35,7 @@ export function startApp({ device, serverUrl }) {
   const services = {
     device,
     serverUrl,
+    timeouts,
     i18n,
     tokens,
     clock,

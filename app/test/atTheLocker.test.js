@@ -1,8 +1,8 @@
+import { addLocker, addRenter, book, eventually, goOut } from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
 
-import { eventually } from '../../server/test/support/waiting';
 import { freshApp } from './support/freshApp';
-import { choose, tap, text } from './support/gestures';
+import { choose, expectText, tap } from './support/gestures';
 
 const { world, app } = freshApp();
 
@@ -20,51 +20,49 @@ async function collectKit() {
   await app.launchWithBooking();
   await openLocker();
   await tap('Everything is here');
-  await text('The door is open');
-  await world.shutDoor();
+  await expectText('The door is open');
+  await world.locker.shutDoor();
   await tap('Continue');
 }
 
 test('a first-timer collects the kit, shuts the door and is briefed', async () => {
   await collectKit();
-  await text('Stay within 500 m');
+  await expectText('Stay within 500 m');
   await tap('Got it');
-  expect(await text('from the locker')).toBeOnTheScreen();
+  await expectText('from the locker');
 });
 
 test('someone who has rented before goes straight to the water', async () => {
-  await world.bringBack(await world.goOut());
+  await (await goOut(world)).bringBack();
   await collectKit();
-  expect(await text('from the locker')).toBeOnTheScreen();
+  await expectText('from the locker');
 });
 
 describe('a locker that does not respond', () => {
   beforeEach(async () => {
     await app.launchWithBooking();
-    world.locker.relay.unplug();
-    await world.lockerBecomes({ online: false });
+    await world.locker.unplug();
     await openLocker();
-    await text('Locker not responding');
+    await expectText('Locker not responding');
   });
 
   test('can be tried again', async () => {
-    world.locker.relay.plugIn();
-    await world.lockerBecomes({ online: true });
+    await world.locker.plugIn();
     await tap('Try again');
-    expect(await text('Locker 1 is open')).toBeOnTheScreen();
+    await expectText('Locker 1 is open');
   });
 
   test('can be swapped for a free one', async () => {
-    await world.addLocker();
+    await addLocker(world);
     await tap('Switch locker');
     await tap('Locker 2');
     await openLocker();
-    expect(await text('Locker 2 is open')).toBeOnTheScreen();
+    await expectText('Locker 2 is open');
   });
 
   test('can be given up for a refund', async () => {
     await cancelForRefund();
-    expect(await text('€12 refund on its way')).toBeOnTheScreen();
+    await expectText('€12 refund on its way');
   });
 });
 
@@ -72,11 +70,11 @@ test('a door that opens after “not responding” moves the renter on and start
   await app.launchWithBooking();
   world.locker.relay.behaviour = 'silent';
   await openLocker();
-  await text('Locker not responding');
+  await expectText('Locker not responding');
 
   world.locker.relay.openDoor();
 
-  await text('Take your kit');
+  await expectText('Take your kit');
   expect(await eventually(() => app.phone.isTracking)).toBe(true);
 });
 
@@ -86,41 +84,41 @@ test('a door that never moves is retried, and then ends in a full refund', async
   await openLocker();
   await tap('The door didn’t open');
   await cancelForRefund();
-  await text('Booking cancelled');
+  await expectText('Booking cancelled');
   await world.runJobs();
 
-  expect(await text('€12 refunded')).toBeOnTheScreen();
+  await expectText('€12 refunded');
   expect(world.locker.relay.unlocks).toBe(2);
 });
 
 test('a board that is still out is named before the renter taps, with a refund to take', async () => {
-  await world.goOut({ renter: await world.addRenter() });
-  await world.book({ startAt: '2027-07-10T11:30:00+02:00' });
-  await world.skip(90 * MINUTE);
+  await goOut(world, { renter: await addRenter(world) });
+  await book(world, { startAt: '2027-07-10T11:30:00+02:00' });
+  await world.advanceTimeAndRunJobs(90 * MINUTE);
   await app.launchAs(world.renter);
   await tap(/^Check-in is open/);
 
-  await text('The last renter has not brought the board back yet.');
+  await expectText('The last renter has not brought the board back yet.');
   await cancelForRefund();
 
-  expect(await text('€12 refund on its way')).toBeOnTheScreen();
+  await expectText('€12 refund on its way');
 });
 
 test('a missing paddle is reported, and a refund is asked for', async () => {
   await app.launchWithBooking();
   await openLocker();
-  await text('Locker 1 is open');
+  await expectText('Locker 1 is open');
   await tap('Paddle');
   await choose('Missing item');
   await tap('Send report');
   await cancelForRefund();
 
-  expect(await text('€12 refund requested')).toBeOnTheScreen();
-  expect(await world.openReports()).toMatchObject([{ items: ['paddle'] }]);
+  await expectText('€12 refund requested');
+  expect(await world.operator.openReports()).toMatchObject([{ items: ['paddle'] }]);
 });
 
 test('a renter who missed the kit check can go back to it', async () => {
   await app.launchAfloat();
   await tap('Check your kit');
-  expect(await text('Take your kit')).toBeOnTheScreen();
+  await expectText('Take your kit');
 });

@@ -1,5 +1,6 @@
 import './support/nativeModules';
 
+import { StandInPhone } from '@paddlehatch/dev/app/StandInPhone';
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import * as Audio from 'expo-audio';
@@ -16,6 +17,14 @@ import { device } from '../src/device';
 jest.useFakeTimers();
 
 const { alarm, camera, location, MapCanvas, network, notifications, photos, secrets } = device;
+
+test('the stand-in device has the shape of the real one', () => {
+  const shapeOf = (part) =>
+    typeof part === 'object'
+      ? Object.fromEntries(Object.entries(part).map(([name, inner]) => [name, shapeOf(inner)]))
+      : typeof part;
+  expect(shapeOf(new StandInPhone({}).device)).toEqual(shapeOf(device));
+});
 
 test.each([
   [{ granted: true, ios: { accuracy: 'full' } }, 'granted'],

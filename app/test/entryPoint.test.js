@@ -1,20 +1,20 @@
 import './support/nativeModules';
 
+import { freshWorld, goOut } from '@paddlehatch/dev';
 import { setAudioModeAsync } from 'expo-audio';
 import Constants from 'expo-constants';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
-import { freshWorld } from '../../server/test/support/freshWorld';
 import { createTokenKeeper } from '../src/api/tokenKeeper';
 import { secrets, storage } from '../src/device/storage';
 
 const world = freshWorld();
 
 test('with nothing mounted, the real entry point turns a fix into an alarm and an upload', async () => {
-  const booking = await world.goOut();
+  const booking = await goOut(world);
   await createTokenKeeper({ secrets, storage }).write(world.renter.token);
-  await storage.write('rental', { booking: await booking.now() });
+  await storage.write('rental', { booking: await booking.reload() });
   await storage.write('serverAhead', world.clock.now() - Date.now());
   Constants.expoConfig.extra.serverUrl = world.server.url;
   // iOS may refuse to start audio off screen.
@@ -22,7 +22,7 @@ test('with nothing mounted, the real entry point turns a fix into an alarm and a
 
   require('../index');
   const [[, runTask]] = defineTask.mock.calls;
-  const { lat: latitude, lon: longitude } = world.positionAt(520);
+  const { lat: latitude, lon: longitude } = world.locker.positionAt(520);
   const found = { coords: { latitude, longitude, accuracy: 6.4 }, timestamp: Date.now() + 0.4 };
   await runTask({ data: { locations: [found] } });
 
@@ -30,5 +30,5 @@ test('with nothing mounted, the real entry point turns a fix into an alarm and a
     content: { title: 'Turn back now', sound: 'alarm.wav', interruptionLevel: 'timeSensitive' },
     trigger: { channelId: 'alarm-1' },
   });
-  expect(await world.openAlerts()).toMatchObject([{ kind: 'out_of_range' }]);
+  expect(await world.operator.openAlerts()).toMatchObject([{ kind: 'out_of_range' }]);
 });

@@ -1,6 +1,6 @@
+import { createGate, eventually } from '@paddlehatch/dev';
 import { HOUR, MINUTE, SECOND } from '@paddlehatch/rules';
 
-import { createGate, eventually } from '../../server/test/support/waiting';
 import { freshApp } from './support/freshApp';
 
 const { world, app } = freshApp();
@@ -22,22 +22,22 @@ async function distancesHeld() {
 }
 
 function letTimePass(time) {
-  world.clock.skip(time);
+  world.clock.advance(time);
   app.phone.fireDueNotifications();
 }
 
 test('a red flag arrives with the next position upload', async () => {
-  await world.setFlag('red');
+  await world.beach.setFlag('red');
   await app.paddleTo(200);
 
   expect(app.phone.notified).toMatchObject([
     { title: 'Red flag: return to shore', urgency: 'alarm' },
   ]);
-  expect(await booking.now()).toMatchObject({ recall: 'delivered' });
+  expect(await booking.reload()).toMatchObject({ recall: 'delivered' });
 });
 
 test('a recall that nobody acknowledges sounds again every minute', async () => {
-  await world.setFlag('red');
+  await world.beach.setFlag('red');
   await app.paddleTo(200, 200, 200, 200, 200);
   expect(app.phone.alarms).toBe(3);
 });
@@ -83,14 +83,14 @@ test('an upload whose reply is lost is sent again and held once', async () => {
 
 test('a fix every second is thinned to about two a minute', async () => {
   for (let second = 0; second < 60; second += 1) {
-    world.clock.skip(SECOND);
+    world.clock.advance(SECOND);
     await app.standAt(100);
   }
   expect(await distancesHeld()).toEqual([35, 100, 100]);
 });
 
 test('a remembered fix from the way to the beach sounds no alarm', async () => {
-  const earlier = { ...world.positionAt(1000), at: world.clock.now() - 10 * MINUTE };
+  const earlier = { ...world.locker.positionAt(1000), at: world.clock.now() - 10 * MINUTE };
   await app.phone.tell('task', [earlier]);
   expect(app.phone.notified).toEqual([]);
 });
@@ -123,7 +123,7 @@ test('a rental that the operator has closed stops tracking at the next upload', 
 });
 
 test('a red flag arrives even when the phone has no position to send', async () => {
-  await world.setFlag('red');
+  await world.beach.setFlag('red');
   await app.phone.tell('task', []);
   expect(app.notifiedTitles()).toEqual(['Red flag: return to shore']);
 });
@@ -135,7 +135,7 @@ test('the alarm still sounds after the phone’s clock is put an hour ahead', as
 });
 
 test('a reminder that the system holds back is shown by the fix before it, once', async () => {
-  world.clock.skip(43 * MINUTE);
+  world.clock.advance(43 * MINUTE);
   await app.paddleTo(100, 100, 100, 100, 100);
   expect(app.notifiedTitles()).toEqual(['15 minutes left']);
   expect(app.phone.scheduled.has('endingSoon')).toBe(false);

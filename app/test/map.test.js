@@ -1,8 +1,9 @@
+import { addBeach, addLocker, addRenter, goOut } from '@paddlehatch/dev';
 import { screen } from '@testing-library/react-native';
 
 import { pointFrom } from '../../dev/standIns/pointFrom';
 import { freshApp } from './support/freshApp';
-import { button, goTo, tap, text } from './support/gestures';
+import { expectText, findButton, goTo, tap } from './support/gestures';
 
 const { world, app } = freshApp();
 const PIN = /^Cala Serena · Locker 1 · /;
@@ -10,63 +11,63 @@ const PIN = /^Cala Serena · Locker 1 · /;
 test('a new user’s Bookings say that there are none, and lead to the map', async () => {
   await app.launchAs(world.renter);
   await goTo('Bookings');
-  await text('No bookings yet');
+  await expectText('No bookings yet');
   await tap('Find a locker');
-  expect(await button(PIN)).toBeOnTheScreen();
+  expect(await findButton(PIN)).toBeOnTheScreen();
 });
 
 test('a pin follows the flag and the locker’s availability live', async () => {
   await app.launchAs(world.renter);
-  await button(/Free now.*Green flag$/);
+  await findButton(/Free now.*Green flag$/);
 
-  await world.goOut({ renter: await world.addRenter() });
-  await world.setFlag('red');
+  await goOut(world, { renter: await addRenter(world) });
+  await world.beach.setFlag('red');
 
-  expect(await button(/Book for later.*Red flag$/)).toBeOnTheScreen();
+  expect(await findButton(/Book for later.*Red flag$/)).toBeOnTheScreen();
 });
 
 test('offline, the cached pins show with their time, and Book is disabled', async () => {
   await app.launchAs(world.renter);
-  await button(PIN);
+  await findButton(PIN);
   app.kill();
   app.setOnline(false);
   app.launch();
 
   // This one time is the phone's own, and the phone is in Los Angeles.
-  await text('Lockers and flags as of 1:00');
+  await expectText('Lockers and flags as of 1:00');
   await tap(PIN);
 
-  await text('In the locker');
-  expect(await button('Book')).toBeDisabled();
+  await expectText('In the locker');
+  expect(await findButton('Book')).toBeDisabled();
 });
 
 test('“Nearest” brings up the card of the nearest locker', async () => {
-  await world.addLocker(pointFrom(world.locker, 900));
+  await addLocker(world, pointFrom(world.locker, 900));
   await app.standAt(720);
   await app.launchAs(world.renter);
   await tap('Nearest');
 
-  await text('180 m away');
-  expect(await text('Cala Serena · Locker 2')).toBeOnTheScreen();
+  await expectText('180 m away');
+  await expectText('Cala Serena · Locker 2');
 });
 
 test('lockers that stand side by side are each reachable', async () => {
-  await world.addLocker();
+  await addLocker(world);
   await app.launchAs(world.renter);
   await tap(/2 lockers/);
   await tap('Locker 2');
-  expect(await text('Cala Serena · Locker 2')).toBeOnTheScreen();
+  await expectText('Cala Serena · Locker 2');
 });
 
 test.each([
   ['without location', () => (app.phone.permissions.location = 'denied')],
   ['in a build with no map key', () => (app.phone.device.MapCanvas = null)],
 ])('%s, the beaches are listed by name', async (_name, arrange) => {
-  await world.addLocker({ beach: await world.addBeach({ name: 'Águilas' }) });
+  await addLocker(world, { beach: await addBeach(world, { name: 'Águilas' }) });
   arrange();
   await app.launchAs(world.renter);
 
-  await text('Águilas');
+  await expectText('Águilas');
   const names = screen.getAllByText(/^(Águilas|Cala Serena)$/).map((name) => name.props.children);
   expect(names).toEqual(['Águilas', 'Cala Serena']);
 });

@@ -1,15 +1,16 @@
+import { book } from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
 import { screen } from '@testing-library/react-native';
 
 import { freshApp } from './support/freshApp';
-import { button, goTo, tap, text, type } from './support/gestures';
+import { expectText, findButton, goTo, tap, type } from './support/gestures';
 
 const { world, app } = freshApp();
 
 async function reachScanner() {
   const booking = await app.launchWithBooking();
   await tap('Open locker');
-  await text('Tap to scan');
+  await expectText('Tap to scan');
   return booking;
 }
 
@@ -17,8 +18,8 @@ test('at the locker, inside the window and under a green flag, Open starts the r
   const booking = await reachScanner();
   await tap('Skip');
 
-  expect(await text('Locker 1 is open')).toBeOnTheScreen();
-  expect(await booking.now()).toMatchObject({ state: 'active' });
+  await expectText('Locker 1 is open');
+  expect(await booking.reload()).toMatchObject({ state: 'active' });
   expect(app.phone.haptics).toContain('success');
 });
 
@@ -27,7 +28,7 @@ test('refuses to open the locker from 1 km away, and shows the distance', async 
   await app.launchWithBooking();
   await tap('Open locker');
 
-  expect(await text(/^You are 1.0 km away/)).toBeOnTheScreen();
+  await expectText(/^You are 1.0 km away/);
   expect(world.locker.relay.unlocks).toBe(0);
 });
 
@@ -35,14 +36,14 @@ test('opens after the walk over, though the phone first offers its old fix', asy
   await app.standAt(1000);
   await app.launchWithBooking();
   await tap('Open locker');
-  await text(/^You are 1.0 km away/);
+  await expectText(/^You are 1.0 km away/);
 
   app.phone.rememberedFix = app.phone.currentFix();
   await app.paddleTo(20);
   await tap('Try again');
   await tap('Skip');
 
-  expect(await text('Take your kit')).toBeOnTheScreen();
+  await expectText('Take your kit');
 });
 
 test('does not open on an old fix from beside the locker', async () => {
@@ -50,7 +51,7 @@ test('does not open on an old fix from beside the locker', async () => {
   app.phone.rememberedFix = app.phone.currentFix();
   await app.paddleTo(1000);
   await tap('Open locker');
-  expect(await text(/^You are 1.0 km away/)).toBeOnTheScreen();
+  await expectText(/^You are 1.0 km away/);
 });
 
 test('a code that is scanned five times at once checks in once', async () => {
@@ -61,7 +62,7 @@ test('a code that is scanned five times at once checks in once', async () => {
   for (let scans = 0; scans < 5; scans += 1) {
     app.phone.scan(`https://paddlehatch.example/l/${world.locker.code}\n`);
   }
-  await text('Take your kit');
+  await expectText('Take your kit');
 
   expect([checkIns.length, world.locker.relay.unlocks]).toEqual([1, 1]);
 });
@@ -72,47 +73,47 @@ test.each([
 ])('scanning %s opens nothing and says why', async (scanned, message) => {
   await reachScanner();
   app.phone.scan(scanned);
-  expect(await text(message)).toBeOnTheScreen();
+  await expectText(message);
   expect(world.locker.relay.unlocks).toBe(0);
 });
 
 test('the code can be typed, however long that takes', async () => {
   await reachScanner();
   await tap('Type the code');
-  world.clock.skip(3 * MINUTE);
+  world.clock.advance(3 * MINUTE);
   await type('Code on the door', ` ${world.locker.code.toLowerCase()} `);
   await tap('Open with this code');
-  expect(await text('Take your kit')).toBeOnTheScreen();
+  await expectText('Take your kit');
 });
 
 test('before the window, the button is off and says when it opens', async () => {
-  await world.book({ startAt: '2027-07-10T11:00:00+02:00' });
+  await book(world, { startAt: '2027-07-10T11:00:00+02:00' });
   await app.launchAs(world.renter);
   await goTo('Bookings');
   await tap(/Today 11:00–12:00/);
 
-  await text('Opens at 10:50');
-  expect(await button('Open locker')).toBeDisabled();
-  world.clock.skip(50 * MINUTE);
-  expect(await button('Open locker', { disabled: false })).toBeOnTheScreen();
+  await expectText('Opens at 10:50');
+  expect(await findButton('Open locker')).toBeDisabled();
+  world.clock.advance(50 * MINUTE);
+  expect(await findButton('Open locker', { disabled: false })).toBeOnTheScreen();
 });
 
 test('a phone whose clock is an hour out still counts down and opens', async () => {
   app.phone.now = () => world.clock.now() - 60 * MINUTE;
   await app.launchWithBooking();
-  await text('Open within 30 min');
+  await expectText('Open within 30 min');
   await tap('Open locker');
   await tap('Skip');
-  expect(await text('Take your kit')).toBeOnTheScreen();
+  await expectText('Take your kit');
 });
 
 test('a flag that changes shows at once as a condition not met', async () => {
   await app.launchWithBooking();
   await screen.findByLabelText(/^Green flag.* Met$/);
-  await world.setFlag('yellow');
+  await world.beach.setFlag('yellow');
 
   await screen.findByLabelText(/^Yellow flag.* Not met$/);
-  expect(await button('Open locker')).toBeDisabled();
+  expect(await findButton('Open locker')).toBeDisabled();
 });
 
 test('with no connection, opening says so and changes nothing', async () => {
@@ -120,6 +121,6 @@ test('with no connection, opening says so and changes nothing', async () => {
   app.setOnline(false);
   await tap('Skip');
 
-  expect(await text('No connection — try again.')).toBeOnTheScreen();
-  expect(await booking.now()).toMatchObject({ state: 'reserved' });
+  await expectText('No connection — try again.');
+  expect(await booking.reload()).toMatchObject({ state: 'reserved' });
 });

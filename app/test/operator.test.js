@@ -1,10 +1,18 @@
+import { addOperator, book, connectRelay, goOut } from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
 import { screen } from '@testing-library/react-native';
 
-import { addOperator } from '../../server/src/controllers/roles';
-import { bodyOf } from '../../server/test/support/callers';
 import { freshApp } from './support/freshApp';
-import { button, choose, gone, goTo, tap, text, toggle, type } from './support/gestures';
+import {
+  choose,
+  expectNoText,
+  expectText,
+  findButton,
+  goTo,
+  tap,
+  toggle,
+  type,
+} from './support/gestures';
 
 const { world, app } = freshApp();
 
@@ -20,43 +28,55 @@ test('a renter sees no Operator tab', async () => {
 });
 
 test('someone who is made an operator gets the tab without signing in again', async () => {
-  await addOperator(world.server.context, world.renter);
+  await addOperator(world, world.renter.email);
   await app.launchAs(world.renter);
   expect(await screen.findByRole('tab', { name: 'Operator' })).toBeOnTheScreen();
 });
 
 test('Today follows who goes out and how far, live', async () => {
   await openOperatorTab('Afloat');
-  await text('0 on the water');
+  await expectText('0 on the water');
 
-  await (await world.goOut()).upload(world.positionAt(610));
+  await (await goOut(world)).upload(world.locker.positionAt(610));
 
-  await text('1 on the water');
-  await text(/610 m out · heard/);
-  await text('Beyond the limit');
+  await expectText('1 on the water');
+  await expectText(/610 m out · heard/);
+  await expectText('Beyond the limit');
   expect(app.notifiedTitles()).toEqual(['Beyond the limit']);
 });
 
-test('turning the flag red says who will be recalled, then who has been reached', async () => {
-  const booking = await world.goOut();
-  await openOperatorTab();
-  await choose('Red flag · Cala Serena');
-  await text('1 renter will be recalled with an alarm.');
-  await type('Wind (kn)', '17,6');
-  await tap('Set the red flag');
+describe('turning the flag red', () => {
+  let booking;
+  beforeEach(async () => {
+    booking = await goOut(world);
+    await openOperatorTab();
+    await choose('Red flag · Cala Serena');
+  });
 
-  await text('Not reached');
-  await booking.post('recall', { status: 'acknowledged' });
+  test('first says who will be recalled', async () => {
+    await expectText('1 renter will be recalled with an alarm.');
+  });
 
-  await text('Acknowledged');
-  expect((await booking.now()).beach).toMatchObject({ flag: 'red', windKn: 18 });
+  test('saves the wind, typed with a decimal comma', async () => {
+    await type('Wind (kn)', '17,6');
+    await tap('Set the red flag');
+    await expectText('Not reached');
+    expect((await booking.reload()).beach).toMatchObject({ flag: 'red', windKn: 18 });
+  });
+
+  test('then follows who has been reached', async () => {
+    await tap('Set the red flag');
+    await expectText('Not reached');
+    await booking.post('recall', { status: 'acknowledged' });
+    await expectText('Acknowledged');
+  });
 });
 
 test('taking a locker out of service names the bookings that it touches', async () => {
-  await world.book({ startAt: '2027-07-11T10:00:00+02:00' });
+  await book(world, { startAt: '2027-07-11T10:00:00+02:00' });
   await openOperatorTab('Lockers');
   await toggle('Out of service');
-  await text('Sun 11 Jul, 10:00–11:00');
+  await expectText('Sun 11 Jul, 10:00–11:00');
   await tap('Take out of service');
 
   expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
@@ -67,50 +87,62 @@ test('a locker is opened remotely after a confirmation', async () => {
   await tap('Cala Serena · Locker 1');
   await tap('Open remotely');
   await tap('Open the door');
-  expect(await text('Door open')).toBeOnTheScreen();
+  await expectText('Door open');
 });
 
 test('a report is resolved', async () => {
-  await (await world.goOut()).report({ category: 'damage', text: 'A crack' });
+  await (await goOut(world)).report({ category: 'damage', text: 'A crack' });
   await openOperatorTab('Reports');
-  await text('A crack');
+  await expectText('A crack');
   await tap('Resolve');
-  expect(await text('No open reports')).toBeOnTheScreen();
+  await expectText('No open reports');
 });
 
 test('a refund is approved with one tap', async () => {
-  const booking = await world.goOut();
+  const booking = await goOut(world);
   await booking.report({ category: 'damage', items: ['board'] });
   await booking.cancel();
   await openOperatorTab();
   world.server.jobs.start();
   await tap('Approve');
 
-  await gone('Refund to approve');
-  expect((await booking.now()).refunds[0].status).toMatch(/pending|succeeded/);
+  await expectNoText('Refund to approve');
+  expect((await booking.reload()).refunds[0].status).toMatch(/pending|succeeded/);
 });
 
-test('a rental is found by phone, closed, and refunded with the prorated amount suggested', async () => {
-  await world.goOut({ hours: 2 });
-  await world.book({
-    renter: await world.addRenter({ name: 'Noor' }),
-    locker: await world.addLocker(),
-  });
-  world.clock.skip(30 * MINUTE);
+test('a rental is found by its renter’s phone', async () => {
+  await book(world);
   await openOperatorTab();
   await tap('Find a rental');
   await type('Email or phone', '612 34 56');
-  await tap('Ana Ruiz');
-  await tap('Close for the renter');
-  await tap('Close the rental');
-  await text('Returned');
+  expect(await findButton('Ana Ruiz')).toBeOnTheScreen();
+});
 
-  await tap('Refund');
-  expect(Number(screen.getByLabelText('Amount in EUR').props.value)).toBeCloseTo(18, 0);
-  await type('Amount in EUR', '7,50');
-  await tap('Send the refund');
+describe('a rental of two hours, half an hour in', () => {
+  beforeEach(async () => {
+    await goOut(world, { hours: 2 });
+    world.clock.advance(30 * MINUTE);
+    await openOperatorTab('Afloat');
+    await tap('Ana Ruiz');
+  });
 
-  expect(await text('€7.50 refund on its way')).toBeOnTheScreen();
+  test('can be closed for the renter', async () => {
+    await tap('Close for the renter');
+    await tap('Close the rental');
+    await expectText('Returned');
+  });
+
+  test('has the unused time suggested as its refund', async () => {
+    await tap('Refund');
+    expect(screen.getByLabelText('Amount in EUR')).toHaveDisplayValue('18.00');
+  });
+
+  test('can be refunded another amount', async () => {
+    await tap('Refund');
+    await type('Amount in EUR', '7,50');
+    await tap('Send the refund');
+    await expectText('€7.50 refund on its way');
+  });
 });
 
 test('a beach is added from where the operator stands', async () => {
@@ -122,8 +154,8 @@ test('a beach is added from where the operator stands', async () => {
   await type('Price an hour', '14,50');
   await tap('Save');
 
-  await button('Playa del Faro');
-  const { beaches } = await bodyOf(world.operator.get('/beaches?search=faro'));
+  await findButton('Playa del Faro');
+  const { beaches } = await world.operator.get('/beaches?search=faro');
   expect(beaches).toMatchObject([
     { hourlyRateCents: 1450, flag: 'red', timeZone: 'Europe/Madrid' },
   ]);
@@ -137,10 +169,10 @@ test('a new locker’s relay address is shown once, and it works', async () => {
   await type('Latitude', '39,501');
   await type('Longitude', '2.751');
   await tap('Save');
-  world.relayAt((await text(/\/relay\//)).props.children);
+  connectRelay(world, (await screen.findByText(/\/relay\//)).props.children);
   await tap('Done');
-  await button('Edit beach');
+  await findButton('Edit beach');
   await tap('Back');
 
-  expect(await text('2 / 2')).toBeOnTheScreen();
+  await expectText('2 / 2');
 });

@@ -1,6 +1,7 @@
-import { eventually } from '../../server/test/support/waiting';
+import { eventually } from '@paddlehatch/dev';
+
 import { freshApp } from './support/freshApp';
-import { gone, tap, text } from './support/gestures';
+import { expectNoText, expectText, tap } from './support/gestures';
 
 const { app } = freshApp();
 
@@ -8,11 +9,11 @@ test('explains before the phone asks for anything', async () => {
   Object.assign(app.phone.permissions, { location: 'askable', notifications: 'askable' });
   await app.launchWithBooking();
   await tap('Open locker');
-  await text('Before we open it');
+  await expectText('Before we open it');
   expect(app.phone.permissions.location).toBe('askable');
 
   await tap('Continue');
-  await text('Scan the code');
+  await expectText('Scan the code');
 
   expect(app.phone.permissions).toMatchObject({ location: 'granted', notifications: 'granted' });
 });
@@ -25,7 +26,7 @@ test.each([
   app.phone.permissions.location = access;
   await app.launchWithBooking();
   await tap('Open locker');
-  await text(message);
+  await expectText(message);
   await tap('Open Settings');
   expect(app.phone.settingsOpened).toBe(1);
 });
@@ -36,14 +37,14 @@ test('with background location and the camera denied, check-in still works', asy
   await tap('Open locker');
   await tap('Skip');
 
-  expect(await text('Take your kit')).toBeOnTheScreen();
+  await expectText('Take your kit');
   expect(app.phone.isTracking).toBe(false);
 });
 
 test('without background location, distance control is off but warns while on screen', async () => {
   app.phone.permissions.background = 'denied';
   await app.launchAfloat();
-  await text('Distance control is off');
+  await expectText('Distance control is off');
   await app.paddleTo(420);
   expect(app.notifiedTitles()).toEqual(['You are near the limit']);
 });
@@ -51,7 +52,7 @@ test('without background location, distance control is off but warns while on sc
 test('tracking that cannot start is shown as distance control being off', async () => {
   app.phone.canTrack = false;
   await app.launchAfloat();
-  expect(await text('Distance control is off')).toBeOnTheScreen();
+  await expectText('Distance control is off');
 });
 
 test('allowing background location in Settings starts tracking on coming back', async () => {
@@ -62,14 +63,14 @@ test('allowing background location in Settings starts tracking on coming back', 
   app.phone.permissions.background = 'granted';
   await app.phone.setScreenOn(true);
 
-  await gone('Distance control is off');
+  await expectNoText('Distance control is off');
   expect(await eventually(() => app.phone.isTracking)).toBe(true);
 });
 
 test('with notifications refused, On Water says so and the alarm still sounds', async () => {
   app.phone.permissions.notifications = 'denied';
   await app.launchAfloat();
-  await text('Notifications are off');
+  await expectText('Notifications are off');
   await app.paddleTo(520);
   expect(app.phone.alarms).toBe(1);
 });

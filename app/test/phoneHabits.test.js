@@ -1,9 +1,9 @@
+import { eventually, goOut } from '@paddlehatch/dev';
 import { act, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { eventually } from '../../server/test/support/waiting';
 import { freshApp } from './support/freshApp';
-import { gone, tap, text } from './support/gestures';
+import { expectNoText, expectText, tap } from './support/gestures';
 
 const { world, app } = freshApp();
 
@@ -19,20 +19,20 @@ async function redrawnBy(change) {
 
 test('a new fix redraws only the distance', async () => {
   await app.launchAfloat();
-  await text('35 m');
+  await expectText('35 m');
 
-  const redrawn = await redrawnBy(() => app.standAt(240).then(() => text('240 m')));
+  const redrawn = await redrawnBy(() => app.paddleTo(240).then(() => expectText('240 m')));
 
   expect(redrawn).toEqual(['240 m']);
 });
 
 test('a tick of the countdown redraws only the countdown', async () => {
   await app.launchAfloat();
-  await text('35 m');
+  await expectText('35 m');
 
   const redrawn = await redrawnBy(() => {
-    world.clock.skip(60_000);
-    return text('59 min');
+    world.clock.advance(60_000);
+    return expectText('59 min');
   });
 
   expect(redrawn).toEqual(['59 min']);
@@ -43,8 +43,8 @@ test('Android’s back button closes a sheet and stays on the screen', async () 
   await tap('Get help');
   act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
 
-  await gone('Stay with your board');
-  expect(await text('from the locker')).toBeOnTheScreen();
+  await expectNoText('Stay with your board');
+  await expectText('from the locker');
 });
 
 test('after a crash the alarm still sounds, and a restart comes back to the rental', async () => {
@@ -55,19 +55,19 @@ test('after a crash the alarm still sounds, and a restart comes back to the rent
   await app.launchAfloat();
   app.phone.permissions.location = 'switchedOff';
   await tap('Open locker again');
-  await text('The screen ran into a problem');
+  await expectText('The screen ran into a problem');
 
   app.phone.permissions.location = 'granted';
   await app.paddleTo(520);
   expect(app.phone.alarms).toBe(1);
 
   await tap('Restart');
-  expect(await text('20 m past the limit')).toBeOnTheScreen();
+  await expectText('20 m past the limit');
 });
 
 test('a Spanish phone gets its screens, notifications and server messages in Spanish', async () => {
   app.phone.languages = ['ca-ES', 'es-ES'];
-  await world.goOut();
+  await goOut(world);
   await app.launchAs(world.renter);
   await eventually(() => app.phone.isTracking);
   await app.paddleTo(520, 35);
@@ -77,5 +77,5 @@ test('a Spanish phone gets its screens, notifications and server messages in Spa
   app.phone.tapNotification(app.phone.notified[0]);
   await tap('Abrir de nuevo');
 
-  expect(await text('La taquilla no responde')).toBeOnTheScreen();
+  await expectText('La taquilla no responde');
 });

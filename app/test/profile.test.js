@@ -1,6 +1,7 @@
-import { bodyOf } from '../../server/test/support/callers';
+import { addTerms, book, goOut } from '@paddlehatch/dev';
+
 import { freshApp } from './support/freshApp';
-import { button, goTo, tap, text, type } from './support/gestures';
+import { expectText, findButton, goTo, tap, type } from './support/gestures';
 
 const { world, app } = freshApp();
 const IN_TWO_DAYS = { startAt: '2027-07-12T10:00:00+02:00' };
@@ -16,55 +17,59 @@ test('changed details show on the profile', async () => {
   await type('Mobile number', '0044 7911 123456');
   await tap('Children: one more');
   await tap('Save');
-  expect(await text('+44 7911 123456 · 2 adults, 1 child')).toBeOnTheScreen();
+  await expectText('+44 7911 123456 · 2 adults, 1 child');
 });
 
 test('a phone number that cannot be dialled is refused beside its field', async () => {
   await openFromProfile('Your details');
   await type('Mobile number', '1234');
   await tap('Save');
-  expect(await text(/^Enter the whole number/)).toBeOnTheScreen();
+  await expectText(/^Enter the whole number/);
 });
 
 test('the payment history shows a refund under its payment', async () => {
-  await (await world.book(IN_TWO_DAYS)).cancel();
+  await (await book(world, IN_TWO_DAYS)).cancel();
   await world.runJobs();
   await openFromProfile('Payment history');
-  expect(await text('€12 refunded')).toBeOnTheScreen();
+  await expectText('€12 refunded');
 });
 
 test('new Terms can be read and accepted', async () => {
-  await world.publishTerms('2');
+  await addTerms(world, { version: '2' });
   await openFromProfile('Terms and Conditions');
-  await text('The Terms, version 2.');
+  await expectText('The Terms, version 2.');
   await tap('Accept the new Terms');
 
-  await text(/^Accepted on/);
-  expect(await bodyOf(world.renter.get('/me'))).toMatchObject({ termsVersion: '2' });
+  await expectText(/^Accepted on/);
+  expect(await world.renter.get('/me')).toMatchObject({ termsVersion: '2' });
 });
 
 test('hosted Terms open in the browser', async () => {
-  await world.publishTerms('2', 'See the site.', 'https://paddlehatch.example/terms');
+  await addTerms(world, {
+    version: '2',
+    text: 'See the site.',
+    url: 'https://paddlehatch.example/terms',
+  });
   await openFromProfile('Terms and Conditions');
   await tap('Read them online');
   expect(app.phone.pagesOpened).toEqual(['https://paddlehatch.example/terms']);
 });
 
 test('deleting data shows what is refunded, asks again, refunds it and signs out', async () => {
-  await world.book(IN_TWO_DAYS);
+  await book(world, IN_TWO_DAYS);
   await openFromProfile('Delete my data');
-  await text('€12');
+  await expectText('€12');
   await tap('Delete my data');
   await tap('Delete for good');
 
-  await button('Continue with email');
+  await findButton('Continue with email');
   await world.runJobs();
   expect(world.gateway.refunded).toHaveLength(1);
 });
 
 test('data cannot be deleted while a board is out', async () => {
-  await world.goOut();
+  await goOut(world);
   await openFromProfile('Delete my data');
-  await text('Return your board first.');
-  expect(await button('Delete my data')).toBeDisabled();
+  await expectText('Return your board first.');
+  expect(await findButton('Delete my data')).toBeDisabled();
 });

@@ -1,10 +1,10 @@
-import { readReleased, releasedWorld, resumeRental } from '../../server/test/support/releasedWorld';
-import { eventually } from '../../server/test/support/waiting';
+import { eventually, readReleasedPhone, releasedWorld, resumeRental } from '@paddlehatch/dev';
+
 import { freshApp } from './support/freshApp';
-import { tap, text, tick } from './support/gestures';
+import { expectText, tap, tick } from './support/gestures';
 
 const { world, app } = freshApp(releasedWorld());
-const saved = JSON.parse(readReleased('phone.json'));
+const saved = readReleasedPhone();
 
 describe('a phone that version 1 left 420 m out', () => {
   let booking;
@@ -23,7 +23,7 @@ describe('a phone that version 1 left 420 m out', () => {
   test('opens on its rental with no signal', async () => {
     app.setOnline(false);
     app.launch();
-    expect(await text('420 m')).toBeOnTheScreen();
+    await expectText('420 m');
   });
 
   test('sounds the alarm without being opened', async () => {
@@ -36,8 +36,8 @@ describe('a phone that version 1 left 420 m out', () => {
   test('uploads the positions that were waiting', async () => {
     app.launch();
     const lastDistance = async () => {
-      const { body } = await world.operator.get(`/rentals/${booking.id}`);
-      return body.lastPosition.distanceM;
+      const rental = await world.operator.get(`/rentals/${booking.id}`);
+      return rental.lastPosition.distanceM;
     };
     expect(await eventually(async () => (await lastDistance()) === 420)).toBe(true);
   });
@@ -47,12 +47,12 @@ describe('a phone that version 1 left 420 m out', () => {
     await tap('Return & close');
     for (const item of ['Board', 'Paddle', 'Life jacket', 'Dry bag', 'Leash']) await tick(item);
     await tap('Open the locker to return');
-    await text('Checking where you are…');
+    await expectText('Checking where you are…');
     await app.paddleTo(20);
-    await text('Waiting for the door');
-    await world.shutDoor();
+    await expectText('Waiting for the door');
+    await world.locker.shutDoor();
 
-    await text('Thanks for paddling');
+    await expectText('Thanks for paddling');
     expect(await eventually(() => app.phone.scheduled.size === 0)).toBe(true);
   });
 });

@@ -1,8 +1,9 @@
+import { cameraPhoto } from '@paddlehatch/dev';
+import { SECOND } from '@paddlehatch/rules';
 import { screen } from '@testing-library/react-native';
 
-import { cameraPhoto } from '../../server/test/support/photos';
 import { freshApp } from './support/freshApp';
-import { button, choose, tap, text, type } from './support/gestures';
+import { choose, expectText, findButton, tap, type } from './support/gestures';
 
 const { world, app } = freshApp();
 
@@ -16,11 +17,11 @@ beforeEach(async () => {
 
 test('a report is sent with its photo, and the renter is back where they were', async () => {
   await tap('Take photo');
-  await button('Remove the photo');
+  await findButton('Remove the photo');
   await tap('Send report');
 
-  await button('Open locker');
-  expect(await world.openReports()).toMatchObject([
+  await findButton('Open locker');
+  expect(await world.operator.openReports()).toMatchObject([
     { category: 'damage', text: 'A crack', photoUrl: expect.any(String) },
   ]);
 });
@@ -28,43 +29,44 @@ test('a report is sent with its photo, and the renter is back where they were', 
 test('a send whose reply is lost keeps the draft, and sending again files it once', async () => {
   app.link.beforeReply = () => Promise.reject(new Error('Lost'));
   await tap('Send report');
-  await text('No connection — try again.');
+  await expectText('No connection — try again.');
   expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('A crack');
 
   app.link.beforeReply = () => {};
   await tap('Send report');
 
-  await text('Report sent. Thank you');
-  expect(await world.openReports()).toHaveLength(1);
+  await expectText('Report sent. Thank you');
+  expect(await world.operator.openReports()).toHaveLength(1);
 });
 
 test('a text past 500 characters is counted and refused, not cut', async () => {
   await type('What happened?', 'a'.repeat(501));
   await tap('Send report');
-  await text('Keep it to 500 characters.');
-  expect(await text('501 / 500')).toBeOnTheScreen();
+  await expectText('Keep it to 500 characters.');
+  await expectText('501 / 500');
 });
 
 test('going back asks before the draft is lost', async () => {
   await tap('Back');
   await tap('Discard');
-  expect(await button('Open locker')).toBeOnTheScreen();
+  expect(await findButton('Open locker')).toBeOnTheScreen();
 });
 
 test('a camera that is refused is named, with a way to Settings', async () => {
   app.phone.permissions.camera = 'denied';
   await tap('Take photo');
-  expect(await button('Open Settings')).toBeOnTheScreen();
+  expect(await findButton('Open Settings')).toBeOnTheScreen();
 });
 
 test('what is added after a lost reply is not lost', async () => {
   app.link.beforeReply = () => Promise.reject(new Error('Lost'));
   await tap('Send report');
-  await text('No connection — try again.');
+  await expectText('No connection — try again.');
   app.link.beforeReply = () => {};
+  world.clock.advance(SECOND);
   await type('What happened?', 'It is sinking');
   await tap('Send report');
 
-  await text('Report sent. Thank you');
-  expect((await world.openReports())[0].text).toBe('It is sinking');
+  await expectText('Report sent. Thank you');
+  expect((await world.operator.openReports())[0].text).toBe('It is sinking');
 });

@@ -1,9 +1,9 @@
+import { eventually } from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
 import { AccessibilityInfo } from 'react-native';
 
-import { eventually } from '../../server/test/support/waiting';
 import { freshApp } from './support/freshApp';
-import { button, tap, text, tick, type } from './support/gestures';
+import { expectText, findButton, tap, tick, type } from './support/gestures';
 
 const { world, app } = freshApp();
 const ALL_BUT_THE_LEASH = ['Board', 'Paddle', 'Life jacket', 'Dry bag'];
@@ -21,17 +21,20 @@ async function openToReturn() {
 }
 
 async function shutDoorWhenAsked() {
-  await text('Waiting for the door');
-  await world.shutDoor();
+  await expectText('Waiting for the door');
+  await world.locker.shutDoor();
 }
 
 test('with every item ticked, the door closing returns the booking and frees the locker', async () => {
-  expect(await button('Open the locker to return')).toBeDisabled();
+  expect(await findButton('Open the locker to return')).toBeDisabled();
   await openToReturn();
   await shutDoorWhenAsked();
 
-  await text('Thanks for paddling');
-  expect(await booking.now()).toMatchObject({ state: 'returned', locker: { state: 'available' } });
+  await expectText('Thanks for paddling');
+  expect(await booking.reload()).toMatchObject({
+    state: 'returned',
+    locker: { state: 'available' },
+  });
   await eventually(() => !app.phone.isTracking);
 });
 
@@ -39,31 +42,31 @@ test('with the socket down, polling still hears the door', async () => {
   app.link.cutSockets();
   await openToReturn();
   await shutDoorWhenAsked();
-  expect(await text('Thanks for paddling')).toBeOnTheScreen();
+  await expectText('Thanks for paddling');
 });
 
 test('a door signal that is missing three times files a fault and closes the booking', async () => {
   await openToReturn();
   for (let attempt = 1; attempt <= 3; attempt += 1) {
-    await text('Waiting for the door');
-    await world.skip(MINUTE);
+    await expectText('Waiting for the door');
+    await world.advanceTimeAndRunJobs(MINUTE);
     if (attempt < 3) {
-      await text('Door not closed — push firmly');
+      await expectText('Door not closed — push firmly');
       await tap('Try again');
     }
   }
 
-  await text(/we ended your rental and reported the fault/);
-  expect(await booking.now()).toMatchObject({ state: 'returned' });
-  expect(await world.openReports()).toMatchObject([{ category: 'locker_fault' }]);
+  await expectText(/we ended your rental and reported the fault/);
+  expect(await booking.reload()).toMatchObject({ state: 'returned' });
+  expect(await world.operator.openReports()).toMatchObject([{ category: 'locker_fault' }]);
 });
 
 test('a screen reader hears that the door has not closed', async () => {
   await openToReturn();
-  await text('Waiting for the door');
+  await expectText('Waiting for the door');
   AccessibilityInfo.announceForAccessibility.mockClear();
-  await world.skip(MINUTE);
-  await button('Try again');
+  await world.advanceTimeAndRunJobs(MINUTE);
+  await findButton('Try again');
 
   const [heard] = await eventually(() => AccessibilityInfo.announceForAccessibility.mock.lastCall);
   expect(heard).toBe('Door not closed — push firmly');
@@ -72,9 +75,9 @@ test('a screen reader hears that the door has not closed', async () => {
 test('“Keep paddling” calls the return off', async () => {
   await openToReturn();
   await tap('Keep paddling');
-  await text('from the locker');
-  await world.shutDoor();
-  expect(await booking.now()).toMatchObject({ state: 'active' });
+  await expectText('from the locker');
+  await world.locker.shutDoor();
+  expect(await booking.reload()).toMatchObject({ state: 'active' });
 });
 
 test('a missing item is reported in the same action', async () => {
@@ -83,24 +86,25 @@ test('a missing item is reported in the same action', async () => {
   await tap('Report it and open');
   await shutDoorWhenAsked();
 
-  await text('Thanks for paddling');
-  expect(await world.openReports()).toMatchObject([{ items: ['leash'], text: 'It snapped' }]);
+  await expectText('Thanks for paddling');
+  expect(await world.operator.openReports()).toMatchObject([
+    { items: ['leash'], text: 'It snapped' },
+  ]);
 });
 
 test('an unreachable locker keeps the booking active and offers a call', async () => {
-  world.locker.relay.unplug();
-  await world.lockerBecomes({ online: false });
+  await world.locker.unplug();
   await openToReturn();
-  await text(/^The operator has been alerted/);
+  await expectText(/^The operator has been alerted/);
   await tap('Call the operator');
 
   expect(app.phone.dialled).toEqual(['+34600111222']);
-  expect(await booking.now()).toMatchObject({ state: 'active' });
+  expect(await booking.reload()).toMatchObject({ state: 'active' });
 });
 
 test('“Forgot something?” opens the door once more', async () => {
   await openToReturn();
   await shutDoorWhenAsked();
   await tap('Forgot something?');
-  expect(await text('The door is open')).toBeOnTheScreen();
+  await expectText('The door is open');
 });

@@ -1,9 +1,8 @@
+import { createGate, eventually, refusalOf, signInAs } from '@paddlehatch/dev';
 import { DAY } from '@paddlehatch/rules';
 
-import { bodyOf, refusalOf } from '../../server/test/support/callers';
-import { createGate, eventually } from '../../server/test/support/waiting';
 import { freshApp } from './support/freshApp';
-import { button, goTo, tap, text, tick, type } from './support/gestures';
+import { expectText, findButton, goTo, tap, tick, type } from './support/gestures';
 
 const { world, app } = freshApp();
 const storedToken = () => app.phone.device.secrets.read('token');
@@ -27,68 +26,69 @@ test('a first registration is blocked until the Terms are ticked, and then shows
   await type('Full name', 'Noor Haddad');
   await type('Mobile number', '655 12 34 56');
   await tap('Create my account');
-  await text('Accept the Terms and Conditions to continue.');
+  await expectText('Accept the Terms and Conditions to continue.');
 
   await tick('I accept the Terms and Conditions');
   await tap('Create my account');
 
-  await button('Nearest');
-  const noor = await world.signIn('noor@example.com');
-  expect(await bodyOf(noor.get('/me'))).toMatchObject({ phone: '+34655123456', termsVersion: '1' });
+  await findButton('Nearest');
+  const noor = await signInAs(world, 'noor@example.com');
+  expect(await noor.get('/me')).toMatchObject({ phone: '+34655123456', termsVersion: '1' });
 });
 
 test('a wrong code shows the server’s message and signs nobody in', async () => {
   app.launch();
   await askForCode('renter@example.com');
-  await text('Check your inbox');
+  await expectText('Check your inbox');
   await type(
     'Six-digit code',
     world.inbox.codeFor('renter@example.com') === '111111' ? '222222' : '111111',
   );
   await tap('Sign in');
 
-  await text(/^That code is wrong or has expired/);
+  await expectText(/^That code is wrong or has expired/);
   expect(await storedToken()).toBeNull();
 });
 
 test('a slow call shows a spinner, and ends with “No connection”', async () => {
   app.link.beforeRequest = createGate().pass;
+  app.timeouts.requestMs = 1500;
   app.launch();
   await askForCode('renter@example.com');
 
-  await button('Send the code', { busy: true });
-  expect(await text('No connection — try again.')).toBeOnTheScreen();
+  await findButton('Send the code', { busy: true });
+  await expectText('No connection — try again.');
 });
 
 test('a door’s link reaches its locker from a cold start, through sign-in', async () => {
   app.phone.launchLink = `paddlehatch://l/${world.locker.code}`;
   app.launch();
   await signIn('renter@example.com');
-  expect(await text('In the locker')).toBeOnTheScreen();
+  await expectText('In the locker');
 });
 
 test('a token is renewed quietly', async () => {
-  world.clock.skip(29 * DAY);
+  world.clock.advance(29 * DAY);
   await app.launchAs(world.renter);
   await eventually(async () => (await storedToken()) !== world.renter.token);
 
-  world.clock.skip(2 * DAY);
+  world.clock.advance(2 * DAY);
   await goTo('Profile');
   await tap('Payment history');
 
-  expect(await text('No payments yet')).toBeOnTheScreen();
+  await expectText('No payments yet');
 });
 
 test('an expired token leads back to sign-in', async () => {
-  world.clock.skip(31 * DAY);
+  world.clock.advance(31 * DAY);
   await app.launchAs(world.renter);
-  expect(await button('Continue with email')).toBeOnTheScreen();
+  expect(await findButton('Continue with email')).toBeOnTheScreen();
 });
 
 test('a token that is revoked on the water does not take the alarm with it', async () => {
   await app.launchAfloat();
   await world.renter.delete('/tokens/current');
-  await button('Continue with email');
+  await findButton('Continue with email');
   await app.paddleTo(520);
   expect(app.phone.alarms).toBe(1);
 });
@@ -96,19 +96,30 @@ test('a token that is revoked on the water does not take the alarm with it', asy
 test('a token that has outlived a reinstall is not used', async () => {
   await app.phone.device.secrets.write('token', world.renter.token);
   app.launch();
-  expect(await button('Continue with email')).toBeOnTheScreen();
+  expect(await findButton('Continue with email')).toBeOnTheScreen();
 });
 
-test('signing out with a board out warns first, then clears the phone and revokes the token', async () => {
-  await app.launchAfloat();
-  await tap('Back');
-  await goTo('Profile');
-  await tap('Sign out');
-  await text('Your board is still out');
-  await tap('Sign out anyway');
-  await button('Continue with email');
-  await eventually(() => !app.phone.isTracking);
+describe('signing out with a board out', () => {
+  beforeEach(async () => {
+    await app.launchAfloat();
+    await tap('Back');
+    await goTo('Profile');
+    await tap('Sign out');
+  });
 
-  expect(JSON.stringify(app.phone.disk)).not.toMatch(/Ana|Cala|token|39\.5/);
-  expect(await refusalOf(world.renter.get('/me'))).toBe('signed_out');
+  test('warns first', async () => {
+    await expectText('Your board is still out');
+  });
+
+  test('leaves nothing of the renter on the phone', async () => {
+    await tap('Sign out anyway');
+    await eventually(() => !app.phone.isTracking);
+    expect(JSON.stringify(app.phone.disk)).not.toMatch(/Ana|Cala|token|39\.5/);
+  });
+
+  test('revokes the token', async () => {
+    await tap('Sign out anyway');
+    await findButton('Continue with email');
+    expect(await refusalOf(world.renter.get('/me'))).toBe('signed_out');
+  });
 });

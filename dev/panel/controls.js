@@ -16,7 +16,7 @@ export function createControls({ world, link }) {
     setOwnGps: (usesOwnGps) => (settings.usesOwnGps = usesOwnGps),
     setOnline: (isOnline) => (isOnline ? link.restore() : link.cut()),
     setDoorClosed: (isClosed) => (isClosed ? locker().relay.shutDoor() : locker().relay.openDoor()),
-    setFlag: (flag) => world.setFlag(flag, locker().beach),
+    setFlag: (flag) => world.operator.put(`/beaches/${locker().beachId}/flag`, { flag }),
     bookAgain: () => addSampleBooking(world),
 
     setBehaviour(behaviour) {
@@ -28,7 +28,7 @@ export function createControls({ world, link }) {
 
     skipMinutes(minutes) {
       ahead += minutes * MINUTE;
-      return world.skip(minutes * MINUTE);
+      return world.advanceTimeAndRunJobs(minutes * MINUTE);
     },
   };
 
@@ -51,7 +51,7 @@ export function createControls({ world, link }) {
       setOnline: link.isUp,
       setDoorClosed: relay.doorClosed,
       setBehaviour: relay.pluggedIn ? relay.behaviour : 'unplugged',
-      setFlag: (await world.lockerNow(locker())).beach.flag,
+      setFlag: (await locker().reload()).beach.flag,
     };
   }
 

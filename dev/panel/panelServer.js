@@ -3,8 +3,8 @@ import { fileURLToPath } from 'node:url';
 
 import express from 'express';
 
-import { TEST_CARDS } from '../../server/test/support/FakePaymentGateway.js';
 import { LOGINS } from '../sampleData.js';
+import { TEST_CARDS } from '../standIns/paymentGateway.js';
 
 const BANK_PAGE = `<meta name="viewport" content="width=device-width">
   <form method="post" style="font: 18px system-ui; padding: 24px">

@@ -1,4 +1,4 @@
-import { TEST_CARDS } from '../../server/test/support/FakePaymentGateway.js';
+import { TEST_CARDS } from '../standIns/paymentGateway.js';
 
 const price = { amountCents: 2400, currency: 'EUR' };
 

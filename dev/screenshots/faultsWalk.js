@@ -1,4 +1,4 @@
-import { createGate } from '../../server/test/support/waiting.js';
+import { createGate } from '../harness/waiting.js';
 
 export async function walkFaults(app, { controls, link }) {
   await controls.bookAgain();

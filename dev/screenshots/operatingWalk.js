@@ -1,15 +1,18 @@
+import { addBeach, addLocker } from '../harness/fleet.js';
+
 export async function walkOperating(app, { world }) {
-  const beach = await world.addBeach({ name: 'Platja de Sant Joan de sa Font Santa i es Trenc' });
-  const { relay } = await world.addLocker({ beach, name: 'By the second lifeguard tower, north' });
+  const beach = await addBeach(world, { name: 'Platja de Sant Joan de sa Font Santa i es Trenc' });
+  const { relay } = await addLocker(world, { beach, name: 'By the second lifeguard tower, north' });
   relay.configure('switch:0', { in_mode: 'follow' });
 
   await app.signIn('olga@example.com');
   await app.goTo('Operator');
   await app.shoot('operator', 'alerts.out_of_range.title');
-  await app.tap('operator.allAlerts', { alerts: (await world.openAlerts()).length });
+  await app.tap('operator.allAlerts', { alerts: (await world.operator.openAlerts()).length });
   await app.shoot('operator-alerts', 'alerts.unsafe_relay.title');
   await app.tap('common.back');
-  for (const { id } of await world.openAlerts()) await world.operator.post(`/alerts/${id}/dismiss`);
+  for (const { id } of await world.operator.openAlerts())
+    await world.operator.post(`/alerts/${id}/dismiss`);
 
   await app.choose('rentals.title');
   await app.shoot('operator-afloat', 'bookingStates.active');

@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 
 import { createTranslator } from '@paddlehatch/rules';
 
-import { eventually } from '../../server/test/support/waiting.js';
+import { eventually } from '../harness/waiting.js';
 import { ports } from '../startEverything.js';
 
 const require = createRequire(import.meta.url);

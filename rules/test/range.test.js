@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { pointFrom } from '../../dev/standIns/pointFrom.js';
+import { pointFrom } from '@paddlehatch/dev/standIns/pointFrom.js';
 import { advanceRange, RANGE_AT_LOCKER, SECOND } from '../src/index.js';
 
 const limit = { locker: { lat: 39.5, lon: 2.75 }, maxDistanceM: 500 };

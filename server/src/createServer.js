@@ -12,14 +12,22 @@ import { createLiveHub } from './services/liveHub.js';
 import { createRateLimits } from './services/rateLimits.js';
 import { createRelays } from './services/relays/relays.js';
 import { createTokens } from './services/tokens.js';
+import { DEFAULT_TIMEOUTS } from './timeouts.js';
 
 /** Production, development and tests differ only in what they hand in here. */
-export function createServer({ settings, gateway, mailer, clock, logger }) {
+export function createServer({
+  settings,
+  gateway,
+  mailer,
+  clock,
+  logger,
+  timeouts = DEFAULT_TIMEOUTS,
+}) {
   const db = openDatabase(settings.databaseUrl, logger);
-  const listener = createListener(settings.databaseUrl, logger);
+  const listener = createListener({ databaseUrl: settings.databaseUrl, logger, timeouts });
   const tokens = createTokens(settings.tokenSecret);
   const hub = createLiveHub({ clock, logger });
-  const relays = createRelays({ db, listener, clock, logger });
+  const relays = createRelays({ db, listener, clock, logger, timeouts });
 
   // The first argument of every controller.
   const context = {
@@ -31,6 +39,7 @@ export function createServer({ settings, gateway, mailer, clock, logger }) {
     tokens,
     hub,
     relays,
+    timeouts,
     spend: createRateLimits(db.pool, tokens),
     publicUrl: settings.publicUrl,
     cache: createBriefCache(clock),

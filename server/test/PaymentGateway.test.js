@@ -1,7 +1,7 @@
+import { CARD, startHyperswitchPeer } from '@paddlehatch/dev';
+
 import { PaymentGateway } from '../src/services/PaymentGateway.js';
 import { TEST_CARDS } from './support/FakePaymentGateway.js';
-import { startHyperswitchPeer } from './support/hyperswitchPeer.js';
-import { CARD } from './support/World.js';
 
 const PAYMENT = { paymentId: 'payment-1', amountCents: 2400, currency: 'EUR' };
 const REFUND = { refundId: 'refund-1', paymentId: 'payment-1', amountCents: 2400 };
@@ -10,7 +10,7 @@ let peer;
 let gateway;
 beforeEach(async () => {
   peer = await startHyperswitchPeer();
-  gateway = new PaymentGateway({ url: peer.url, apiKey: peer.apiKey, timeout: 2000 });
+  gateway = new PaymentGateway(peer);
 });
 afterEach(() => peer.close());
 
@@ -40,6 +40,7 @@ test('a gateway that is down closes the payment, since no card was sent', async 
 
 test('cancelling a charge that was never answered tells that it was paid', async () => {
   peer.silentOn = /confirm/;
+  gateway = new PaymentGateway({ ...peer, timeout: 500 });
   await expect(charge()).rejects.toThrow('timeout');
   expect(await gateway.cancel(PAYMENT)).toMatchObject({ status: 'paid' });
 });

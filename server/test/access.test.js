@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { addRenter, book, freshWorld, goOut, refusalOf, WHOLE_KIT } from '@paddlehatch/dev';
 import { DAY } from '@paddlehatch/rules';
 import jwt from 'jsonwebtoken';
 import supertest from 'supertest';
 
 import { removeOperator } from '../src/controllers/roles.js';
 import { routes } from '../src/routes/index.js';
-import { bodyOf, refusalOf } from './support/callers.js';
-import { freshWorld } from './support/freshWorld.js';
-import { WHOLE_KIT } from './support/World.js';
 
 const world = freshWorld();
 const namesWith = (access) => Object.keys(routes).filter((name) => routes[name].access === access);
@@ -48,7 +46,7 @@ const BAD_TOKENS = {
   forged: ({ token }) => jwt.sign(jwt.decode(token), 'a guessed secret'),
   unsigned: ({ token }) => jwt.sign(jwt.decode(token), null, { algorithm: 'none' }),
   expired({ token }) {
-    world.clock.skip(30 * DAY);
+    world.clock.advance(30 * DAY);
     return token;
   },
   async revoked(caller) {
@@ -78,24 +76,29 @@ test('a demoted operator is refused at once', async () => {
 });
 
 test('another renter’s booking does not exist, on any route', async () => {
-  const { id } = await world.book();
-  const stranger = await world.addRenter();
+  const { id } = await book(world);
+  const stranger = await addRenter(world);
   const names = Object.keys(routes).filter((name) => name.includes('/bookings/:id'));
   const body = {
-    position: world.positionAt(5),
-    positions: [world.positionAt(5)],
+    position: world.locker.positionAt(5),
+    positions: [world.locker.positionAt(5)],
     items: WHOLE_KIT,
     lockerId: world.locker.id,
     status: 'delivered',
   };
 
   expect(await exceptions(names, 404, { token: stranger.token, id, body })).toEqual([]);
-  expect(await bodyOf(stranger.get('/bookings'))).toMatchObject({ bookings: [] });
   expect(world.locker.relay.unlocks).toBe(0);
 });
 
+test('another renter’s booking is not in the list', async () => {
+  await book(world);
+  const stranger = await addRenter(world);
+  expect(await stranger.get('/bookings')).toMatchObject({ bookings: [] });
+});
+
 test('the log holds no token, secret, address or phone number', async () => {
-  await world.goOut();
+  await goOut(world);
   await world.operator.get('/rentals?search=renter@example.com');
 
   const secrets = [world.renter.token, world.locker.relayUrl.split('/').at(-1), '@', '612345678'];

@@ -1,17 +1,27 @@
+import {
+  addLocker,
+  addRenter,
+  addTerms,
+  atOnce,
+  book,
+  CARD,
+  freshWorld,
+  goOut,
+  orderFor,
+  race,
+  refusalOf,
+} from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
 
-import { bodyOf, refusalOf } from './support/callers.js';
 import { everythingStored } from './support/everythingStored.js';
 import { TEST_CARDS } from './support/FakePaymentGateway.js';
-import { freshWorld } from './support/freshWorld.js';
-import { atOnce } from './support/waiting.js';
-import { BEACH, CARD } from './support/World.js';
 
 const world = freshWorld({ startAt: '2027-07-10T05:30:00Z' });
 const at = (time) => `2027-07-10T${time}:00+02:00`;
-const order = (changes, renter = world.renter) => renter.post('/bookings', world.order(changes));
-const slots = (hours = 1) =>
-  bodyOf(world.renter.get(`/lockers/${world.locker.id}/slots?hours=${hours}`));
+function order({ locker = world.locker, ...changes } = {}, renter = world.renter) {
+  return renter.post('/bookings', orderFor(locker, changes));
+}
+const slots = (hours = 1) => world.renter.get(`/lockers/${world.locker.id}/slots?hours=${hours}`);
 
 test('the week is the beach’s own, from its today', async () => {
   const dates = (await slots()).days.map((day) => day.date);
@@ -19,13 +29,13 @@ test('the week is the beach’s own, from its today', async () => {
 });
 
 test('a booking for 08:00 UTC reads 10:00', async () => {
-  const booking = await world.book({ startAt: '2027-07-10T08:00:00Z' });
+  const booking = await book(world, { startAt: '2027-07-10T08:00:00Z' });
   expect(booking).toMatchObject({ startAt: at('10:00'), endAt: at('11:00'), state: 'reserved' });
 });
 
 test('slots stay inside the opening hours', async () => {
   const hours = { opensAt: '09:00', closesAt: '20:00' };
-  await bodyOf(world.operator.put(`/beaches/${world.beach.id}`, { ...BEACH, ...hours }));
+  await world.beach.edit({ ...hours });
 
   const { days, startNowRefusal } = await slots(3);
 
@@ -37,36 +47,41 @@ test('slots stay inside the opening hours', async () => {
 });
 
 test('bookings on one locker keep 15 minutes apart', async () => {
-  await world.book({ startAt: at('10:00'), renter: await world.addRenter() });
+  await book(world, { startAt: at('10:00'), renter: await addRenter(world) });
   expect(await refusalOf(order({ startAt: at('11:00') }))).toBe('slot_taken');
-  expect((await order({ startAt: at('11:15') })).status).toBe(200);
+  expect(await order({ startAt: at('11:15') })).toMatchObject({ state: 'reserved' });
 });
 
 test('one renter cannot hold two boards at once', async () => {
-  await world.book({ startAt: at('10:00') });
-  const locker = await world.addLocker();
+  await book(world, { startAt: at('10:00') });
+  const locker = await addLocker(world);
   expect(await refusalOf(order({ locker, startAt: at('10:30') }))).toBe('own_overlap');
 });
 
-test('of ten renters who ask for one hour and one who asks around it, one is charged', async () => {
-  const renters = await atOnce(10, () => world.addRenter());
-  const answers = await atOnce(10, (index) => order({ startAt: at('10:00') }, renters[index]));
-  answers.push(await order({ startAt: at('09:00'), hours: 3 }));
+test('of ten renters who ask for the same hour, one is charged', async () => {
+  const renters = await atOnce(10, () => addRenter(world));
+  const { refused } = await race(renters.map((renter) => order({ startAt: at('10:00') }, renter)));
 
-  expect(answers.filter(({ body }) => body.code === 'slot_taken')).toHaveLength(10);
+  expect(refused).toEqual(Array(9).fill('slot_taken'));
   expect(world.gateway.charged).toHaveLength(1);
 });
 
-test('200 racers get no overlap and no server fault, and only winners pay', async () => {
-  const renters = await atOnce(200, () => world.addRenter());
-  const answers = await atOnce(200, (index) => {
-    const startAt = new Date(Date.parse(at('09:00')) + ((index * 7) % 40) * 15 * MINUTE);
-    return order({ startAt: startAt.toISOString(), hours: 1 + (index % 3) }, renters[index]);
-  });
+test('a slot cannot be booked around another', async () => {
+  await book(world, { startAt: at('10:00'), renter: await addRenter(world) });
+  expect(await refusalOf(order({ startAt: at('09:00'), hours: 3 }))).toBe('slot_taken');
+});
 
-  expect(new Set(answers.map((answer) => answer.status))).toEqual(new Set([200, 409]));
-  const won = answers.filter((answer) => answer.ok).map((answer) => answer.body);
-  won.sort((one, other) => one.startAt.localeCompare(other.startAt));
+test('of 200 racers, only those with slots that do not overlap are booked and charged', async () => {
+  const renters = await atOnce(200, () => addRenter(world));
+  const { accepted, refused } = await race(
+    renters.map((renter, index) => {
+      const startAt = new Date(Date.parse(at('09:00')) + ((index * 7) % 40) * 15 * MINUTE);
+      return order({ startAt: startAt.toISOString(), hours: 1 + (index % 3) }, renter);
+    }),
+  );
+
+  expect(new Set(refused)).toEqual(new Set(['slot_taken']));
+  const won = accepted.sort((one, other) => one.startAt.localeCompare(other.startAt));
   const gaps = won.slice(1).map((next, i) => Date.parse(next.startAt) - Date.parse(won[i].endAt));
   expect(Math.min(...gaps)).toBeGreaterThanOrEqual(15 * MINUTE);
   const idsOf = (paid) => paid.map((each) => each.paymentId).sort();
@@ -90,38 +105,37 @@ test.each([
 });
 
 test('a price that has changed is refused with the new one', async () => {
-  await world.operator.put(`/beaches/${world.beach.id}`, { ...BEACH, hourlyRateCents: 1450 });
-  expect((await order()).body.message).toBe('The price is now €14.50. Nothing was charged.');
+  await world.beach.edit({ hourlyRateCents: 1450 });
+  await expect(order()).rejects.toThrow('The price is now €14.50. Nothing was charged.');
 });
 
 test('a red flag stops “Start now” but not a later slot', async () => {
-  await world.setFlag('red');
+  await world.beach.setFlag('red');
   expect(await refusalOf(order())).toBe('flag_not_green');
-  expect((await order({ startAt: at('12:00') })).status).toBe(200);
+  expect(await order({ startAt: at('12:00') })).toMatchObject({ state: 'reserved' });
 });
 
 test('“Start now” needs the locker online', async () => {
-  world.locker.relay.unplug();
-  await world.lockerBecomes({ online: false });
+  await world.locker.unplug();
   expect(await refusalOf(order())).toBe('locker_offline');
 });
 
 test('“Start now” needs the board to be back', async () => {
-  await world.goOut({ renter: await world.addRenter() });
-  await world.skip(80 * MINUTE);
+  await goOut(world, { renter: await addRenter(world) });
+  await world.advanceTimeAndRunJobs(80 * MINUTE);
   expect(await refusalOf(order())).toBe('board_still_out');
 });
 
 test('a locker that is out of service cannot be booked', async () => {
-  await world.operator.put(`/lockers/${world.locker.id}/service`, { outOfService: true });
+  await world.locker.setOutOfService(true);
   expect(await refusalOf(order({ startAt: at('12:00') }))).toBe('locker_out_of_service');
 });
 
 test('new Terms must be accepted before booking', async () => {
-  await world.publishTerms('2');
+  await addTerms(world, { version: '2' });
   expect(await refusalOf(order())).toBe('terms_outdated');
   await world.renter.put('/me/terms', { termsVersion: '2' });
-  expect((await order()).status).toBe(200);
+  expect(await order()).toMatchObject({ state: 'reserved' });
 });
 
 describe('a declined card', () => {
@@ -133,18 +147,18 @@ describe('a declined card', () => {
   });
 
   test('can be tried ten times an hour', async () => {
-    for (let tries = 0; tries < 10; tries += 1) await order(declined);
+    for (let tries = 0; tries < 10; tries += 1) await refusalOf(order(declined));
     expect(await refusalOf(order(declined))).toBe('too_many_requests');
   });
 });
 
 test('the receipt names the slot, the price and the card’s last digits', async () => {
-  await world.book({ startAt: at('10:00'), hours: 2 });
+  await book(world, { startAt: at('10:00'), hours: 2 });
   await world.runJobs();
   expect(world.inbox.mails[0].text).toMatch(/10:00–12:00\nPaid: €24\nCard: Visa •••• 4242/);
 });
 
 test('the card number reaches neither the database nor the log', async () => {
-  await world.book();
+  await book(world);
   expect((await everythingStored(world.db)) + world.logLines).not.toContain(CARD.number);
 });

@@ -1,15 +1,14 @@
+import { addOperator, addRenter, book, eventually, freshWorld, goOut } from '@paddlehatch/dev';
+
 import { removeOperator } from '../src/controllers/roles.js';
-import { bodyOf } from './support/callers.js';
-import { freshWorld } from './support/freshWorld.js';
 import { listenLive } from './support/liveListener.js';
-import { eventually } from './support/waiting.js';
 
 const world = freshWorld();
 const listenAs = (caller, server = world.server) => listenLive(server, caller.token);
 
 /** Events arrive in order, so whatever was sent before this flag has arrived with it. */
 async function catchUp(heard) {
-  await world.setFlag('yellow');
+  await world.beach.setFlag('yellow');
   await eventually(() => heard.beach.length);
 }
 
@@ -19,13 +18,13 @@ test('the hub turns away a forged token', async () => {
 
 test('a flag reaches a phone on another server process', async () => {
   const heard = await listenAs(world.renter, await world.addServer());
-  await world.setFlag('red');
+  await world.beach.setFlag('red');
   expect(await eventually(() => heard.beach[0])).toMatchObject({ id: world.beach.id, flag: 'red' });
 });
 
 test('a booking is announced to its renter alone', async () => {
-  const [own, stranger] = [await listenAs(world.renter), await listenAs(await world.addRenter())];
-  const { id } = await world.goOut();
+  const [own, stranger] = [await listenAs(world.renter), await listenAs(await addRenter(world))];
+  const { id } = await goOut(world);
   await catchUp(stranger);
 
   expect(own.booking).toContainEqual({ id });
@@ -33,8 +32,8 @@ test('a booking is announced to its renter alone', async () => {
 });
 
 test('everyone’s map hears that a locker is in use', async () => {
-  const heard = await listenAs(await world.addRenter());
-  await world.goOut();
+  const heard = await listenAs(await addRenter(world));
+  await goOut(world);
   const inUse = await eventually(() =>
     heard.lockers.flat().find(({ state }) => state === 'in_use'),
   );
@@ -42,13 +41,13 @@ test('everyone’s map hears that a locker is in use', async () => {
 });
 
 test('an alert reaches operators, and neither a renter nor a demoted operator', async () => {
-  const demoted = await world.addOperator('former@example.com');
+  const demoted = await addOperator(world, 'former@example.com');
   const [operator, renter, former] = await Promise.all(
     [world.operator, world.renter, demoted].map((caller) => listenAs(caller)),
   );
   await removeOperator(world.server.context, demoted);
 
-  await (await world.book()).report({ category: 'safety' });
+  await (await book(world)).report({ category: 'safety' });
   await eventually(() => operator.alert.length && operator.operations.length);
   await catchUp(renter);
 
@@ -62,7 +61,7 @@ test('signing out closes the socket', async () => {
 });
 
 test('after the database drops every connection, phones are sent to refetch and lockers open', async () => {
-  const booking = await world.book();
+  const booking = await book(world);
   const heard = await listenAs(world.renter);
 
   await world.db.rows(
@@ -71,5 +70,5 @@ test('after the database drops every connection, phones are sent to refetch and 
   );
   await eventually(() => heard.isClosed);
 
-  expect(await bodyOf(booking.checkIn())).toMatchObject({ state: 'active' });
+  expect(await booking.checkIn()).toMatchObject({ state: 'active' });
 });

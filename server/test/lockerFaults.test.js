@@ -1,69 +1,74 @@
+import {
+  addBeach,
+  addLocker,
+  addRenter,
+  book,
+  eventually,
+  freshWorld,
+  goOut,
+  refusalOf,
+  WHOLE_KIT,
+} from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
-
-import { bodyOf, refusalOf } from './support/callers.js';
-import { freshWorld } from './support/freshWorld.js';
-import { eventually } from './support/waiting.js';
-import { WHOLE_KIT } from './support/World.js';
 
 const world = freshWorld();
 
 describe('a lock that answers while the door stays shut', () => {
   let booking;
   beforeEach(async () => {
-    booking = await world.book();
+    booking = await book(world);
     world.locker.relay.behaviour = 'jammed';
-    await bodyOf(booking.checkIn());
-    await bodyOf(booking.reopen());
-    world.clock.skip(MINUTE);
+    await booking.checkIn();
+    await booking.reopen();
+    world.clock.advance(MINUTE);
   });
 
   test('gives no refund to someone who cancels and then pulls the released door', async () => {
-    await bodyOf(booking.reopen());
-    setTimeout(() => world.locker.relay.openDoor(), 500);
+    await booking.reopen();
+    world.timeouts.unlockMs = 1000;
+    setTimeout(() => world.locker.relay.openDoor(), 200);
     expect(await refusalOf(booking.cancel())).toBe('cannot_cancel');
   });
 
   test('puts a refund to the operator if the renter gives up by returning instead', async () => {
     for (let attempt = 0; attempt < 3; attempt += 1) {
       await booking.startReturn();
-      await world.skip(MINUTE);
+      await world.advanceTimeAndRunJobs(MINUTE);
     }
-    expect(await booking.now()).toMatchObject({ refunds: [{ status: 'awaiting_approval' }] });
+    expect(await booking.reload()).toMatchObject({ refunds: [{ status: 'awaiting_approval' }] });
   });
 
   test('ends in a full refund with nobody’s approval', async () => {
-    expect(await bodyOf(booking.cancel())).toMatchObject({ state: 'refunded_cancel' });
+    expect(await booking.cancel()).toMatchObject({ state: 'refunded_cancel' });
     await world.runJobs();
     expect(world.gateway.refunded).toMatchObject([{ amountCents: 1200 }]);
   });
 
   test('files a fault and takes the locker out of service', async () => {
     await booking.cancel();
-    expect(await world.openReports()).toMatchObject([{ category: 'locker_fault' }]);
-    expect(await world.lockerNow()).toMatchObject({ state: 'out_of_service' });
+    expect(await world.operator.openReports()).toMatchObject([{ category: 'locker_fault' }]);
+    expect(await world.locker.reload()).toMatchObject({ state: 'out_of_service' });
   });
 
   test('gives no refund once the door has been seen open', async () => {
-    world.locker.relay.openDoor();
-    await world.lockerBecomes({ doorClosed: false });
+    await world.locker.openDoor();
     expect(await refusalOf(booking.cancel())).toBe('cannot_cancel');
   });
 
   test('needs approval if the renter said that they had the kit', async () => {
     await booking.post('kit-check', { items: WHOLE_KIT });
-    const { refunds } = await bodyOf(booking.cancel());
+    const { refunds } = await booking.cancel();
     expect(refunds).toMatchObject([{ status: 'awaiting_approval' }]);
   });
 });
 
 describe('a locker that does not respond', () => {
   test('is refunded at once when no unlock ever left the server', async () => {
-    const booking = await world.book();
-    world.locker.relay.unplug();
-    await world.lockerBecomes({ online: false });
-    await booking.checkIn();
+    const booking = await book(world);
+    await world.locker.unplug();
+    await refusalOf(booking.checkIn());
 
-    expect(await bodyOf(booking.cancel())).toMatchObject({
+    expect(await booking.cancel()).toMatchObject({
       state: 'refunded_cancel',
       refunds: [{ status: 'pending', amountCents: 1200 }],
     });
@@ -73,30 +78,30 @@ describe('a locker that does not respond', () => {
 describe('a locker that goes dark with the unlock on its way', () => {
   let booking;
   beforeEach(async () => {
-    booking = await world.book();
+    booking = await book(world);
     const { relay } = world.locker;
-    relay.behaviour = 'silent';
+    world.locker.goSilent();
     const unplugged = eventually(() => relay.unlocks).then(() => relay.unplug());
-    await Promise.all([booking.checkIn(), unplugged]);
-    await world.lockerBecomes({ online: false });
-    await world.skip(MINUTE);
+    await Promise.all([refusalOf(booking.checkIn()), unplugged]);
+    await world.locker.waitFor({ online: false });
+    await world.advanceTimeAndRunJobs(MINUTE);
   });
 
   test('alerts the operator, since the renter may have the board', async () => {
-    expect(await world.openAlerts()).toMatchObject([{ kind: 'unlock_unconfirmed' }]);
+    expect(await world.operator.openAlerts()).toMatchObject([{ kind: 'unlock_unconfirmed' }]);
   });
 
   test('is refunded only with approval, and goes out of service', async () => {
-    expect(await bodyOf(booking.cancel())).toMatchObject({
+    expect(await booking.cancel()).toMatchObject({
       refunds: [{ status: 'awaiting_approval' }],
       locker: { state: 'out_of_service' },
     });
   });
 
   test('still needs approval after a switch to another locker', async () => {
-    await bodyOf(booking.post('switch', { lockerId: (await world.addLocker()).id }));
-    await world.skip(30 * MINUTE);
-    expect(await booking.now()).toMatchObject({ refunds: [{ status: 'awaiting_approval' }] });
+    await booking.post('switch', { lockerId: (await addLocker(world)).id });
+    await world.advanceTimeAndRunJobs(30 * MINUTE);
+    expect(await booking.reload()).toMatchObject({ refunds: [{ status: 'awaiting_approval' }] });
   });
 });
 
@@ -104,9 +109,9 @@ describe('when the last renter is still out', () => {
   let late;
   let next;
   beforeEach(async () => {
-    late = await world.goOut({ renter: await world.addRenter() });
-    next = await world.book({ startAt: '2027-07-10T11:30:00+02:00' });
-    await world.skip(90 * MINUTE);
+    late = await goOut(world, { renter: await addRenter(world) });
+    next = await book(world, { startAt: '2027-07-10T11:30:00+02:00' });
+    await world.advanceTimeAndRunJobs(90 * MINUTE);
   });
 
   test('the door stays shut', async () => {
@@ -115,38 +120,38 @@ describe('when the last renter is still out', () => {
   });
 
   test('only working, free lockers on the same beach are offered', async () => {
-    const free = await world.addLocker();
-    await world.book({ locker: await world.addLocker(), renter: await world.addRenter() });
-    await world.addLocker({ beach: await world.addBeach({ name: 'Playa del Faro' }) });
+    const free = await addLocker(world);
+    await book(world, { locker: await addLocker(world), renter: await addRenter(world) });
+    await addLocker(world, { beach: await addBeach(world, { name: 'Playa del Faro' }) });
 
-    const { lockers } = await bodyOf(world.renter.get(`/bookings/${next.id}/alternatives`));
+    const { lockers } = await world.renter.get(`/bookings/${next.id}/alternatives`);
 
     expect(lockers).toMatchObject([{ id: free.id }]);
   });
 
   test('the renter can switch and open the other locker', async () => {
-    const free = await world.addLocker();
-    await bodyOf(next.post('switch', { lockerId: free.id }));
+    const free = await addLocker(world);
+    await next.post('switch', { lockerId: free.id });
 
-    expect(await bodyOf(next.checkIn())).toMatchObject({ state: 'active', lockerId: free.id });
+    expect(await next.checkIn()).toMatchObject({ state: 'active', lockerId: free.id });
     expect(free.relay.unlocks).toBe(1);
   });
 
   test('a switch to a locker that is booked is refused', async () => {
-    const taken = await world.addLocker();
-    await world.book({ locker: taken, renter: await world.addRenter() });
+    const taken = await addLocker(world);
+    await book(world, { locker: taken, renter: await addRenter(world) });
     expect(await refusalOf(next.post('switch', { lockerId: taken.id }))).toBe('slot_taken');
   });
 
   test('the renter can cancel for a refund', async () => {
-    expect(await bodyOf(next.cancel())).toMatchObject({ state: 'refunded_cancel' });
+    expect(await next.cancel()).toMatchObject({ state: 'refunded_cancel' });
   });
 
   test('giving up is never a no-show, even if the board comes back in time', async () => {
-    await world.skip(20 * MINUTE);
-    await world.bringBack(late);
-    await world.skip(11 * MINUTE);
-    expect(await next.now()).toMatchObject({ state: 'refunded_cancel' });
+    await world.advanceTimeAndRunJobs(20 * MINUTE);
+    await late.bringBack();
+    await world.advanceTimeAndRunJobs(11 * MINUTE);
+    expect(await next.reload()).toMatchObject({ state: 'refunded_cancel' });
   });
 });
 
@@ -154,10 +159,10 @@ describe('an item that is missing at collection', () => {
   const missing = (item) => ({ category: 'missing_item', items: [item] });
 
   test('ends the rental with a refund to approve, and closes the locker', async () => {
-    const booking = await world.goOut();
+    const booking = await goOut(world);
     await booking.report(missing('paddle'));
 
-    expect(await bodyOf(booking.cancel())).toMatchObject({
+    expect(await booking.cancel()).toMatchObject({
       state: 'refunded_cancel',
       refunds: [{ status: 'awaiting_approval' }],
       locker: { state: 'out_of_service' },
@@ -165,22 +170,22 @@ describe('an item that is missing at collection', () => {
   });
 
   test('is no ground for a refund if it is the dry bag', async () => {
-    const booking = await world.goOut();
+    const booking = await goOut(world);
     await booking.report(missing('dryBag'));
     expect(await refusalOf(booking.cancel())).toBe('cannot_cancel');
   });
 
   test('is no ground for a refund after ten minutes', async () => {
-    const booking = await world.goOut();
+    const booking = await goOut(world);
     await booking.report(missing('leash'));
-    await world.skip(11 * MINUTE);
+    await world.advanceTimeAndRunJobs(11 * MINUTE);
     expect(await refusalOf(booking.cancel())).toBe('cannot_cancel');
   });
 });
 
 test('a renter is told when their locker goes out of service', async () => {
-  await world.book({ startAt: '2027-07-10T11:00:00+02:00' });
-  await world.operator.put(`/lockers/${world.locker.id}/service`, { outOfService: true });
+  await book(world, { startAt: '2027-07-10T11:00:00+02:00' });
+  await world.locker.setOutOfService(true);
   await world.runJobs();
 
   const subjects = world.inbox.mailsTo(world.renter.email).map((mail) => mail.subject);
@@ -188,7 +193,7 @@ test('a renter is told when their locker goes out of service', async () => {
 });
 
 test('a renter whose locker works cannot switch', async () => {
-  const booking = await world.book();
-  const { id: lockerId } = await world.addLocker();
+  const booking = await book(world);
+  const { id: lockerId } = await addLocker(world);
   expect(await refusalOf(booking.post('switch', { lockerId }))).toBe('cannot_switch');
 });

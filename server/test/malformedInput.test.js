@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { BEACH, freshWorld, goOut, orderFor, WHOLE_KIT } from '@paddlehatch/dev';
 import fc from 'fast-check';
 import supertest from 'supertest';
 
 import { routes } from '../src/routes/index.js';
-import { freshWorld } from './support/freshWorld.js';
-import { BEACH, WHOLE_KIT } from './support/World.js';
 
 const world = freshWorld();
 const namesWithInput = Object.keys(routes).filter(
@@ -25,17 +24,17 @@ const seldomValid = fc.oneof(
 
 /** Good values for each field that the route reads, so that one spoilt field is all that is wrong. */
 async function goodInput(name) {
-  const booking = await world.goOut();
+  const booking = await goOut(world);
   const ids = { bookings: booking.id, rentals: booking.id, beaches: world.beach.id };
   const everything = {
     ...BEACH,
-    ...world.order({ startAt: '2027-07-12T10:00:00+02:00' }),
+    ...orderFor(world.locker, { startAt: '2027-07-12T10:00:00+02:00' }),
     ...{ id: ids[name.split('/')[2]] ?? world.locker.id, bookingId: booking.id },
     ...{ beachId: world.beach.id, email: 'a@example.com', code: '234567', termsVersion: '1' },
     ...{ phone: '+34612345678', flag: 'green', status: 'delivered', category: 'other' },
     ...{ amountCents: 1, approved: true, outOfService: false },
-    position: world.positionAt(5),
-    positions: [world.positionAt(5)],
+    position: world.locker.positionAt(5),
+    positions: [world.locker.positionAt(5)],
     items: name.endsWith('/reports') ? ['board'] : WHOLE_KIT,
   };
   const { shape } = routes[name].input ?? routes[name].inputIn();

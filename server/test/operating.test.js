@@ -1,13 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
+import {
+  addLocker,
+  addOperator,
+  addRenter,
+  atOnce,
+  book,
+  freshWorld,
+  goOut,
+  race,
+  refusalOf,
+} from '@paddlehatch/dev';
 import { HOUR } from '@paddlehatch/rules';
 
-import { bodyOf, refusalOf } from './support/callers.js';
-import { freshWorld } from './support/freshWorld.js';
-import { atOnce } from './support/waiting.js';
-
 const world = freshWorld();
-const read = (path) => bodyOf(world.operator.get(path));
+const read = (path) => world.operator.get(path);
 const totalRefunded = () => world.gateway.refunded.reduce((sum, each) => sum + each.amountCents, 0);
 
 function refund(booking, amountCents, { by = world.operator, requestId = randomUUID() } = {}) {
@@ -15,8 +22,8 @@ function refund(booking, amountCents, { by = world.operator, requestId = randomU
 }
 
 test('Today counts who is out, the free lockers and the takings less refunds', async () => {
-  await world.addLocker();
-  await refund(await world.goOut({ hours: 2 }), 400);
+  await addLocker(world);
+  await refund(await goOut(world, { hours: 2 }), 400);
 
   expect(await read('/today')).toMatchObject({
     afloat: 1,
@@ -26,15 +33,15 @@ test('Today counts who is out, the free lockers and the takings less refunds', a
 });
 
 test('takings start again at the beach’s midnight', async () => {
-  await world.book();
-  world.clock.skip(13.9 * HOUR);
+  await book(world);
+  world.clock.advance(13.9 * HOUR);
   expect((await read('/today')).takings).toHaveLength(1);
-  world.clock.skip(0.2 * HOUR);
+  world.clock.advance(0.2 * HOUR);
   expect((await read('/today')).takings).toEqual([]);
 });
 
 test('those on the water are listed with how far out they are', async () => {
-  await (await world.goOut()).upload(world.positionAt(310));
+  await (await goOut(world)).upload(world.locker.positionAt(310));
   expect((await read('/rentals')).rentals).toMatchObject([
     { renter: { phone: '+34612345678' }, lastPosition: { distanceM: 310 } },
   ]);
@@ -43,45 +50,47 @@ test('those on the water are listed with how far out they are', async () => {
 test.each([' RENTER@example.com ', '612 34 56 78', '0034 612-345-678'])(
   'a search for “%s” finds the rental',
   async (search) => {
-    const { id } = await world.book();
-    await world.book({ renter: await world.addRenter(), locker: await world.addLocker() });
+    const { id } = await book(world);
+    await book(world, { renter: await addRenter(world), locker: await addLocker(world) });
     const { rentals } = await read(`/rentals?search=${encodeURIComponent(search)}`);
     expect(rentals).toMatchObject([{ id }]);
   },
 );
 
 test('two operators refunding at once never return more than was paid', async () => {
-  const booking = await world.goOut();
-  const operators = [world.operator, await world.addOperator('second@example.com')];
+  const booking = await goOut(world);
+  const operators = [world.operator, await addOperator(world, 'second@example.com')];
 
-  await atOnce(10, (index) => refund(booking, 500, { by: operators[index % 2] }));
+  await race(
+    Array.from({ length: 10 }, (_, index) => refund(booking, 500, { by: operators[index % 2] })),
+  );
   await world.runJobs();
 
   expect(totalRefunded()).toBe(1000);
 });
 
 test('a refund that is sent twice is paid once', async () => {
-  const booking = await world.goOut();
+  const booking = await goOut(world);
   const requestId = randomUUID();
-  await atOnce(2, () => bodyOf(refund(booking, 300, { requestId })));
+  await atOnce(2, () => refund(booking, 300, { requestId }));
   await world.runJobs();
   expect(totalRefunded()).toBe(300);
 });
 
 test('cancelling after a part was refunded returns only the rest', async () => {
-  const booking = await world.book({ startAt: '2027-07-12T10:00:00+02:00' });
+  const booking = await book(world, { startAt: '2027-07-12T10:00:00+02:00' });
   await refund(booking, 500);
   await booking.cancel();
   await world.runJobs();
-  expect(totalRefunded()).toBe(1200);
+  expect(world.gateway.refunded.map((paid) => paid.amountCents).sort()).toEqual([500, 700]);
 });
 
 describe('a refund that awaits approval', () => {
   let decide;
   beforeEach(async () => {
-    const booking = await world.goOut();
+    const booking = await goOut(world);
     await booking.report({ category: 'damage', items: ['board'] });
-    const { refundId } = await bodyOf(booking.cancel());
+    const { refundId } = await booking.cancel();
     decide = (approved) => world.operator.post(`/refunds/${refundId}/decision`, { approved });
   });
 
@@ -100,9 +109,9 @@ describe('a refund that awaits approval', () => {
 });
 
 test('opening a locker remotely is logged with who did it', async () => {
-  await bodyOf(world.operator.post(`/lockers/${world.locker.id}/open`));
+  await world.operator.post(`/lockers/${world.locker.id}/open`);
 
-  const { events } = await world.lockerBecomes({ doorClosed: false });
+  const { events } = await world.locker.waitFor({ doorClosed: false });
   expect(events.find(({ kind }) => kind === 'opened_remotely').actorName).toBe('Olga Marín');
 });
 

@@ -1,28 +1,26 @@
+import { freshWorld, goOut, refusalOf } from '@paddlehatch/dev';
 import { DAY, MINUTE, SECOND } from '@paddlehatch/rules';
-
-import { bodyOf, refusalOf } from './support/callers.js';
-import { freshWorld } from './support/freshWorld.js';
 
 const world = freshWorld();
 let booking;
 beforeEach(async () => {
-  booking = await world.goOut();
+  booking = await goOut(world);
 });
 
 const held = () => world.db.rows('SELECT distance_m FROM position_samples ORDER BY at');
 
 function nextPosition(metres) {
-  world.clock.skip(30 * SECOND);
-  return world.positionAt(metres);
+  world.clock.advance(30 * SECOND);
+  return world.locker.positionAt(metres);
 }
 
 async function paddle(...distances) {
-  for (const metres of distances) await bodyOf(booking.upload(nextPosition(metres)));
+  for (const metres of distances) await booking.upload(nextPosition(metres));
 }
 
 test('the reply carries what a locked phone needs to know', async () => {
-  await world.setFlag('red');
-  expect(await bodyOf(booking.upload(world.positionAt(240)))).toMatchObject({
+  await world.beach.setFlag('red');
+  expect(await booking.upload(world.locker.positionAt(240))).toMatchObject({
     state: 'active',
     flag: 'red',
     endAt: booking.endAt,
@@ -41,50 +39,50 @@ test('a batch that is sent twice is held once', async () => {
 test('an older fix never overrides a newer one', async () => {
   const [older, newer] = [100, 300].map(nextPosition);
   await booking.upload(newer);
-  expect(await bodyOf(booking.upload(older))).toMatchObject({ distanceM: 300 });
+  expect(await booking.upload(older)).toMatchObject({ distanceM: 300 });
 });
 
 test('after the return, only positions from before it are kept', async () => {
   const afloat = nextPosition(200);
-  await world.bringBack(booking);
+  await booking.bringBack();
   await booking.upload(afloat, nextPosition(900));
   expect(await held()).toEqual([{ distanceM: 200 }]);
 });
 
 test('a blank fix, and one from long before or after, are not kept', async () => {
   const odd = [{ lat: 0, lon: 0 }, { at: '1900-06-01T00:00:00Z' }, { at: '2090-06-01T00:00:00Z' }];
-  await bodyOf(booking.upload(...odd.map((changes) => ({ ...nextPosition(600), ...changes }))));
+  await booking.upload(...odd.map((changes) => ({ ...nextPosition(600), ...changes })));
   expect(await held()).toEqual([]);
 });
 
 test('a batch past the limit is refused', async () => {
-  const batch = Array(501).fill(world.positionAt(10));
+  const batch = Array(501).fill(world.locker.positionAt(10));
   expect(await refusalOf(booking.upload(...batch))).toBe('too_many_positions');
 });
 
 test('positions are purged after 30 days', async () => {
   await paddle(100);
-  await world.skip(29 * DAY);
+  await world.advanceTimeAndRunJobs(29 * DAY);
   expect(await held()).toHaveLength(1);
-  await world.skip(DAY + MINUTE);
+  await world.advanceTimeAndRunJobs(DAY + MINUTE);
   expect(await held()).toEqual([]);
 });
 
 test('a wobble on the limit alerts the operator once, and a second exit again', async () => {
   await paddle(497, 503, 498, 504, 499);
-  expect(await world.openAlerts('out_of_range')).toHaveLength(1);
+  expect(await world.operator.openAlerts('out_of_range')).toHaveLength(1);
   await paddle(300, 520);
-  expect(await world.openAlerts('out_of_range')).toHaveLength(2);
+  expect(await world.operator.openAlerts('out_of_range')).toHaveLength(2);
 });
 
 test('a lone wild fix alerts nobody', async () => {
   await paddle(120, 9000, 130);
-  expect(await world.openAlerts()).toEqual([]);
+  expect(await world.operator.openAlerts()).toEqual([]);
 });
 
 describe('a recall', () => {
-  beforeEach(() => world.setFlag('red'));
-  const recall = async () => (await booking.now()).recall;
+  beforeEach(() => world.beach.setFlag('red'));
+  const recall = async () => (await booking.reload()).recall;
 
   test('goes from not reached to delivered to acknowledged, and never back', async () => {
     expect(await recall()).toBe('not_reached');
@@ -97,19 +95,22 @@ describe('a recall', () => {
 
   test('starts afresh when the flag turns red a second time', async () => {
     await booking.post('recall', { status: 'acknowledged' });
-    await world.setFlag('green');
-    await world.setFlag('red');
+    await world.beach.setFlag('green');
+    world.clock.advance(MINUTE);
+    await world.beach.setFlag('red');
     expect(await recall()).toBe('not_reached');
   });
 
   test('alerts the operator after three minutes of silence', async () => {
-    await world.skip(3 * MINUTE);
-    expect(await world.openAlerts()).toMatchObject([{ kind: 'recall_silent', urgent: true }]);
+    await world.advanceTimeAndRunJobs(3 * MINUTE);
+    expect(await world.operator.openAlerts()).toMatchObject([
+      { kind: 'recall_silent', urgent: true },
+    ]);
   });
 
   test('alerts nobody once it is acknowledged', async () => {
     await booking.post('recall', { status: 'acknowledged' });
-    await world.skip(3 * MINUTE);
-    expect(await world.openAlerts()).toEqual([]);
+    await world.advanceTimeAndRunJobs(3 * MINUTE);
+    expect(await world.operator.openAlerts()).toEqual([]);
   });
 });

@@ -1,10 +1,8 @@
 import { once } from 'node:events';
 
+import { addLocker, book, connectRelay, freshWorld, refusalOf } from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
 import { WebSocket } from 'ws';
-
-import { bodyOf, refusalOf } from './support/callers.js';
-import { freshWorld } from './support/freshWorld.js';
 
 const world = freshWorld();
 const dial = (url) => once(new WebSocket(url), 'open');
@@ -25,60 +23,60 @@ test.each([
   ['ws', { ssl_ca: '*' }, 'ssl_ca'],
 ])('%s set to %j takes the locker out of service', async (component, settings, name) => {
   world.locker.relay.configure(component, settings);
-  const locker = await world.lockerBecomes({ state: 'out_of_service' });
+  const locker = await world.locker.waitFor({ state: 'out_of_service' });
   expect(locker.unsafeSettings).toEqual([name]);
 });
 
 test('settings are checked on connect, and mending them brings the locker back', async () => {
-  const booking = await world.book();
+  const booking = await book(world);
   const { relay } = world.locker;
   relay.unplug();
   relay.configure('switch:0', { in_mode: 'follow' });
   relay.plugIn();
-  await world.lockerBecomes({ state: 'out_of_service' });
+  await world.locker.waitFor({ state: 'out_of_service' });
   expect(await refusalOf(booking.checkIn())).toBe('locker_out_of_service');
 
   relay.configure('switch:0', { in_mode: 'detached' });
-  await world.lockerBecomes({ state: 'available' });
+  await world.locker.waitFor({ state: 'available' });
 
-  expect(await bodyOf(booking.checkIn())).toMatchObject({ state: 'active' });
+  expect(await booking.checkIn()).toMatchObject({ state: 'active' });
 });
 
 test('a status without the input, and frames that make no sense, change nothing', async () => {
-  const booking = await world.book();
+  const booking = await book(world);
   const frames = ['{', 'null', '[]', '{"method":"NotifyStatus","params":{"switch:0":{}}}'];
   frames.forEach((frame) => world.locker.relay.socket.send(frame));
   world.locker.relay.behaviour = 'jammed';
 
-  expect((await bodyOf(booking.checkIn())).locker).toMatchObject({
+  expect((await booking.checkIn()).locker).toMatchObject({
     online: true,
     doorClosed: true,
   });
 });
 
 test('a new address cuts the old relay off and admits the new one', async () => {
-  const { relayUrl } = await bodyOf(world.operator.post(`/lockers/${world.locker.id}/relay-url`));
+  const { relayUrl } = await world.operator.post(`/lockers/${world.locker.id}/relay-url`);
   await expect(dial(world.locker.relay.url)).rejects.toThrow('401');
-  expect(await world.lockerNow()).toMatchObject({ online: false });
+  expect(await world.locker.reload()).toMatchObject({ online: false });
 
-  world.relayAt(relayUrl);
-  await world.lockerBecomes({ online: true });
+  connectRelay(world, relayUrl);
+  await world.locker.waitFor({ online: true });
 });
 
 test('a phone on one server process opens a locker that has dialled another', async () => {
-  const locker = await world.addLocker({ server: await world.addServer() });
-  const booking = await world.book({ locker });
+  const locker = await addLocker(world, { server: await world.addServer() });
+  const booking = await book(world, { locker });
 
-  expect(await bodyOf(booking.checkIn())).toMatchObject({ state: 'active' });
+  expect(await booking.checkIn()).toMatchObject({ state: 'active' });
   expect(locker.relay.unlocks).toBe(1);
 });
 
 test('a locker goes offline when its process stops vouching for it, and comes back with it', async () => {
   const other = await world.addServer();
-  world.clock.skip(2 * MINUTE);
+  world.clock.advance(2 * MINUTE);
   await other.jobs.runOnce();
-  expect(await world.lockerNow()).toMatchObject({ online: false });
+  expect(await world.locker.reload()).toMatchObject({ online: false });
 
   await world.runJobs();
-  expect(await world.lockerNow()).toMatchObject({ online: true });
+  expect(await world.locker.reload()).toMatchObject({ online: true });
 });

@@ -1,12 +1,11 @@
+import { createCaller, readReleasedReplies, releasedWorld, resumeRental } from '@paddlehatch/dev';
 import sharp from 'sharp';
 
-import { bodyOf, callerAt } from './support/callers.js';
-import { RELEASED, releasedWorld, resumeRental } from './support/releasedWorld.js';
-
 const world = releasedWorld();
+const RELEASED = readReleasedReplies();
 const savedRenters = Object.values(RELEASED.renters);
 const withBookings = savedRenters.filter((saved) => saved.booking);
-const read = (saved, path) => bodyOf(callerAt(world.server.url, saved.token).get(path));
+const read = (saved, path) => createCaller(world.server.url, saved.token).get(path);
 
 describe('a database of version 1', () => {
   test('shows every booking as it did', async () => {
@@ -24,26 +23,26 @@ describe('a database of version 1', () => {
 
   test('keeps each rental’s last position and history', async () => {
     for (const saved of withBookings) {
-      const rental = await bodyOf(world.operator.get(`/rentals/${saved.booking.id}`));
+      const rental = await world.operator.get(`/rentals/${saved.booking.id}`);
       expect(rental).toMatchObject({ lastPosition: saved.lastPosition });
       expect(rental.events.map((event) => event.kind)).toEqual(saved.eventKinds);
     }
   });
 
   test('keeps the open alerts', async () => {
-    expect(await world.openAlerts()).toMatchObject(RELEASED.alerts);
+    expect(await world.operator.openAlerts()).toMatchObject(RELEASED.alerts);
   });
 
   test('keeps the open reports and their photos', async () => {
-    expect(await world.openReports()).toMatchObject(RELEASED.reports);
+    expect(await world.operator.openReports()).toMatchObject(RELEASED.reports);
     const { id } = RELEASED.reports.find((report) => report.photoUrl);
-    const photo = await bodyOf(world.operator.get(`/reports/${id}/photo`));
+    const photo = await world.operator.get(`/reports/${id}/photo`);
     expect(await sharp(photo).metadata()).toMatchObject({ format: 'jpeg', width: 8 });
   });
 
   test('does not raise an alert again that was dismissed', async () => {
     await world.runJobs();
-    expect(await world.openAlerts('locker_offline')).toEqual([]);
+    expect(await world.operator.openAlerts('locker_offline')).toEqual([]);
   });
 
   test('sends the mail that was waiting', async () => {
@@ -55,7 +54,7 @@ describe('a database of version 1', () => {
 
   test('pays the refund that was waiting, once it is approved', async () => {
     const { refundId, paymentId } = RELEASED.renters.refundToApprove.booking;
-    await bodyOf(world.operator.post(`/refunds/${refundId}/decision`, { approved: true }));
+    await world.operator.post(`/refunds/${refundId}/decision`, { approved: true });
     await world.runJobs();
     expect(world.gateway.refunded).toMatchObject([{ paymentId, amountCents: 1200 }]);
   });
@@ -69,25 +68,25 @@ describe('a database of version 1', () => {
   test.each(['reserved', 'unanswered'])(
     'lets the %s booking be opened and returned',
     async (name) => {
-      const { booking, locker } = await resumeRental(world, name);
-      await bodyOf(booking.checkIn());
-      await world.bringBack(booking, locker);
-      expect(await booking.now()).toMatchObject({ state: 'returned' });
+      const { booking } = await resumeRental(world, name);
+      await booking.checkIn();
+      await booking.bringBack();
+      expect(await booking.reload()).toMatchObject({ state: 'returned' });
     },
   );
 
   test.each(['doorStillShut', 'doorOpen', 'afloat'])(
     'lets the %s rental be returned',
     async (name) => {
-      const { booking, locker } = await resumeRental(world, name);
-      await world.bringBack(booking, locker);
-      expect(await booking.now()).toMatchObject({ state: 'returned' });
+      const { booking } = await resumeRental(world, name);
+      await booking.bringBack();
+      expect(await booking.reload()).toMatchObject({ state: 'returned' });
     },
   );
 
   test('lets the door end the return that had begun', async () => {
     const { booking, locker } = await resumeRental(world, 'returning');
-    await world.shutDoor(locker);
-    expect(await booking.now()).toMatchObject({ state: 'returned', endReason: 'returned' });
+    await locker.shutDoor();
+    expect(await booking.reload()).toMatchObject({ state: 'returned', endReason: 'returned' });
   });
 });

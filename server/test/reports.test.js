@@ -1,46 +1,44 @@
 import { randomUUID } from 'node:crypto';
 
+import { addRenter, atOnce, cameraPhoto, freshWorld, goOut, refusalOf } from '@paddlehatch/dev';
 import sharp from 'sharp';
-
-import { bodyOf, refusalOf } from './support/callers.js';
-import { freshWorld } from './support/freshWorld.js';
-import { cameraPhoto } from './support/photos.js';
-import { atOnce } from './support/waiting.js';
 
 const world = freshWorld();
 let booking;
 beforeEach(async () => {
-  booking = await world.goOut();
+  booking = await goOut(world);
 });
 const report = (changes) => booking.report({ category: 'damage', text: 'A crack', ...changes });
 
 test('a report that is sent three times is filed once', async () => {
   const requestId = randomUUID();
-  await atOnce(3, () => bodyOf(report({ requestId })));
-  expect(await world.openReports()).toHaveLength(1);
+  await atOnce(3, () => report({ requestId }));
+  expect(await world.operator.openReports()).toHaveLength(1);
 });
 
 test('500 characters fit, emoji too, and 501 do not', async () => {
-  expect((await report({ text: '🌊'.repeat(500) })).ok).toBe(true);
+  expect(await report({ text: '🌊'.repeat(500) })).toMatchObject({ status: 'open' });
   expect(await refusalOf(report({ text: 'a'.repeat(501) }))).toBe('report_too_long');
 });
 
 test('text stays text', async () => {
   const text = `'); DROP TABLE reports; -- <b>{{x}}</b>\nsecond line`;
   await report({ text });
-  expect(await world.openReports()).toMatchObject([{ text }]);
+  expect(await world.operator.openReports()).toMatchObject([{ text }]);
 });
 
 test('a photo is shrunk and loses its metadata', async () => {
-  const { id } = await bodyOf(report({ photo: await cameraPhoto({ width: 3200, height: 2400 }) }));
-  const stored = await sharp(await bodyOf(world.renter.get(`/reports/${id}/photo`))).metadata();
+  const { id } = await report({ photo: await cameraPhoto({ width: 3200, height: 2400 }) });
+  const stored = await sharp(await world.renter.get(`/reports/${id}/photo`)).metadata();
   expect([stored.width, stored.exif]).toEqual([1600, undefined]);
 });
 
 test('a photo is served to its author and to operators only', async () => {
-  const { id } = await bodyOf(report({ photo: await cameraPhoto() }));
-  const callers = [world.renter, world.operator, await world.addRenter()];
-  const answers = await Promise.all(callers.map((caller) => caller.get(`/reports/${id}/photo`)));
+  const { id } = await report({ photo: await cameraPhoto() });
+  const callers = [world.renter, world.operator, await addRenter(world)];
+  const answers = await Promise.all(
+    callers.map((caller) => caller.send('get', `/reports/${id}/photo`)),
+  );
   expect(answers.map((answer) => answer.status)).toEqual([200, 200, 404]);
 });
 
@@ -59,28 +57,32 @@ test.each([
 
 test('another renter cannot report on this booking', async () => {
   const body = { requestId: randomUUID(), bookingId: booking.id, category: 'other' };
-  expect(await refusalOf((await world.addRenter()).post('/reports', body))).toBe('not_found');
+  expect(await refusalOf((await addRenter(world)).post('/reports', body))).toBe('not_found');
 });
 
 test('a passer-by can report on a locker', async () => {
   const body = { requestId: randomUUID(), lockerId: world.locker.id, category: 'locker_fault' };
-  await bodyOf((await world.addRenter()).post('/reports', body));
-  expect(await world.openReports()).toMatchObject([{ bookingId: null, lockerName: 'Locker 1' }]);
+  await (await addRenter(world)).post('/reports', body);
+  expect(await world.operator.openReports()).toMatchObject([
+    { bookingId: null, lockerName: 'Locker 1' },
+  ]);
 });
 
 test('the operator sees who had the kit before', async () => {
-  await world.bringBack(booking);
-  const next = await world.goOut({ renter: await world.addRenter({ name: 'Noor' }) });
+  await booking.bringBack();
+  const next = await goOut(world, { renter: await addRenter(world, { name: 'Noor' }) });
   await next.report({ category: 'missing_item', items: ['leash'] });
 
-  expect(await world.openReports()).toMatchObject([
+  expect(await world.operator.openReports()).toMatchObject([
     { renter: { name: 'Noor' }, previousRental: { id: booking.id, renter: { name: 'Ana Ruiz' } } },
   ]);
 });
 
 test('resolving a report takes it and its alert off the lists', async () => {
-  const { id } = await bodyOf(report({ category: 'safety' }));
-  await bodyOf(world.operator.post(`/reports/${id}/resolve`));
+  const { id } = await report({ category: 'safety' });
+  await world.operator.post(`/reports/${id}/resolve`);
   await world.runJobs();
-  expect([...(await world.openReports()), ...(await world.openAlerts())]).toEqual([]);
+  expect([...(await world.operator.openReports()), ...(await world.operator.openAlerts())]).toEqual(
+    [],
+  );
 });

@@ -1,57 +1,57 @@
+import { atOnce, freshWorld, goOut, refusalOf } from '@paddlehatch/dev';
 import { HOUR, kitWithout, MINUTE, SECOND } from '@paddlehatch/rules';
-
-import { bodyOf, refusalOf } from './support/callers.js';
-import { freshWorld } from './support/freshWorld.js';
-import { atOnce } from './support/waiting.js';
 
 const world = freshWorld();
 let booking;
 beforeEach(async () => {
-  booking = await world.goOut();
+  booking = await goOut(world);
 });
 
 async function openForReturn(body) {
-  await bodyOf(booking.startReturn(body));
-  await world.lockerBecomes({ doorClosed: false });
+  await booking.startReturn(body);
+  await world.locker.waitFor({ doorClosed: false });
 }
 
 async function eventKinds() {
-  const { events } = await bodyOf(world.operator.get(`/rentals/${booking.id}`));
+  const { events } = await world.operator.get(`/rentals/${booking.id}`);
   return events.map((event) => event.kind);
 }
 
 test('the door closing ends the booking and frees the locker', async () => {
   await openForReturn();
-  expect(await booking.now()).toMatchObject({ state: 'active' });
+  expect(await booking.reload()).toMatchObject({ state: 'active' });
 
-  await world.shutDoor();
+  await world.locker.shutDoor();
 
-  expect(await booking.now()).toMatchObject({ state: 'returned', locker: { state: 'available' } });
+  expect(await booking.reload()).toMatchObject({
+    state: 'returned',
+    locker: { state: 'available' },
+  });
 });
 
 test('a door that never opened does not count as closed', async () => {
   world.locker.relay.behaviour = 'jammed';
-  await bodyOf(booking.startReturn());
+  await booking.startReturn();
   await world.restartServer();
-  await world.lockerBecomes({ online: true });
-  await world.skip(MINUTE);
+  await world.locker.waitFor({ online: true });
+  await world.advanceTimeAndRunJobs(MINUTE);
 
-  expect(await booking.now()).toMatchObject({ state: 'active', returning: { failures: 1 } });
+  expect(await booking.reload()).toMatchObject({ state: 'active', returning: { failures: 1 } });
 });
 
 test('a board that takes 90 s to stow is still returned by the door', async () => {
   await openForReturn();
-  await world.skip(90 * SECOND);
-  await world.shutDoor();
-  expect(await booking.now()).toMatchObject({ state: 'returned', endReason: 'returned' });
+  await world.advanceTimeAndRunJobs(90 * SECOND);
+  await world.locker.shutDoor();
+  expect(await booking.reload()).toMatchObject({ state: 'returned', endReason: 'returned' });
 });
 
 test('a contact that bounces returns the booking once', async () => {
   await openForReturn();
   world.locker.relay.shutDoor();
   world.locker.relay.openDoor();
-  await world.lockerBecomes({ state: 'available', doorClosed: false });
-  await world.shutDoor();
+  await world.locker.waitFor({ state: 'available', doorClosed: false });
+  await world.locker.shutDoor();
 
   expect((await eventKinds()).filter((kind) => kind === 'ended')).toHaveLength(1);
 });
@@ -60,10 +60,10 @@ test('the operator hears of a contact that bounces and ends on open', async () =
   await openForReturn();
   world.locker.relay.shutDoor();
   world.locker.relay.openDoor();
-  await world.lockerBecomes({ state: 'available', doorClosed: false });
-  await world.skip(2 * MINUTE);
+  await world.locker.waitFor({ state: 'available', doorClosed: false });
+  await world.advanceTimeAndRunJobs(2 * MINUTE);
 
-  expect(await world.openAlerts()).toMatchObject([{ kind: 'door_open' }]);
+  expect(await world.operator.openAlerts()).toMatchObject([{ kind: 'door_open' }]);
 });
 
 test.each([
@@ -71,68 +71,66 @@ test.each([
   ['reopening', () => booking.reopen()],
 ])('%s calls the return off', async (_name, callOff) => {
   await openForReturn();
-  await bodyOf(callOff());
-  await world.shutDoor();
-  expect(await booking.now()).toMatchObject({ state: 'active', returning: null });
+  await callOff();
+  await world.locker.shutDoor();
+  expect(await booking.reload()).toMatchObject({ state: 'active', returning: null });
 });
 
 test('a repeated request is one attempt, which fails once', async () => {
-  await atOnce(3, () => bodyOf(booking.startReturn()));
-  world.clock.skip(MINUTE);
+  await atOnce(3, () => booking.startReturn());
+  world.clock.advance(MINUTE);
   await atOnce(3, () => world.runJobs());
-  expect(await booking.now()).toHaveProperty('returning', { failures: 1, deadlineAt: null });
+  expect(await booking.reload()).toHaveProperty('returning', { failures: 1, deadlineAt: null });
 });
 
 test('the third failure ends the booking, files a fault and alerts the operator', async () => {
   for (let attempt = 0; attempt < 3; attempt += 1) {
     await openForReturn();
-    await world.skip(MINUTE);
+    await world.advanceTimeAndRunJobs(MINUTE);
   }
 
-  expect(await booking.now()).toMatchObject({
+  expect(await booking.reload()).toMatchObject({
     state: 'returned',
     locker: { state: 'out_of_service' },
   });
-  expect(await world.openReports()).toMatchObject([{ category: 'locker_fault' }]);
-  expect(await world.openAlerts('door_fault')).toHaveLength(1);
+  expect(await world.operator.openReports()).toMatchObject([{ category: 'locker_fault' }]);
+  expect(await world.operator.openAlerts('door_fault')).toHaveLength(1);
 });
 
 test('an unreachable locker is no failure: the booking stays and the operator is alerted', async () => {
-  world.locker.relay.unplug();
-  await world.lockerBecomes({ online: false });
+  await world.locker.unplug();
   for (let attempt = 0; attempt < 3; attempt += 1) {
     expect(await refusalOf(booking.startReturn())).toBe('locker_not_responding');
-    await world.skip(MINUTE);
+    await world.advanceTimeAndRunJobs(MINUTE);
   }
 
-  expect(await booking.now()).toMatchObject({ state: 'active', returning: null });
-  expect(await world.openAlerts()).toMatchObject([{ kind: 'renter_locked_out' }]);
+  expect(await booking.reload()).toMatchObject({ state: 'active', returning: null });
+  expect(await world.operator.openAlerts()).toMatchObject([{ kind: 'renter_locked_out' }]);
 });
 
 test('a relay that comes back with its door shut does not end a return that was refused', async () => {
   const { relay } = world.locker;
   await booking.reopen();
-  await world.lockerBecomes({ doorClosed: false });
+  await world.locker.waitFor({ doorClosed: false });
   relay.unplug();
   relay.shutDoor();
-  await world.lockerBecomes({ online: false });
-  await booking.startReturn();
+  await world.locker.waitFor({ online: false });
+  await refusalOf(booking.startReturn());
 
   relay.plugIn();
-  await world.lockerBecomes({ doorClosed: true });
+  await world.locker.waitFor({ doorClosed: true });
 
-  expect(await booking.now()).toMatchObject({ state: 'active' });
+  expect(await booking.reload()).toMatchObject({ state: 'active' });
 });
 
 test('a renter who is locked out again after the alert was dismissed raises a new one', async () => {
-  world.locker.relay.unplug();
-  await world.lockerBecomes({ online: false });
-  await booking.reopen();
-  await world.operator.post(`/alerts/${(await world.openAlerts())[0].id}/dismiss`);
+  await world.locker.unplug();
+  await refusalOf(booking.reopen());
+  await world.operator.post(`/alerts/${(await world.operator.openAlerts())[0].id}/dismiss`);
 
-  await booking.startReturn();
+  await refusalOf(booking.startReturn());
 
-  expect(await world.openAlerts()).toMatchObject([{ kind: 'renter_locked_out' }]);
+  expect(await world.operator.openAlerts()).toMatchObject([{ kind: 'renter_locked_out' }]);
 });
 
 test('an unticked item needs a report', async () => {
@@ -148,36 +146,36 @@ test.each([
   await openForReturn(body);
   await openForReturn(body);
 
-  expect(await world.shutDoor()).toMatchObject({ state });
-  expect(await world.openReports()).toMatchObject([{ items: [item], text: 'It sank' }]);
+  expect(await world.locker.shutDoor()).toMatchObject({ state });
+  expect(await world.operator.openReports()).toMatchObject([{ items: [item], text: 'It sank' }]);
 });
 
 test('a door that is shut while the server restarts still ends the booking', async () => {
   await openForReturn();
   await world.restartServer(() => world.locker.relay.shutDoor());
-  await world.lockerBecomes({ doorClosed: true });
-  expect(await booking.now()).toMatchObject({ state: 'returned' });
+  await world.locker.waitFor({ doorClosed: true });
+  expect(await booking.reload()).toMatchObject({ state: 'returned' });
 });
 
 describe('when Return is never tapped', () => {
   test('the operator is alerted at 30 minutes, with the last position', async () => {
-    await booking.upload(world.positionAt(310));
-    await world.skip(HOUR + 29 * MINUTE);
-    expect(await world.openAlerts()).toEqual([]);
+    await booking.upload(world.locker.positionAt(310));
+    await world.advanceTimeAndRunJobs(HOUR + 29 * MINUTE);
+    expect(await world.operator.openAlerts()).toEqual([]);
 
-    await world.skip(MINUTE);
+    await world.advanceTimeAndRunJobs(MINUTE);
 
-    expect(await world.openAlerts()).toMatchObject([
+    expect(await world.operator.openAlerts()).toMatchObject([
       { kind: 'overdue', details: { position: { distanceM: 310 } } },
     ]);
   });
 
   test('the operator can close the rental, which clears the alert', async () => {
-    await world.skip(HOUR + 30 * MINUTE);
-    await bodyOf(world.operator.post(`/rentals/${booking.id}/close`));
+    await world.advanceTimeAndRunJobs(HOUR + 30 * MINUTE);
+    await world.operator.post(`/rentals/${booking.id}/close`);
     await world.runJobs();
 
-    expect(await booking.now()).toMatchObject({ state: 'returned', endReason: 'operator' });
-    expect(await world.openAlerts()).toEqual([]);
+    expect(await booking.reload()).toMatchObject({ state: 'returned', endReason: 'operator' });
+    expect(await world.operator.openAlerts()).toEqual([]);
   });
 });

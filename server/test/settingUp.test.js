@@ -1,16 +1,20 @@
+import {
+  addBeach,
+  addLocker,
+  BEACH,
+  book,
+  eventually,
+  freshWorld,
+  refusalOf,
+} from '@paddlehatch/dev';
 import supertest from 'supertest';
 
-import { bodyOf } from './support/callers.js';
-import { freshWorld } from './support/freshWorld.js';
-import { eventually } from './support/waiting.js';
-import { BEACH } from './support/World.js';
-
 const world = freshWorld();
-const addBeach = (changes) => world.operator.post('/beaches', { ...BEACH, ...changes });
+const postBeach = (changes) => world.operator.post('/beaches', { ...BEACH, ...changes });
 const browse = (path) => supertest(world.server.url).get(path).accept('html');
 
 test('a new beach starts under a red flag, with a limit of 500 m and 112 to call', async () => {
-  expect(await bodyOf(addBeach())).toMatchObject({
+  expect(await postBeach()).toMatchObject({
     flag: 'red',
     maxDistanceM: 500,
     emergencyPhone: '112',
@@ -24,7 +28,7 @@ test('a beach is read as people type it', async () => {
     currency: 'usd',
     opensAt: '9.30',
   };
-  expect(await bodyOf(addBeach(typed))).toMatchObject({
+  expect(await postBeach(typed)).toMatchObject({
     lat: 39.5031,
     timeZone: 'America/New_York',
     currency: 'USD',
@@ -40,17 +44,17 @@ test.each([
   [{ hourlyRateCents: 0 }, 'amount_invalid'],
 ])('%j is refused as %s, with its field', async (changes, code) => {
   const [field] = Object.keys(changes);
-  expect((await addBeach(changes)).body).toMatchObject({ code, values: { field } });
+  await expect(postBeach(changes)).rejects.toMatchObject({ code, values: { field } });
 });
 
 test('a locker with its latitude and longitude swapped is refused', async () => {
   const site = { beachId: world.beach.id, name: 'Locker 2', lat: BEACH.lon, lon: BEACH.lat };
-  expect((await world.operator.post('/lockers', site)).body.code).toBe('locker_far_from_beach');
+  expect(await refusalOf(world.operator.post('/lockers', site))).toBe('locker_far_from_beach');
 });
 
 test('setting only the flag keeps the weather', async () => {
-  const beach = await world.addBeach({}, { flag: 'green', windKn: 6, gustsKn: 9, offshore: true });
-  expect(await world.setFlag('red', beach)).toMatchObject({
+  const beach = await addBeach(world, {}, { flag: 'green', windKn: 6, gustsKn: 9, offshore: true });
+  expect(await beach.setFlag('red')).toMatchObject({
     windKn: 6,
     gustsKn: 9,
     offshore: true,
@@ -58,18 +62,16 @@ test('setting only the flag keeps the weather', async () => {
 });
 
 test('the map shows a change without waiting for its cache to age', async () => {
-  const stoppedAt = world.clock.now();
-  world.clock.now = () => stoppedAt;
-  const isBooked = async () => (await bodyOf(world.renter.get('/lockers'))).lockers[0].booked;
+  const isBooked = async () => (await world.renter.get('/lockers')).lockers[0].booked;
   expect(await isBooked()).toBe(false);
 
-  await world.book();
+  await book(world);
 
   expect(await eventually(isBooked)).toBe(true);
 });
 
 test('a door’s link hands over to the app, and its names stay text', async () => {
-  const { code } = await world.addLocker({ name: '<script>' });
+  const { code } = await addLocker(world, { name: '<script>' });
   const { text } = await browse(`/l/${code.toLowerCase()}`);
 
   expect(text).toContain(`href="paddlehatch://l/${code}"`);

@@ -1,28 +1,28 @@
+import { atOnce, createCaller, freshWorld, refusalOf, signInAs } from '@paddlehatch/dev';
 import { DAY, MINUTE } from '@paddlehatch/rules';
 
 import { saveSignInCode } from '../src/models/signInCodes.js';
-import { bodyOf, callerAt, refusalOf } from './support/callers.js';
 import { everythingStored } from './support/everythingStored.js';
-import { freshWorld } from './support/freshWorld.js';
-import { atOnce } from './support/waiting.js';
 
 const world = freshWorld();
 const EMAIL = 'renter@example.com';
 
-const caller = (token) => callerAt(world.server.url, token);
+const caller = (token) => createCaller(world.server.url, token);
 const ask = (email = EMAIL) => caller().post('/sign-in-codes', { email });
 const redeem = (code, email = EMAIL) => caller().post('/tokens', { email, code });
+const statusFor = async (code) =>
+  (await caller().send('post', '/tokens', { email: EMAIL, code })).status;
 const otherThan = (code) => (code === '111111' ? '222222' : '111111');
 
 async function mailedCode() {
-  await bodyOf(ask());
+  await ask();
   return world.inbox.codeFor(EMAIL);
 }
 
 test('an address in other letter case, with spaces around it, is the same user', async () => {
   await ask(' Renter@Example.COM ');
-  const { token } = await bodyOf(redeem(world.inbox.codeFor(EMAIL), 'RENTER@example.com'));
-  expect(await bodyOf(caller(token).get('/me'))).toMatchObject({ id: world.renter.id });
+  const { token } = await redeem(world.inbox.codeFor(EMAIL), 'RENTER@example.com');
+  expect(await caller(token).get('/me')).toMatchObject({ id: world.renter.id });
 });
 
 test.each([
@@ -37,13 +37,13 @@ test.each([
     tries: 5,
     expiresAt: new Date(+world.clock.now() + MINUTE),
   });
-  expect((await redeem(typed)).status).toBe(status);
+  expect(await statusFor(typed)).toBe(status);
 });
 
 test('a code works once, also when it arrives five times at once', async () => {
   const code = await mailedCode();
-  const answers = await atOnce(5, () => redeem(code));
-  expect(answers.filter((answer) => answer.ok)).toHaveLength(1);
+  const statuses = await atOnce(5, () => statusFor(code));
+  expect(statuses.sort()).toEqual([200, 400, 400, 400, 400]);
 });
 
 test.each([
@@ -51,13 +51,13 @@ test.each([
   [5, 400],
 ])('after %i wrong tries at once, the right code gets %i', async (tries, status) => {
   const code = await mailedCode();
-  await atOnce(tries, () => redeem(otherThan(code)));
-  expect((await redeem(code)).status).toBe(status);
+  await atOnce(tries, () => refusalOf(redeem(otherThan(code))));
+  expect(await statusFor(code)).toBe(status);
 });
 
 test('a code dies after ten minutes', async () => {
   const code = await mailedCode();
-  world.clock.skip(10 * MINUTE);
+  world.clock.advance(10 * MINUTE);
   expect(await refusalOf(redeem(code))).toBe('code_wrong');
 });
 
@@ -68,14 +68,20 @@ test('neither a code nor the address of a stranger is stored', async () => {
 });
 
 test('asking for a code does not reveal who has an account', async () => {
-  const [known, unknown] = [await ask(), await ask('stranger@example.com')];
+  const known = await caller().send('post', '/sign-in-codes', { email: EMAIL });
+  const unknown = await caller().send('post', '/sign-in-codes', { email: 'stranger@example.com' });
   expect([unknown.status, unknown.text]).toEqual([known.status, known.text]);
 });
 
-test('one address gets five codes in a quarter of an hour, and its neighbours still get theirs', async () => {
+test('one address gets five codes in a quarter of an hour', async () => {
   await atOnce(5, () => ask());
   expect(await refusalOf(ask())).toBe('too_many_requests');
-  expect((await ask('neighbour@example.com')).ok).toBe(true);
+});
+
+test('an address that has used its codes up does not hold up its neighbours', async () => {
+  await atOnce(5, () => ask());
+  await ask('neighbour@example.com');
+  expect(world.inbox.mailsTo('neighbour@example.com')).toHaveLength(1);
 });
 
 test('a mail server that is down is a clear refusal', async () => {
@@ -88,18 +94,18 @@ test('an address cannot smuggle in a mail header', async () => {
 });
 
 test('a renewed token outlives the first', async () => {
-  await world.skip(20 * DAY);
-  const { token } = await bodyOf(world.renter.post('/tokens/renewal'));
-  await world.skip(20 * DAY);
+  await world.advanceTimeAndRunJobs(20 * DAY);
+  const { token } = await world.renter.post('/tokens/renewal');
+  await world.advanceTimeAndRunJobs(20 * DAY);
 
   expect(await refusalOf(world.renter.get('/me'))).toBe('signed_out');
-  expect((await caller(token).get('/me')).ok).toBe(true);
+  expect(await caller(token).get('/me')).toMatchObject({ email: EMAIL });
 });
 
 test('signing out on one phone leaves another signed in', async () => {
-  const otherPhone = await world.signIn(EMAIL);
+  const otherPhone = await signInAs(world, EMAIL);
   await world.renter.delete('/tokens/current');
 
   expect(await refusalOf(world.renter.get('/me'))).toBe('signed_out');
-  expect((await otherPhone.get('/me')).ok).toBe(true);
+  expect(await otherPhone.get('/me')).toMatchObject({ email: EMAIL });
 });

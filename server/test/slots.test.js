@@ -1,8 +1,6 @@
+import { addBeach, addLocker, addRenter, freshWorld, orderFor } from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
 import fc from 'fast-check';
-
-import { bodyOf } from './support/callers.js';
-import { freshWorld } from './support/freshWorld.js';
 
 // Within this week the clocks change in Europe, and then in Australia and Chile.
 const world = freshWorld({ startAt: '2027-03-27T23:07:00Z' });
@@ -24,18 +22,18 @@ const wishes = fc.array(
 );
 
 async function lockerIn(timeZone, hours) {
-  return world.addLocker({ beach: await world.addBeach({ timeZone, ...hours }) });
+  return addLocker(world, { beach: await addBeach(world, { timeZone, ...hours }) });
 }
 
 async function listedSlots(renter, locker, hours) {
-  const { days } = await bodyOf(renter.get(`/lockers/${locker.id}/slots?hours=${hours}`));
+  const { days } = await renter.get(`/lockers/${locker.id}/slots?hours=${hours}`);
   return days.flatMap((day) => day.slots);
 }
 
 test('every slot that is listed can be booked, and no other, in any time zone', async () => {
   const property = fc.asyncProperty(zones, openingHours, wishes, async (zone, open, wished) => {
     const locker = await lockerIn(zone, open);
-    const renters = [await world.addRenter(), await world.addRenter()];
+    const renters = [await addRenter(world), await addRenter(world)];
     const firstQuarter = Math.floor(world.clock.now() / QUARTER);
 
     // Each wish is followed by one for the slot right behind it, where the edge cases are.
@@ -47,9 +45,9 @@ test('every slot that is listed can be booked, and no other, in any time zone', 
       const renter = renters[index % 2];
       const start = (firstQuarter + quarter) * QUARTER;
       const listed = await listedSlots(renter, locker, hours);
-      const order = world.order({ locker, hours, startAt: new Date(start).toISOString() });
+      const order = orderFor(locker, { hours, startAt: new Date(start).toISOString() });
 
-      const { status } = await renter.post('/bookings', order);
+      const { status } = await renter.send('post', '/bookings', order);
 
       expect(status).toBe(listed.some((slot) => Date.parse(slot.startAt) === start) ? 200 : 409);
     }

@@ -1,8 +1,6 @@
 import { refusalText } from '@paddlehatch/rules';
 import axios from 'axios';
 
-const TIMEOUT = 15_000;
-
 /** Its message is fit to show. After a refusal nothing has changed; otherwise we cannot know. */
 class CallFailure extends Error {
   constructor(response, t) {
@@ -14,8 +12,8 @@ class CallFailure extends Error {
 }
 
 /** The one axios instance. Its calls resolve with the body of the reply. */
-export function createHttp({ serverUrl, device, tokens, clock, i18n, onTokenRefused }) {
-  const http = axios.create({ baseURL: `${serverUrl}/api`, timeout: TIMEOUT });
+export function createHttp({ serverUrl, device, tokens, clock, i18n, timeouts, onTokenRefused }) {
+  const http = axios.create({ baseURL: `${serverUrl}/api`, timeout: timeouts.requestMs });
 
   http.interceptors.request.use(async (request) => {
     const token = await tokens.read();

@@ -1,14 +1,16 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from './useServices';
 
-function everySecond(onTick) {
-  const timer = setInterval(onTick, 1000);
-  return () => clearInterval(timer);
-}
-
 /** A string, number or boolean that depends on the time. It redraws only when that changes. */
 export function useTimed(valueAt) {
-  const { clock } = useServices();
-  return useSyncExternalStore(everySecond, () => valueAt(clock.now()));
+  const { clock, timeouts } = useServices();
+  const subscribe = useCallback(
+    (onTick) => {
+      const timer = setInterval(onTick, timeouts.tickMs);
+      return () => clearInterval(timer);
+    },
+    [timeouts],
+  );
+  return useSyncExternalStore(subscribe, () => valueAt(clock.now()));
 }

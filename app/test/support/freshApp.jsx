@@ -1,23 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
+import { BEACH, book, eventually, freshWorld, goOut } from '@paddlehatch/dev';
+import { StandInPhone } from '@paddlehatch/dev/app/StandInPhone';
 import { SECOND } from '@paddlehatch/rules';
 import { render, screen } from '@testing-library/react-native';
 
-import { StandInPhone } from '../../../dev/app/StandInPhone';
 import { startMobileLink } from '../../../dev/standIns/mobileLink';
 import { pointFrom } from '../../../dev/standIns/pointFrom';
-import { freshWorld } from '../../../server/test/support/freshWorld';
-import { BEACH } from '../../../server/test/support/World';
-import { eventually } from '../../../server/test/support/waiting';
 import { createTokenKeeper } from '../../src/api/tokenKeeper';
+import { DEFAULT_TIMEOUTS } from '../../src/config/timeouts';
 import { startApp } from '../../src/startApp';
-import { tap, text } from './gestures';
+import { expectText, tap } from './gestures';
 
 /** Before each test of the file, makes a new world and a phone that stands 35 m from its locker. */
 export function freshApp(world = freshWorld()) {
   const app = {
     /** As when the system wakes the app for a fix: nothing is mounted. */
-    startInBackground: () => startApp({ device: app.phone.device, serverUrl: app.link.url }),
+    startInBackground: () =>
+      startApp({ device: app.phone.device, serverUrl: app.link.url, timeouts: app.timeouts }),
 
     launch() {
       const Root = app.startInBackground();
@@ -36,7 +36,7 @@ export function freshApp(world = freshWorld()) {
 
     /** Ends on Booking Detail, for a booking that starts now. */
     async launchWithBooking() {
-      const booking = await world.book();
+      const booking = await book(world);
       await app.launchAs(world.renter);
       await tap(/^Check-in is open/);
       return booking;
@@ -44,10 +44,10 @@ export function freshApp(world = freshWorld()) {
 
     /** Ends on On Water. */
     async launchAfloat() {
-      const booking = await world.goOut();
+      const booking = await goOut(world);
       await app.launchAs(world.renter);
       app.phone.tapNotification(await eventually(() => app.phone.scheduled.get('stopped')));
-      await text('500 m limit');
+      await expectText('500 m limit');
       return booking;
     },
 
@@ -56,7 +56,7 @@ export function freshApp(world = freshWorld()) {
     /** One fix every 30 s, at each of these distances. */
     async paddleTo(...distances) {
       for (const metres of distances) {
-        world.clock.skip(30 * SECOND);
+        world.clock.advance(30 * SECOND);
         await app.standAt(metres);
       }
     },
@@ -71,6 +71,7 @@ export function freshApp(world = freshWorld()) {
   };
 
   beforeEach(async () => {
+    app.timeouts = { ...DEFAULT_TIMEOUTS, tickMs: 100, pollMs: 500, paymentPollMs: 100 };
     app.link = await startMobileLink({ serverPort: world.server.port });
     app.phone = new StandInPhone({
       now: () => world.clock.now().getTime(),

@@ -11,13 +11,18 @@ export const choose = (name) => press('radio', name);
 export const toggle = (name) => press('switch', name);
 export const goTo = (name) => press('tab', name);
 
-export const text = (wording) => screen.findByText(wording);
-export const button = (name, state) => screen.findByRole('button', { name, ...state });
+export function findButton(name, state) {
+  return screen.findByRole('button', { name, ...state });
+}
 
 export async function type(label, typed) {
   fireEvent.changeText(await screen.findByLabelText(label), typed);
 }
 
-export function gone(wording) {
-  return waitFor(() => expect(screen.queryAllByText(wording).length).toBe(0));
+export async function expectText(wording) {
+  await screen.findByText(wording);
+}
+
+export async function expectNoText(wording) {
+  await waitFor(() => expect(screen.queryAllByText(wording).length).toBe(0));
 }

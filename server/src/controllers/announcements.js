@@ -3,10 +3,8 @@ import { beachById } from '../models/beaches.js';
 import { operatorIds } from '../models/users.js';
 import { mapBeach, mapLockers } from './map.js';
 
-const GATHER_FOR = 250;
-
 /** Decides which phones hear of what. Renters hear of the map and of their own bookings only. */
-export function createAnnouncer({ db, clock, hub, cache, logger }) {
+export function createAnnouncer({ db, clock, hub, cache, logger, timeouts }) {
   const changedLockerIds = new Set();
   let gatherTimer = null;
 
@@ -31,7 +29,7 @@ export function createAnnouncer({ db, clock, hub, cache, logger }) {
     async changed({ beachId, lockerId, bookingId, userId }) {
       cache.clear();
       if (lockerId) changedLockerIds.add(lockerId);
-      gatherTimer ??= setTimeout(announceGathered, GATHER_FOR);
+      gatherTimer ??= setTimeout(announceGathered, timeouts.gatherChangesMs);
 
       if (userId) hub.sendTo([userId], 'booking', { id: bookingId });
       if (beachId) hub.sendToAll('beach', mapBeach(await beachById(db, beachId), clock.now()));

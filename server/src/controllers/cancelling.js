@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { cancelGround, CHECK_IN_GRACE } from '@paddlehatch/rules';
 
 import { reservationsStartedBefore, wasUsedByAnother } from '../models/bookings.js';
-import { ANSWER_WITHIN } from '../services/relays/relayConnection.js';
+import { DEFAULT_TIMEOUTS } from '../timeouts.js';
 import { Refusal } from '../utils/Refusal.js';
 import { showBooking, withBooking, withOwnBooking } from './bookings.js';
 import { withdrawIfOpenedUnseen } from './lockerService.js';
@@ -16,34 +16,39 @@ const RENTERS_OWN_CHOICE = ['early', 'deletion'];
 /** For how many more milliseconds the last unlock might yet open a door that never has. */
 function unlockTimeLeft({ booking, now }) {
   if (!booking.lastUnlockAt || booking.doorOpenedAt) return 0;
-  return Math.max(0, Date.parse(booking.lastUnlockAt) + ANSWER_WITHIN - now);
+  return Math.max(0, Date.parse(booking.lastUnlockAt) + DEFAULT_TIMEOUTS.unlockMs - now);
 }
 
 export async function endWithRefund(step, reason) {
   const state = RENTERS_OWN_CHOICE.includes(reason) ? 'cancelled' : 'refunded_cancel';
   await endBooking(step, { state, reason });
-  const needsApproval = step.booking.mayHaveReachedKit || unlockTimeLeft(step) > 0;
+  const needsApproval =
+    step.booking.mayHaveReachedKit || (!step.hasWaited && unlockTimeLeft(step) > 0);
   await refundTheRest(step, { reason, needsApproval });
   await withdrawIfOpenedUnseen(step);
 }
 
 export async function cancelForRefund(context, { id }, caller) {
-  await letDoorSettle(context, await showBooking(context, { id }, caller));
+  const before = await showBooking(context, { id }, caller);
+  await letDoorSettle(context, before);
   await withOwnBooking(context, id, caller, async (step) => {
     const { booking, now } = step;
     if (['cancelled', 'refunded_cancel'].includes(booking.state)) return;
 
     const ground = cancelGround(booking, now);
     if (!ground) throw new Refusal('cannot_cancel');
-    await endWithRefund(step, ground);
+    await endWithRefund(
+      { ...step, hasWaited: before.lastUnlockAt === booking.lastUnlockAt },
+      ground,
+    );
     if (ground === 'door_stuck') await fileDoorFault(step, ground);
   });
   return showBooking(context, { id }, caller);
 }
 
 /** Whether the door stayed shut is not known while the lock may still be released. */
-async function letDoorSettle({ clock }, booking) {
-  while (unlockTimeLeft({ booking, now: clock.now() }) > 0) await sleep(100);
+async function letDoorSettle({ clock, timeouts }, booking) {
+  await sleep(Math.min(timeouts.unlockMs, unlockTimeLeft({ booking, now: clock.now() })));
 }
 
 export async function closeMissedBookings(context) {

@@ -5,13 +5,11 @@ import pg from 'pg';
 import { CHANNEL } from '../models/notices.js';
 import { connectionSettings } from './database.js';
 
-const RETRY_AFTER = 500;
-
 /**
  * Hears the notices that any server process publishes, and emits each under its topic.
  * It emits 'resumed' after a break, during which notices were lost.
  */
-export function createListener(databaseUrl, logger) {
+export function createListener({ databaseUrl, logger, timeouts }) {
   const topics = new EventEmitter();
   let client;
   let retryTimer;
@@ -25,7 +23,7 @@ export function createListener(databaseUrl, logger) {
       topics.emit(topic, notice);
     });
     client.once('end', () => {
-      if (!isClosed) retryTimer = setTimeout(listenAgain, RETRY_AFTER);
+      if (!isClosed) retryTimer = setTimeout(listenAgain, timeouts.listenAgainMs);
     });
     await client.connect();
     await client.query(`LISTEN ${CHANNEL}`);

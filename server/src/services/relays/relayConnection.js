@@ -2,14 +2,13 @@ import { EventEmitter } from 'node:events';
 
 import { unsafeSettings } from './unsafeSettings.js';
 
-export const ANSWER_WITHIN = 5000;
 const PULSE_SECONDS = 2;
 
 /**
  * Speaks Shelly's JSON-RPC with one relay. `report.settings` and `report.door` are called one at
  * a time, in the order in which things happened.
  */
-export function talkToRelay({ socket, tcp, report, logger }) {
+export function talkToRelay({ socket, tcp, report, logger, timeouts }) {
   const heard = new EventEmitter();
   let lastCallId = 0;
   let reports = Promise.resolve();
@@ -29,7 +28,7 @@ export function talkToRelay({ socket, tcp, report, logger }) {
     const id = ++lastCallId;
     const events = [`reply ${id}`, 'closed', orEvent].filter(Boolean);
     return new Promise((resolve) => {
-      const timer = setTimeout(finish, ANSWER_WITHIN);
+      const timer = setTimeout(finish, timeouts.unlockMs);
       function finish(frame = null) {
         clearTimeout(timer);
         events.forEach((event) => heard.off(event, finish));

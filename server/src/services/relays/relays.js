@@ -4,12 +4,12 @@ import { WebSocketServer } from 'ws';
 
 import { publish } from '../../models/notices.js';
 import { dropSilentSockets } from '../sockets.js';
-import { ANSWER_WITHIN, talkToRelay } from './relayConnection.js';
+import { talkToRelay } from './relayConnection.js';
 
 const MAX_FRAME_BYTES = 64 * 1024;
 
 /** The relays that have dialled this process, and the way to those that dialled another. */
-export function createRelays({ db, listener, clock, logger }) {
+export function createRelays({ db, listener, clock, logger, timeouts }) {
   const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
   const connections = new Map();
   const awaitedAnswers = new Map();
@@ -34,9 +34,9 @@ export function createRelays({ db, listener, clock, logger }) {
   async function askOtherProcesses({ connectionId, onceFor }) {
     const commandId = randomUUID();
     const answer = new Promise((resolve) => awaitedAnswers.set(commandId, resolve));
-    const timer = setTimeout(awaitedAnswers.get(commandId), ANSWER_WITHIN, false);
+    const timer = setTimeout(awaitedAnswers.get(commandId), timeouts.unlockMs, false);
     try {
-      const expiresAt = clock.now().getTime() + ANSWER_WITHIN;
+      const expiresAt = clock.now().getTime() + timeouts.unlockMs;
       await publish(db, 'unlock', { commandId, connectionId, onceFor, expiresAt });
       return await answer;
     } finally {
@@ -49,7 +49,13 @@ export function createRelays({ db, listener, clock, logger }) {
   function accept({ request, tcp, head }, reportsFor) {
     sockets.handleUpgrade(request, tcp, head, (socket) => {
       const connectionId = randomUUID();
-      const connection = talkToRelay({ socket, tcp, report: reportsFor(connectionId), logger });
+      const connection = talkToRelay({
+        socket,
+        tcp,
+        report: reportsFor(connectionId),
+        logger,
+        timeouts,
+      });
       connections.set(connectionId, connection);
       connection.finished.then(() => connections.delete(connectionId));
       sockets.emit('connection', socket);

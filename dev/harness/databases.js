@@ -43,9 +43,20 @@ export async function createDatabase(name, template = 'template0') {
   return urlOf(name);
 }
 
+/** Runs these statements on a connection of their own. */
+export async function runSql(databaseUrl, sql) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    return await client.query(sql);
+  } finally {
+    await client.end();
+  }
+}
+
 /** Runs one of server/scripts as its npm command would. */
 export function runScript(name, args, databaseUrl) {
-  const script = path.join(fileURLToPath(import.meta.url), '../../../scripts', `${name}.js`);
+  const script = path.join(fileURLToPath(import.meta.url), '../../../server/scripts', `${name}.js`);
   const env = { ...process.env, DATABASE_URL: databaseUrl };
   return promisify(execFile)(process.execPath, [script, ...args], { env });
 }

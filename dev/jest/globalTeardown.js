@@ -1,4 +1,4 @@
-import { dropDatabasesNamed } from './database.js';
+import { dropDatabasesNamed } from '../harness/databases.js';
 
 export default function dropTestDatabases() {
   return dropDatabasesNamed(process.env.TEMPLATE_DATABASE);

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 
 import express from 'express';
 
-import { TEST_CARDS } from './FakePaymentGateway.js';
+import { TEST_CARDS } from './paymentGateway.js';
 
 const STATUS_BY_CARD = {
   [TEST_CARDS.declined]: 'failed',
@@ -20,6 +20,8 @@ export async function startHyperswitchPeer() {
     refundStatus: 'succeeded',
     /** Requests whose path matches take effect, and are never answered. */
     silentOn: null,
+    /** Replace it with something that waits, to hold a request up before it takes effect. */
+    beforeRequest() {},
   };
   const { payments, refunds } = peer;
   const refusal = (status, code) => ({
@@ -30,7 +32,8 @@ export async function startHyperswitchPeer() {
   const api = express().use(express.json());
 
   function route(method, path, handle) {
-    api[method](path, (request, response) => {
+    api[method](path, async (request, response) => {
+      await peer.beforeRequest(request);
       const { params, body, query } = request;
       peer.requests.push({ method, path, body, query });
       const isKnown = request.get('api-key') === peer.apiKey;

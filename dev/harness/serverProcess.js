@@ -4,10 +4,10 @@ import net from 'node:net';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { callerAt } from './callers.js';
+import { createCaller } from './apiCaller.js';
 import { eventually } from './waiting.js';
 
-export const ENTRY_POINT = path.join(fileURLToPath(import.meta.url), '../../../index.js');
+export const ENTRY_POINT = path.join(fileURLToPath(import.meta.url), '../../../server/index.js');
 
 /** Any free port, or the one that is `wanted`. It throws if that one is taken. */
 export async function freePort(wanted = 0) {
@@ -40,7 +40,7 @@ export async function startServerProcess({ databaseUrl, tokenSecret, inbox, peer
   });
   const exited = once(child, 'exit');
   await eventually(() =>
-    callerAt(url)
+    createCaller(url)
       .get('/health')
       .catch(() => false),
   );

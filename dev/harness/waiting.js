@@ -1,14 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** Asks until the answer is truthy, and gives that answer. */
-export async function eventually(ask, timeout = 15_000) {
-  const deadline = Date.now() + timeout;
+/** Asks until the answer is truthy, and returns that answer. */
+export async function eventually(ask, timeoutMs = 10_000) {
+  // Made here, so that its stack names the caller.
+  const timeout = new Error('What was waited for never came true.');
+  const deadline = Date.now() + timeoutMs;
   while (Date.now() < deadline) {
     const answer = await ask();
     if (answer) return answer;
     await sleep(10);
   }
-  throw new Error(`It never came true that ${ask}`);
+  throw timeout;
 }
 
 /** Holds up whoever calls `pass` until `open` is called. */

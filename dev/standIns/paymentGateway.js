@@ -1,0 +1,4 @@
+export {
+  FakePaymentGateway,
+  TEST_CARDS,
+} from '@paddlehatch/server/test/support/FakePaymentGateway.js';
