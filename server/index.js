@@ -6,7 +6,7 @@ import { PaymentGateway } from './src/services/PaymentGateway.js';
 import { readSettings } from './src/settings.js';
 
 // Work that is cut off after this is picked up from the database by the next process.
-const STOP_WITHIN = 25_000;
+const STOP_WITHIN_MS = 25_000;
 
 const { settings, problems } = readSettings(process.env);
 if (problems) {
@@ -33,6 +33,6 @@ try {
 }
 
 await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
-setTimeout(() => process.exit(1), STOP_WITHIN).unref();
+setTimeout(() => process.exit(1), STOP_WITHIN_MS).unref();
 await server.close();
 logger.info('stopped');

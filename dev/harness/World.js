@@ -62,8 +62,12 @@ export class World {
     return this.server.context.db;
   }
 
-  runJobs() {
-    return this.server.jobs.runOnce();
+  /** A job logs a row's failure and goes on. A test should not miss it, so this throws it. */
+  async runJobs() {
+    const linesBefore = this.logLines.length;
+    await this.server.jobs.runOnce();
+    const failure = this.logLines.slice(linesBefore).find((line) => line.includes('job failed'));
+    if (failure) throw new Error(failure);
   }
 
   advanceTimeAndRunJobs(milliseconds) {

@@ -1,19 +1,17 @@
-import { addOperator as grantOperatorRole } from '@paddlehatch/server/src/controllers/roles.js';
-import { startSession } from '@paddlehatch/server/src/controllers/signIn.js';
-import { publishTerms } from '@paddlehatch/server/src/controllers/terms.js';
-import { accountFor } from '@paddlehatch/server/src/models/users.js';
+import { grantOperatorRole } from '@paddlehatch/server/src/domain/accounts.js';
+import { publishTerms } from '@paddlehatch/server/src/domain/terms.js';
+import { startSession } from '@paddlehatch/server/src/workflows/sessions.js';
 
 import { createCaller } from './apiCaller.js';
 
 export async function addTerms(world, { version, text = `The Terms, version ${version}.`, url }) {
-  await publishTerms(world.server.context, { version, text, url });
+  await publishTerms(world.db, { version, text, url, now: world.clock.now() });
   world.termsVersion = version;
 }
 
 /** Returns a caller with a session of its own. No sign-in code is mailed. */
 export async function signInAs(world, email) {
-  const user = await accountFor(world.db, { email, language: 'en-GB' });
-  const { token } = await startSession(world.server.context, user, world.clock.now());
+  const { user, token } = await startSession(world.server.context, { email, language: 'en-GB' });
   return { id: user.id, email, ...createCaller(world.server.url, token) };
 }
 
@@ -32,7 +30,7 @@ export async function addRenter(world, { email, ...details } = {}) {
 }
 
 export async function addOperator(world, email) {
-  await grantOperatorRole(world.server.context, { email });
+  await grantOperatorRole(world.db, email);
   return withOperatorCalls(await addRenter(world, { email, name: 'Olga Marín' }));
 }
 

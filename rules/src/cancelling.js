@@ -1,12 +1,16 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { isAfter } from 'date-fns/isAfter';
+import { subHours } from 'date-fns/subHours';
+
 import { isKitUnusable } from './kit.js';
 import { lockerRefusal } from './opening.js';
-import { HOUR, MINUTE, shiftIso } from './time.js';
+import { inOffsetOf } from './time.js';
 
-const FREE_CANCEL_LEAD = 2 * HOUR;
-const KIT_CLAIM_GRACE = 10 * MINUTE;
+const FREE_CANCEL_LEAD_HOURS = 2;
+const KIT_CLAIM_MINUTES = 10;
 
 export function freeCancelDeadline({ startAt }) {
-  return shiftIso(startAt, -FREE_CANCEL_LEAD);
+  return inOffsetOf(startAt, subHours(startAt, FREE_CANCEL_LEAD_HOURS));
 }
 
 /** Our locker has let this booking down, so the renter may switch lockers or be refunded. */
@@ -17,7 +21,9 @@ export function isLockerAtFault(booking, now) {
 }
 
 export function canClaimForKit(booking, now) {
-  return booking.state === 'active' && now - Date.parse(booking.checkedInAt) <= KIT_CLAIM_GRACE;
+  return (
+    booking.state === 'active' && !isAfter(now, addMinutes(booking.checkedInAt, KIT_CLAIM_MINUTES))
+  );
 }
 
 /** The ground on which the renter may now cancel for a full refund, or null. */
@@ -25,7 +31,7 @@ export function cancelGround(booking, now) {
   if (booking.state === 'reserved') {
     if (booking.beach.flag !== 'green') return 'flag';
     if (isLockerAtFault(booking, now)) return 'locker';
-    if (now <= Date.parse(freeCancelDeadline(booking))) return 'early';
+    if (!isAfter(now, freeCancelDeadline(booking))) return 'early';
   }
   if (booking.state === 'active') {
     if (canClaimForKit(booking, now) && isKitUnusable(booking.reportedItems)) return 'kit';

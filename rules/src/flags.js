@@ -1,8 +1,9 @@
-import { HOUR } from './time.js';
+import { addHours } from 'date-fns/addHours';
+import { isAfter } from 'date-fns/isAfter';
 
 export const FLAGS = ['green', 'yellow', 'red'];
-export const GREEN_FLAG_LIFE = 12 * HOUR;
+export const FLAG_STALE_AFTER_HOURS = 12;
 
 export function isFlagStale({ flag, flagUpdatedAt }, now) {
-  return flag === 'green' && now - Date.parse(flagUpdatedAt) > GREEN_FLAG_LIFE;
+  return flag === 'green' && isAfter(now, addHours(flagUpdatedAt, FLAG_STALE_AFTER_HOURS));
 }

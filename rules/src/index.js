@@ -1,3 +1,4 @@
+export * from './availability.js';
 export * from './cancelling.js';
 export * from './distance.js';
 export * from './flags.js';
@@ -14,6 +15,7 @@ export * from './party.js';
 export * from './presence.js';
 export * from './price.js';
 export * from './range.js';
+export * from './refunds.js';
 export * from './time.js';
 export * from './translator.js';
 export * from './wording.js';

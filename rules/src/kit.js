@@ -3,7 +3,7 @@ import { SECOND } from './time.js';
 export const KIT_ITEMS = ['board', 'paddle', 'lifeJacket', 'dryBag', 'leash'];
 
 /** How long one attempt to return the kit waits for the door, and how many may fail. */
-export const DOOR_WAIT = 60 * SECOND;
+export const DOOR_WAIT_MS = 60 * SECOND;
 export const MAX_DOOR_FAILURES = 3;
 
 /** The dry bag is the only item that a renter can go out without. */

@@ -1,8 +1,13 @@
-import { MINUTE, shiftIso } from './time.js';
+import { addMinutes } from 'date-fns/addMinutes';
+import { isAfter } from 'date-fns/isAfter';
+import { isBefore } from 'date-fns/isBefore';
+import { subMinutes } from 'date-fns/subMinutes';
 
-const CHECK_IN_LEAD = 10 * MINUTE;
-export const CHECK_IN_GRACE = 30 * MINUTE;
-const BELONGINGS_GRACE = 5 * MINUTE;
+import { inOffsetOf, isAtOrAfter } from './time.js';
+
+const CHECK_IN_LEAD_MINUTES = 10;
+export const CHECK_IN_GRACE_MINUTES = 30;
+const BELONGINGS_GRACE_MINUTES = 5;
 
 export function hasEnded({ state }) {
   return state !== 'reserved' && state !== 'active';
@@ -10,15 +15,15 @@ export function hasEnded({ state }) {
 
 export function checkInWindow({ startAt }) {
   return {
-    opensAt: shiftIso(startAt, -CHECK_IN_LEAD),
-    closesAt: shiftIso(startAt, CHECK_IN_GRACE),
+    opensAt: inOffsetOf(startAt, subMinutes(startAt, CHECK_IN_LEAD_MINUTES)),
+    closesAt: inOffsetOf(startAt, addMinutes(startAt, CHECK_IN_GRACE_MINUTES)),
   };
 }
 
 export function windowRefusal(booking, now) {
-  const sinceStart = now - Date.parse(booking.startAt);
-  if (sinceStart < -CHECK_IN_LEAD) return { code: 'too_early', values: checkInWindow(booking) };
-  if (sinceStart > CHECK_IN_GRACE) return { code: 'too_late', values: checkInWindow(booking) };
+  const values = checkInWindow(booking);
+  if (isBefore(now, values.opensAt)) return { code: 'too_early', values };
+  if (isAfter(now, values.closesAt)) return { code: 'too_late', values };
   return null;
 }
 
@@ -30,7 +35,7 @@ export function flagRefusal({ flag }) {
 export function lockerRefusal(booking, now) {
   const { state } = booking.locker;
   if (state === 'out_of_service') return { code: 'locker_out_of_service' };
-  const isDue = now >= Date.parse(booking.startAt) - CHECK_IN_LEAD;
+  const isDue = isAtOrAfter(now, checkInWindow(booking).opensAt);
   return state === 'in_use' && isDue ? { code: 'board_still_out' } : null;
 }
 
@@ -41,11 +46,8 @@ export function checkInRefusal(booking, now) {
 }
 
 export function canFetchBelongings(booking, now) {
-  return (
-    hasEnded(booking) &&
-    Boolean(booking.doorOpenedAt) &&
-    now - Date.parse(booking.closedAt) <= BELONGINGS_GRACE
-  );
+  if (!hasEnded(booking) || !booking.doorOpenedAt) return false;
+  return !isAfter(now, addMinutes(booking.closedAt, BELONGINGS_GRACE_MINUTES));
 }
 
 export function activeRefusal(booking) {
@@ -56,6 +58,6 @@ export function activeRefusal(booking) {
 /** No flag and no service state is asked about: a renter can always reach their things. */
 export function reopenRefusal(booking, now) {
   if (canFetchBelongings(booking, now)) return null;
-  const isTimeUp = now > Date.parse(booking.endAt);
+  const isTimeUp = isAfter(now, booking.endAt);
   return activeRefusal(booking) ?? (isTimeUp ? { code: 'time_is_up' } : null);
 }

@@ -7,7 +7,7 @@ const REARM_SHARE = 0.1;
 const WEAK_ACCURACY_M = 50;
 const JUMP_M = 2000;
 // Just under a minute, so that fixes 30 s apart repeat the alarm on every second one.
-export const ALARM_REPEATS_AFTER = 55 * SECOND;
+export const ALARM_REPEATS_AFTER_MS = 55 * SECOND;
 
 /** `level` is the highest line that was crossed and has not re-armed: inside, near or beyond. */
 export const RANGE_AT_LOCKER = { level: 'inside', fix: null, unconfirmed: null, alarmedAt: null };
@@ -49,7 +49,7 @@ export function advanceRange(range, fix, { locker, maxDistanceM }) {
 function beyondLimit(range) {
   const alarmed = { ...range, level: 'beyond', alarmedAt: range.fix.at };
   if (range.level !== 'beyond') return { range: alarmed, alert: 'alarm' };
-  if (range.fix.at - range.alarmedAt >= ALARM_REPEATS_AFTER)
+  if (range.fix.at - range.alarmedAt >= ALARM_REPEATS_AFTER_MS)
     return { range: alarmed, alert: 'repeat' };
   return { range, alert: null };
 }

@@ -1,3 +1,5 @@
+import { isBefore } from 'date-fns/isBefore';
+
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
@@ -26,10 +28,11 @@ export function inOffsetOf(iso, time) {
   return isoWithOffset(time, offsetOf(iso));
 }
 
-export function shiftIso(iso, milliseconds) {
-  return inOffsetOf(iso, Date.parse(iso) + milliseconds);
-}
-
 export function calendarDateOf(iso) {
   return iso.slice(0, 10);
+}
+
+/** False if there is no `time`. */
+export function isAtOrAfter(time, other) {
+  return Boolean(time) && !isBefore(time, other);
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { freeText } from '@paddlehatch/rules';
 import { z } from 'zod';
 
-import { publishTerms } from '../src/controllers/terms.js';
+import { publishTerms } from '../src/domain/terms.js';
 import { readInput } from '../src/utils/readInput.js';
 import { runCommand } from './runCommand.js';
 
@@ -20,7 +20,8 @@ await runCommand(
     // npm runs scripts in the project's root, and names the caller's folder in INIT_CWD.
     const bytes = await readFile(path.resolve(process.env.INIT_CWD ?? '.', file));
     const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes).replaceAll('\r\n', '\n');
-    await publishTerms(context, readInput(termsInput, { version, text, url }));
+    const terms = readInput(termsInput, { version, text, url });
+    await publishTerms(context.db, { ...terms, now: context.clock.now() });
     return `Terms ${version} are published. Renters accept them before their next booking.`;
   },
 );

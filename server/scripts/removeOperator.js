@@ -1,6 +1,6 @@
 import { emailInput } from '@paddlehatch/rules';
 
-import { removeOperator } from '../src/controllers/roles.js';
+import { revokeOperatorRole } from '../src/domain/accounts.js';
 import { readInput } from '../src/utils/readInput.js';
 import { runCommand } from './runCommand.js';
 
@@ -8,7 +8,7 @@ await runCommand(
   { usage: 'remove-operator -- EMAIL', argumentCount: 1 },
   async (context, typed) => {
     const email = readInput(emailInput, typed);
-    await removeOperator(context, { email });
+    await revokeOperatorRole(context.db, email);
     return `${email} is no longer an operator.`;
   },
 );

@@ -1,10 +1,9 @@
 import { once } from 'node:events';
 import http from 'node:http';
 
-import { createAnnouncer } from './controllers/announcements.js';
 import { createApi } from './createApi.js';
-import { createJobs } from './jobs/jobs.js';
-import { routeSockets } from './routes/socketRoutes.js';
+import { createJobs } from './jobs/index.js';
+import { routeSockets } from './routes/sockets.js';
 import { createBriefCache } from './services/briefCache.js';
 import { openDatabase } from './services/database.js';
 import { createListener } from './services/listener.js';
@@ -13,6 +12,26 @@ import { createRateLimits } from './services/rateLimits.js';
 import { createRelays } from './services/relays/relays.js';
 import { createTokens } from './services/tokens.js';
 import { DEFAULT_TIMEOUTS } from './timeouts.js';
+import { startLiveEvents } from './workflows/liveEvents.js';
+
+/**
+ * What controllers find as `req.context`, and what workflows and jobs take first.
+ *
+ * @typedef {object} Context
+ * @property {ReturnType<typeof openDatabase>} db
+ * @property {{now: () => Date}} clock
+ * @property {typeof DEFAULT_TIMEOUTS} timeouts
+ * @property {import('pino').Logger} logger
+ * @property {import('./services/PaymentGateway.js').PaymentGateway} gateway
+ * @property {{send: (mail: object) => Promise<void>}} mailer
+ * @property {ReturnType<typeof createTokens>} tokens
+ * @property {ReturnType<typeof createListener>} listener Hears the other server processes
+ * @property {ReturnType<typeof createLiveHub>} hub The phones that are connected to this one
+ * @property {ReturnType<typeof createRelays>} relays
+ * @property {ReturnType<typeof createRateLimits>} rateLimit
+ * @property {ReturnType<typeof createBriefCache>} cache
+ * @property {string} publicUrl
+ */
 
 /** Production, development and tests differ only in what they hand in here. */
 export function createServer({
@@ -23,35 +42,33 @@ export function createServer({
   logger,
   timeouts = DEFAULT_TIMEOUTS,
 }) {
-  const db = openDatabase(settings.databaseUrl, logger);
-  const listener = createListener({ databaseUrl: settings.databaseUrl, logger, timeouts });
-  const tokens = createTokens(settings.tokenSecret);
+  const { databaseUrl, tokenSecret, publicUrl } = settings;
+  const db = openDatabase(databaseUrl, logger);
+  const listener = createListener({ databaseUrl, logger, timeouts });
+  const tokens = createTokens(tokenSecret);
   const hub = createLiveHub({ clock, logger });
   const relays = createRelays({ db, listener, clock, logger, timeouts });
+  const rateLimit = createRateLimits(db.pool, tokens);
+  const cache = createBriefCache(clock);
 
-  // The first argument of every controller.
+  /** @type {Context} */
   const context = {
     db,
     clock,
+    timeouts,
     logger,
     gateway,
     mailer,
     tokens,
+    listener,
     hub,
     relays,
-    timeouts,
-    spend: createRateLimits(db.pool, tokens),
-    publicUrl: settings.publicUrl,
-    cache: createBriefCache(clock),
+    rateLimit,
+    cache,
+    publicUrl,
   };
 
-  const announcer = createAnnouncer(context);
-  listener.on('changed', announcer.changed);
-  listener.on('alert', announcer.alert);
-  listener.on('revoked', ({ userId }) => hub.hangUpOn((session) => session.userId === userId));
-  listener.on('disowned', ({ connectionId }) => relays.drop(connectionId));
-  listener.on('resumed', () => hub.hangUpOn(() => true));
-
+  const stopLiveEvents = startLiveEvents(context);
   const jobs = createJobs(context);
   const httpServer = http.createServer(createApi(context, settings));
   httpServer.on('upgrade', routeSockets(context));
@@ -70,7 +87,7 @@ export function createServer({
     hub.close();
     await Promise.all([relays.close(), jobs.stop(), drained]);
     await listener.close();
-    announcer.stop();
+    stopLiveEvents();
     await db.close();
   }
 

@@ -1,24 +1,24 @@
 import { randomUUID } from 'node:crypto';
 
-import { addRenter, book, freshWorld, goOut, refusalOf, WHOLE_KIT } from '@paddlehatch/dev';
+import { addRenter, book, freshWorld, goOut, refusalOf } from '@paddlehatch/dev';
 import { DAY } from '@paddlehatch/rules';
 import jwt from 'jsonwebtoken';
 import supertest from 'supertest';
 
-import { removeOperator } from '../src/controllers/roles.js';
-import { routes } from '../src/routes/index.js';
+import { revokeOperatorRole } from '../src/domain/accounts.js';
+import { ALL_ROUTES, goodInputs } from './support/routes.js';
 
 const world = freshWorld();
-const namesWith = (access) => Object.keys(routes).filter((name) => routes[name].access === access);
+const routesFor = (access) => ALL_ROUTES.filter((route) => route.access === access);
+const namesWith = (access) => routesFor(access).map((route) => route.name);
 
 /** Those of the routes that answer with another status than the one expected. */
-async function exceptions(names, status, { token, id = randomUUID(), body }) {
+async function exceptions(routes, status, { token, id = randomUUID(), bodies = {} }) {
   const found = [];
-  for (const name of names) {
-    const [method, path] = name.toLowerCase().split(' ');
+  for (const { name, method, path } of routes) {
     const request = supertest(world.server.url)[method](path.replace(':id', id));
     if (token) request.auth(token, { type: 'bearer' });
-    if (method !== 'get') request.send(body);
+    if (method !== 'get') request.send(bodies[name]);
     if ((await request).status !== status) found.push(name);
   }
   return found;
@@ -59,7 +59,7 @@ test.each(Object.keys(BAD_TOKENS))(
   'every other route turns away a token that is %s',
   async (kind) => {
     const token = await BAD_TOKENS[kind](world.operator);
-    const guarded = Object.keys(routes).filter((name) => !namesWith('public').includes(name));
+    const guarded = [...routesFor('user'), ...routesFor('operator')];
     expect(await exceptions(guarded, 401, { token })).toEqual([]);
   },
 );
@@ -67,27 +67,21 @@ test.each(Object.keys(BAD_TOKENS))(
 test('every operator route refuses a renter, whatever role the token claims', async () => {
   const claims = { ...jwt.decode(world.renter.token), role: 'operator' };
   const token = jwt.sign(claims, world.settings.tokenSecret);
-  expect(await exceptions(namesWith('operator'), 403, { token })).toEqual([]);
+  expect(await exceptions(routesFor('operator'), 403, { token })).toEqual([]);
 });
 
 test('a demoted operator is refused at once', async () => {
-  await removeOperator(world.server.context, world.operator);
+  await revokeOperatorRole(world.db, world.operator.email);
   expect(await refusalOf(world.operator.get('/today'))).toBe('operators_only');
 });
 
 test('another renter’s booking does not exist, on any route', async () => {
-  const { id } = await book(world);
-  const stranger = await addRenter(world);
-  const names = Object.keys(routes).filter((name) => name.includes('/bookings/:id'));
-  const body = {
-    position: world.locker.positionAt(5),
-    positions: [world.locker.positionAt(5)],
-    items: WHOLE_KIT,
-    lockerId: world.locker.id,
-    status: 'delivered',
-  };
+  const booking = await book(world);
+  const { token } = await addRenter(world);
+  const routes = ALL_ROUTES.filter((route) => route.path.includes('/bookings/:id'));
+  const bodies = goodInputs(world, booking);
 
-  expect(await exceptions(names, 404, { token: stranger.token, id, body })).toEqual([]);
+  expect(await exceptions(routes, 404, { token, id: booking.id, bodies })).toEqual([]);
   expect(world.locker.relay.unlocks).toBe(0);
 });
 

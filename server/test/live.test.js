@@ -1,6 +1,6 @@
 import { addOperator, addRenter, book, eventually, freshWorld, goOut } from '@paddlehatch/dev';
 
-import { removeOperator } from '../src/controllers/roles.js';
+import { revokeOperatorRole } from '../src/domain/accounts.js';
 import { listenLive } from './support/liveListener.js';
 
 const world = freshWorld();
@@ -45,7 +45,7 @@ test('an alert reaches operators, and neither a renter nor a demoted operator', 
   const [operator, renter, former] = await Promise.all(
     [world.operator, world.renter, demoted].map((caller) => listenAs(caller)),
   );
-  await removeOperator(world.server.context, demoted);
+  await revokeOperatorRole(world.db, demoted.email);
 
   await (await book(world)).report({ category: 'safety' });
   await eventually(() => operator.alert.length && operator.operations.length);

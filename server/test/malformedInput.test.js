@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { BEACH, freshWorld, goOut, orderFor, WHOLE_KIT } from '@paddlehatch/dev';
+import { freshWorld, goOut } from '@paddlehatch/dev';
 import fc from 'fast-check';
 import supertest from 'supertest';
 
-import { routes } from '../src/routes/index.js';
+import { ALL_ROUTES, goodInputs } from './support/routes.js';
 
 const world = freshWorld();
-const namesWithInput = Object.keys(routes).filter(
-  (name) => routes[name].input ?? routes[name].inputIn,
-);
 
 // No field of any route may be one of these.
 const neverValid = fc.constantFrom('a\0b', '\ud800', 1e308, -1e21, [[]], {
@@ -23,22 +20,13 @@ const seldomValid = fc.oneof(
 );
 
 /** Good values for each field that the route reads, so that one spoilt field is all that is wrong. */
-async function goodInput(name) {
+async function goodInput({ name, path }) {
   const booking = await goOut(world);
   const ids = { bookings: booking.id, rentals: booking.id, beaches: world.beach.id };
-  const everything = {
-    ...BEACH,
-    ...orderFor(world.locker, { startAt: '2027-07-12T10:00:00+02:00' }),
-    ...{ id: ids[name.split('/')[2]] ?? world.locker.id, bookingId: booking.id },
-    ...{ beachId: world.beach.id, email: 'a@example.com', code: '234567', termsVersion: '1' },
-    ...{ phone: '+34612345678', flag: 'green', status: 'delivered', category: 'other' },
-    ...{ amountCents: 1, approved: true, outOfService: false },
-    position: world.locker.positionAt(5),
-    positions: [world.locker.positionAt(5)],
-    items: name.endsWith('/reports') ? ['board'] : WHOLE_KIT,
-  };
-  const { shape } = routes[name].input ?? routes[name].inputIn();
-  return Object.fromEntries(Object.keys(shape).map((field) => [field, everything[field]]));
+  const input = { ...goodInputs(world, booking)[name] };
+  if (path.includes(':id')) input.id = ids[path.split('/')[2]] ?? world.locker.id;
+  if (path.includes(':code')) input.code = world.locker.code;
+  return input;
 }
 
 function pathsIn(value) {
@@ -55,31 +43,30 @@ function spoil(input, path, value) {
   return spoilt;
 }
 
-function send(name, input) {
-  const [method, pattern] = name.split(' ');
+function send({ method, path: pattern, access }, input) {
   const inUrl = (value) =>
     typeof value === 'string' && value.isWellFormed() ? encodeURIComponent(value) : '%00%ff';
   const path = pattern.replace(/:(\w+)/, (_, field) => inUrl(input[field]));
   const given = Object.entries(input).filter(([, value]) => value !== undefined);
   const query = given.map(([field, value]) => `${field}=${inUrl(value)}`).join('&');
-  const { token } = routes[name].access === 'operator' ? world.operator : world.renter;
+  const { token } = access === 'operator' ? world.operator : world.renter;
 
-  const request = supertest(world.server.url)[method.toLowerCase()](path);
+  const request = supertest(world.server.url)[method](path);
   request.auth(token, { type: 'bearer' });
-  return method === 'GET' ? request.query(query) : request.send(input);
+  return method === 'get' ? request.query(query) : request.send(input);
 }
 
-describe.each(namesWithInput)('%s', (name) => {
+describe.each(ALL_ROUTES.filter((route) => route.readsInput))('$name', (route) => {
   test('answers malformed input with a clear refusal, and nothing with a server fault', async () => {
-    const input = await goodInput(name);
+    const input = await goodInput(route);
     const paths = fc.constantFrom(...pathsIn(input));
 
     const property = fc.asyncProperty(paths, neverValid, seldomValid, async (path, bad, odd) => {
-      const { clientError, body } = await send(name, spoil(input, path, bad));
+      const { clientError, body } = await send(route, spoil(input, path, bad));
       expect(clientError).toBe(true);
       expect(body.message).not.toMatch(/^refusals\.|{{/);
 
-      expect((await send(name, spoil(input, path, odd))).status).toBeLessThan(500);
+      expect((await send(route, spoil(input, path, odd))).status).toBeLessThan(500);
     });
     await fc.assert(property, { numRuns: 8 * pathsIn(input).length });
   });

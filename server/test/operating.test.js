@@ -32,6 +32,11 @@ test('Today counts who is out, the free lockers and the takings less refunds', a
   });
 });
 
+test('Today counts no locker as free under a red flag, since none can be rented', async () => {
+  await world.beach.setFlag('red');
+  expect((await read('/today')).lockers).toEqual({ free: 0, total: 1 });
+});
+
 test('takings start again at the beach’s midnight', async () => {
   await book(world);
   world.clock.advance(13.9 * HOUR);

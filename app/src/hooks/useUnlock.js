@@ -42,8 +42,8 @@ export function useUnlock({ booking, purpose, request }) {
 
     const position = access === 'granted' ? await freshPosition(services) : null;
     const { locker } = booking;
-    const codeServes = !isFirstOpening;
-    const refusal = presenceRefusal({ locker, position, ...scan, now: clock.now(), codeServes });
+    const allowCodeOnly = !isFirstOpening;
+    const refusal = presenceRefusal({ locker, position, ...scan, now: clock.now(), allowCodeOnly });
 
     if (refusal && refusal.code !== 'code_needed') {
       setStep({ name: 'failed', error: { ...refusal, message: refusalText(t, refusal) } });

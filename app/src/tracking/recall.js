@@ -1,4 +1,4 @@
-import { ALARM_REPEATS_AFTER } from '@paddlehatch/rules';
+import { ALARM_REPEATS_AFTER_MS } from '@paddlehatch/rules';
 
 /** Tells the renter of each change of flag, and the operator how far a recall has got. */
 export function createRecall({ rental, alerts, api, clock }) {
@@ -10,7 +10,7 @@ export function createRecall({ rental, alerts, api, clock }) {
     const now = clock.now();
 
     const isNews = announced?.flagSince !== flagSince;
-    const isDueAgain = recall === 'delivered' && now - announced.at >= ALARM_REPEATS_AFTER;
+    const isDueAgain = recall === 'delivered' && now - announced.at >= ALARM_REPEATS_AFTER_MS;
     if (!isNews && !isDueAgain) return;
 
     const fresh = isNews && { recall: flag === 'red' ? 'delivered' : null, reportedRecall: null };

@@ -1,10 +1,11 @@
 import { refusalText } from '@paddlehatch/rules';
 
+import { localeOf } from '../utils/locale.js';
 import { InputRefusal, Refusal } from '../utils/Refusal.js';
 import { refusalPage } from '../views/pages.js';
 import { translatorFor } from '../views/translate.js';
-import { localeOf } from './identifyCaller.js';
 
+// Any other refusal is a 409, or a 400 if it is about a field.
 const STATUSES = {
   unreadable_request: 400,
   code_wrong: 400,
@@ -31,16 +32,14 @@ function asRefusal(error) {
   return new Refusal('server_fault');
 }
 
-export function answerErrors(logger) {
-  return (error, request, response, _next) => {
-    const refusal = asRefusal(error);
-    const { code, values } = refusal;
-    if (code === 'server_fault') logger.error({ err: error }, 'request failed');
+export function answerErrors(error, req, res, _next) {
+  const refusal = asRefusal(error);
+  const { code, values } = refusal;
+  if (code === 'server_fault') req.context.logger.error({ err: error }, 'request failed');
 
-    const locale = localeOf(request);
-    const message = refusalText(translatorFor(locale), refusal);
-    response.status(STATUSES[code] ?? (refusal instanceof InputRefusal ? 400 : 409));
-    if (request.accepts('json', 'html') === 'html') response.send(refusalPage(locale, message));
-    else response.json({ code, message, values });
-  };
+  const locale = localeOf(req);
+  const message = refusalText(translatorFor(locale), refusal);
+  res.status(STATUSES[code] ?? (refusal instanceof InputRefusal ? 400 : 409));
+  if (req.accepts('json', 'html') === 'html') res.send(refusalPage(locale, message));
+  else res.json({ code, message, values });
 }

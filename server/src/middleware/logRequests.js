@@ -1,12 +1,17 @@
-/** Logs the route's pattern and never the address, which can hold a secret or a searched name. */
+import pinoHttp from 'pino-http';
+
+/** Logs no header and no query, which hold tokens and searched names. */
 export function logRequests(logger) {
-  return (request, response, next) => {
-    const startedAt = performance.now();
-    response.on('finish', () => {
-      const ms = Math.round(performance.now() - startedAt);
-      const { method, route } = request;
-      logger.info({ method, route: route?.path, status: response.statusCode, ms }, 'request');
-    });
-    next();
-  };
+  return pinoHttp({
+    logger,
+    wrapSerializers: false,
+    serializers: {
+      req: (req) => ({ method: req.method }),
+      // A path that matched no route could be a relay's address, which holds its secret.
+      res: ({ req, statusCode }) => ({
+        path: req.route && req.originalUrl.split('?')[0],
+        statusCode,
+      }),
+    },
+  });
 }

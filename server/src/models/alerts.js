@@ -1,87 +1,96 @@
-import { beachTime } from '../utils/beachTime.js';
-import { pageBounds } from '../utils/paging.js';
-import { RENTER_JSON } from './users.js';
+const SELECT_ALERTS = `
+  SELECT alert.*, beach.name AS beach_name, beach.time_zone, locker.name AS locker_name,
+    to_jsonb(renter) AS renter
+  FROM alerts alert
+  JOIN beaches beach ON beach.id = alert.beach_id
+  LEFT JOIN lockers locker ON locker.id = alert.locker_id
+  LEFT JOIN bookings booking ON booking.id = alert.booking_id
+  LEFT JOIN users renter ON renter.id = booking.user_id`;
 
-const URGENT_KINDS = ['recall_silent', 'out_of_range', 'overdue', 'safety_report'];
-const KINDS_BY_URGENCY = [
-  ...URGENT_KINDS,
-  'renter_locked_out',
-  'unlock_unconfirmed',
-  'door_fault',
-  'door_open',
-  'missing_item_report',
-  'refund_to_approve',
-  'refund_failing',
-  'unsafe_relay',
-  'locker_offline',
-  'stale_flag',
-];
-
-const ALERTS = `SELECT a.id, a.kind, a.beach_id, a.locker_id, a.booking_id, a.details, a.created_at,
-    h.name AS beach_name, h.time_zone,
-    (SELECT name FROM lockers WHERE id = a.locker_id) AS locker_name,
-    (SELECT ${RENTER_JSON} FROM bookings b JOIN users u ON u.id = b.user_id
-     WHERE b.id = a.booking_id) AS renter
-  FROM alerts a JOIN beaches h ON h.id = a.beach_id`;
-
-function toAlert({ timeZone, ...alert }) {
-  const createdAt = beachTime(alert.createdAt, timeZone);
-  return { ...alert, createdAt, urgent: URGENT_KINDS.includes(alert.kind) };
+export function findAlert(db, alertId) {
+  return db.row(`${SELECT_ALERTS} WHERE alert.id = $1`, [alertId]);
 }
 
-/** Nothing, if this occasion was raised before. */
-export function insertAlert(tx, { kind, occasion, beachId, lockerId, bookingId, details }, now) {
-  return tx.row(
-    `INSERT INTO alerts (kind, occasion, beach_id, locker_id, booking_id, details, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING RETURNING id`,
-    [kind, occasion, beachId, lockerId, bookingId, details ?? {}, now],
+export function listOpenAlerts(db, { kindsInOrder, limit, offset }) {
+  return db.rows(
+    `${SELECT_ALERTS} WHERE alert.cleared_at IS NULL
+     ORDER BY array_position($1, alert.kind), alert.created_at, alert.id LIMIT $2 OFFSET $3`,
+    [kindsInOrder, limit, offset],
   );
 }
 
-export async function alertById(db, id) {
-  const row = await db.row(`${ALERTS} WHERE a.id = $1`, [id]);
-  return row && toAlert(row);
+/** Each open alert, with the rows that it is about. */
+export function listOpenAlertsWithSubjects(db) {
+  return db.rows(
+    `SELECT to_jsonb(alert) AS alert, to_jsonb(beach) AS beach, to_jsonb(locker) AS locker,
+       to_jsonb(booking) AS booking, to_jsonb(report) AS report, to_jsonb(refund) AS refund
+     FROM alerts alert
+     JOIN beaches beach ON beach.id = alert.beach_id
+     LEFT JOIN lockers locker ON locker.id = alert.locker_id
+     LEFT JOIN bookings booking ON booking.id = alert.booking_id
+     LEFT JOIN reports report ON report.id = alert.report_id
+     LEFT JOIN refunds refund ON refund.id = alert.refund_id
+     WHERE alert.cleared_at IS NULL`,
+  );
 }
 
-export async function pageOfOpenAlerts(db, page) {
-  const rows = await db.rows(
-    `${ALERTS} WHERE a.cleared_at IS NULL
-     ORDER BY array_position($1, a.kind), a.created_at, a.id LIMIT $2 OFFSET $3`,
-    [KINDS_BY_URGENCY, ...pageBounds(page)],
+/** Returns those of the keys under which an alert of this kind has been raised. */
+export async function listRaisedKeys(db, { kind, dedupeKeys }) {
+  const alerts = await db.rows(
+    'SELECT dedupe_key FROM alerts WHERE kind = $1 AND dedupe_key = ANY ($2)',
+    [kind, dedupeKeys],
   );
-  return rows.map(toAlert);
+  return alerts.map((alert) => alert.dedupeKey);
 }
 
 export async function countOpenAlerts(db) {
-  const row = await db.row('SELECT count(*)::int AS open FROM alerts WHERE cleared_at IS NULL');
-  return row.open;
+  const { count } = await db.row('SELECT count(*)::int FROM alerts WHERE cleared_at IS NULL');
+  return count;
 }
 
-export async function countClearedAlerts(db, bookingId, kind) {
-  const cleared = await db.rows(
-    'SELECT id FROM alerts WHERE booking_id = $1 AND kind = $2 AND cleared_at IS NOT NULL',
+export async function countClearedAlerts(db, { bookingId, kind }) {
+  const { count } = await db.row(
+    `SELECT count(*)::int FROM alerts
+     WHERE booking_id = $1 AND kind = $2 AND cleared_at IS NOT NULL`,
     [bookingId, kind],
   );
-  return cleared.length;
+  return count;
 }
 
-/** Nothing, if it was cleared before. */
-export function markCleared(tx, id, now) {
+/** Returns undefined if an alert of this kind was raised under this key before. */
+export function insertAlert(
+  tx,
+  { kind, dedupeKey, beachId, lockerId, bookingId, reportId, refundId, details = {}, now },
+) {
   return tx.row(
-    'UPDATE alerts SET cleared_at = $2 WHERE id = $1 AND cleared_at IS NULL RETURNING id',
-    [id, now],
+    `INSERT INTO alerts (kind, dedupe_key, beach_id, locker_id, booking_id, report_id, refund_id,
+       details, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+     ON CONFLICT DO NOTHING RETURNING id`,
+    [kind, dedupeKey, beachId, lockerId, bookingId, reportId, refundId, details, now],
   );
 }
 
-const DROP_POSITION = `UPDATE alerts SET details = details - 'position' WHERE details ? 'position'`;
+/** Returns undefined if the alert was already cleared. */
+export function markAlertCleared(db, { alertId, now }) {
+  return db.row(
+    'UPDATE alerts SET cleared_at = $2 WHERE id = $1 AND cleared_at IS NULL RETURNING id',
+    [alertId, now],
+  );
+}
 
 export async function purgeAlertPositions(db, before) {
-  await db.rows(`${DROP_POSITION} AND (details #>> '{position,at}')::timestamptz < $1`, [before]);
+  await db.rows(
+    `UPDATE alerts SET details = details - 'position'
+     WHERE (details #>> '{position,at}')::timestamptz < $1`,
+    [before],
+  );
 }
 
 export async function eraseAlertPositionsOf(tx, userIds) {
   await tx.rows(
-    `${DROP_POSITION} AND booking_id IN (SELECT id FROM bookings WHERE user_id = ANY ($1))`,
+    `UPDATE alerts SET details = details - 'position'
+     WHERE booking_id IN (SELECT id FROM bookings WHERE user_id = ANY ($1))`,
     [userIds],
   );
 }

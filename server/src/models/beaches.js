@@ -1,101 +1,67 @@
-import { DEFAULT_EMERGENCY_PHONE, DEFAULT_MAX_DISTANCE_M } from '@paddlehatch/rules';
+const SELECT_WITH_AFLOAT = `
+  SELECT beach.*, (
+    SELECT count(*)::int FROM lockers locker JOIN bookings booking ON booking.locker_id = locker.id
+    WHERE locker.beach_id = beach.id AND booking.state = 'active'
+  ) AS afloat
+  FROM beaches beach`;
 
-import { beachTime } from '../utils/beachTime.js';
-import { pageBounds } from '../utils/paging.js';
-
-/** The beach `h` as the API shows it, once `localBeach` has been over it. */
-export const BEACH_JSON = `json_build_object(
-  'id', h.id, 'name', h.name, 'lat', h.lat, 'lon', h.lon, 'timeZone', h.time_zone,
-  'currency', h.currency, 'hourlyRateCents', h.hourly_rate_cents,
-  'opensAt', h.opens_at, 'closesAt', h.closes_at, 'maxDistanceM', h.max_distance_m,
-  'operatorPhone', h.operator_phone, 'emergencyPhone', h.emergency_phone,
-  'flag', h.flag, 'flagUpdatedAt', h.flag_updated_at, 'flagSince', h.flag_since,
-  'windKn', h.wind_kn, 'gustsKn', h.gusts_kn, 'offshore', h.offshore)`;
-
-export function localBeach(beach) {
-  return {
-    ...beach,
-    flagUpdatedAt: beachTime(beach.flagUpdatedAt, beach.timeZone),
-    flagSince: beachTime(beach.flagSince, beach.timeZone),
-  };
+export function findBeach(db, beachId) {
+  return db.row(`${SELECT_WITH_AFLOAT} WHERE id = $1`, [beachId]);
 }
 
-export async function beachById(db, id) {
-  const row = await db.row(`SELECT ${BEACH_JSON} AS beach FROM beaches h WHERE id = $1`, [id]);
-  return row && localBeach(row.beach);
-}
-
-export async function allBeaches(db) {
-  const rows = await db.rows(`SELECT ${BEACH_JSON} AS beach FROM beaches h ORDER BY name, id`);
-  return rows.map((row) => localBeach(row.beach));
-}
-
-const WITH_AFLOAT = `SELECT ${BEACH_JSON} AS beach,
-    (SELECT count(*)::int FROM lockers l JOIN bookings b ON b.locker_id = l.id
-     WHERE l.beach_id = h.id AND b.state = 'active') AS afloat
-  FROM beaches h`;
-
-const withAfloat = ({ beach, afloat }) => ({ ...localBeach(beach), afloat });
-
-export async function beachWithAfloat(db, id) {
-  const row = await db.row(`${WITH_AFLOAT} WHERE id = $1`, [id]);
-  return row && withAfloat(row);
-}
-
-export async function pageOfBeaches(db, { search, page }) {
-  const rows = await db.rows(
-    `${WITH_AFLOAT} WHERE strpos(lower(name), lower($1)) > 0
+export function searchBeaches(db, { search, limit, offset }) {
+  return db.rows(
+    `${SELECT_WITH_AFLOAT} WHERE strpos(lower(name), lower($1)) > 0
      ORDER BY name, id LIMIT $2 OFFSET $3`,
-    [search, ...pageBounds(page)],
+    [search, limit, offset],
   );
-  return rows.map(withAfloat);
 }
 
-export async function beachTimeZones(db) {
-  const rows = await db.rows('SELECT DISTINCT time_zone FROM beaches');
-  return rows.map((row) => row.timeZone);
+export function listAllBeaches(db) {
+  return db.rows('SELECT * FROM beaches ORDER BY name, id');
 }
 
-const detailsOf = (beach) => [
-  beach.name,
-  beach.lat,
-  beach.lon,
-  beach.timeZone,
-  beach.currency,
-  beach.hourlyRateCents,
-  beach.opensAt,
-  beach.closesAt,
-  beach.operatorPhone,
-  beach.maxDistanceM,
-  beach.emergencyPhone,
-];
-
-export function insertBeach(db, beach, now) {
-  const defaults = {
-    maxDistanceM: DEFAULT_MAX_DISTANCE_M,
-    emergencyPhone: DEFAULT_EMERGENCY_PHONE,
-  };
+export function insertBeach(db, { beach, now }) {
   return db.row(
     `INSERT INTO beaches (name, lat, lon, time_zone, currency, hourly_rate_cents, opens_at,
        closes_at, operator_phone, max_distance_m, emergency_phone, flag_updated_at, flag_since)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $12) RETURNING id`,
-    [...detailsOf({ ...defaults, ...beach }), now],
+    [...columnValues(beach), now],
   );
 }
 
-export function saveBeach(db, beach) {
-  return db.row(
+export async function updateBeach(db, beach) {
+  await db.rows(
     `UPDATE beaches SET name = $1, lat = $2, lon = $3, time_zone = $4, currency = $5,
        hourly_rate_cents = $6, opens_at = $7, closes_at = $8, operator_phone = $9,
-       max_distance_m = coalesce($10, max_distance_m),
-       emergency_phone = coalesce($11, emergency_phone)
-     WHERE id = $12 RETURNING id`,
-    [...detailsOf(beach), beach.id],
+       max_distance_m = $10, emergency_phone = $11
+     WHERE id = $12`,
+    [...columnValues(beach), beach.id],
   );
+}
+
+function columnValues(beach) {
+  return [
+    beach.name,
+    beach.lat,
+    beach.lon,
+    beach.timeZone,
+    beach.currency,
+    beach.hourlyRateCents,
+    beach.opensAt,
+    beach.closesAt,
+    beach.operatorPhone,
+    beach.maxDistanceM,
+    beach.emergencyPhone,
+  ];
+}
+
+export function lockBeach(tx, beachId) {
+  return tx.row('SELECT * FROM beaches WHERE id = $1 FOR NO KEY UPDATE', [beachId]);
 }
 
 /** Phones keep the flag with the latest time, so that time rises even when two changes race. */
-export async function saveFlag(db, { id, flag, windKn, gustsKn, offshore }, now) {
+export async function updateFlag(db, { id, flag, windKn, gustsKn, offshore, now }) {
   await db.rows(
     `UPDATE beaches SET flag = $2, wind_kn = $3, gusts_kn = $4, offshore = $5,
        flag_updated_at = greatest($6, flag_updated_at + interval '1 ms'),

@@ -1,81 +1,69 @@
-// Every write here needs the lock on the booking's locker.
-import { TURNAROUND } from '../utils/slots.js';
+// Reads bookings. views/booking.js decides what is shown of these rows.
 
-export function insertHold(tx, { userId, lockerId, slot, adults, children, priceCents, currency }) {
-  const { startAt, endAt } = slot.times;
-  const freeAt = new Date(slot.end + TURNAROUND);
-  return tx.row(
-    `INSERT INTO bookings (user_id, locker_id, start_at, end_at, free_at, adults, children,
-       price_cents, currency, weight_confirmed, state)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, true, 'held') RETURNING id`,
-    [userId, lockerId, startAt, endAt, freeAt, adults, children, priceCents, currency],
-  );
+const SELECT_BOOKINGS = `
+  SELECT booking.*, to_jsonb(locker) AS locker, to_jsonb(beach) AS beach,
+    to_jsonb(renter) AS renter, to_jsonb(payment) AS payment,
+    ARRAY(SELECT to_jsonb(refund) FROM refunds refund
+          WHERE payment_id = payment.id ORDER BY created_at) AS refunds,
+    ARRAY(SELECT to_jsonb(attempt) FROM return_attempts attempt
+          WHERE booking_id = booking.id) AS return_attempts,
+    ARRAY(SELECT unnest(items) FROM reports WHERE booking_id = booking.id) AS reported_items,
+    (SELECT to_jsonb(sample) FROM position_samples sample
+     WHERE booking_id = booking.id ORDER BY at DESC LIMIT 1) AS last_position,
+    EXISTS (SELECT FROM item_checks WHERE booking_id = booking.id) AS kit_checked,
+    EXISTS (SELECT FROM bookings WHERE locker_id = locker.id AND state = 'active') AS board_out,
+    EXISTS (SELECT FROM bookings WHERE user_id = renter.id AND id <> booking.id
+            AND closed_at IS NULL AND state = 'active') AS another_board_out,
+    EXISTS (SELECT FROM bookings WHERE user_id = renter.id AND id <> booking.id
+            AND state = 'returned') AS has_rented_before
+  FROM bookings booking
+  JOIN lockers locker ON locker.id = booking.locker_id
+  JOIN beaches beach ON beach.id = locker.beach_id
+  JOIN users renter ON renter.id = booking.user_id
+  JOIN payments payment ON payment.booking_id = booking.id`;
+
+/** A hold is never found. */
+export function findBooking(db, bookingId) {
+  return db.row(`${SELECT_BOOKINGS} WHERE booking.id = $1 AND booking.state <> 'held'`, [
+    bookingId,
+  ]);
 }
 
-/** Nothing, if the hold is gone or started before `earliestStart`. */
-export function reserveHold(tx, id, earliestStart) {
-  return tx.row(
-    `UPDATE bookings SET state = 'reserved' WHERE id = $1 AND start_at >= $2 RETURNING id`,
-    [id, earliestStart],
-  );
-}
-
-export async function deleteHold(tx, id) {
-  await tx.rows(`DELETE FROM bookings WHERE id = $1 AND state = 'held'`, [id]);
-}
-
-export async function deleteHoldsOf(tx, userId) {
-  await tx.rows(`DELETE FROM bookings WHERE user_id = $1 AND state = 'held'`, [userId]);
-}
-
-const setting = (assignments) => {
-  const text = `UPDATE bookings SET ${assignments} WHERE id = $1`;
-  return (tx, id, ...values) => tx.rows(text, [id, ...values]);
-};
-
-export const markActive = setting(`state = 'active', checked_in_at = $2`);
-export const markEnded = setting('state = $2, end_reason = $3, closed_at = $4');
-export const markTurnedAway = setting('turned_away = true, locker_failed = locker_failed OR $2');
-export const markUnlockSent = setting(
-  'first_unlock_at = coalesce(first_unlock_at, $2), last_unlock_at = $2',
-);
-export const markDoorOpened = setting('door_opened_at = $2');
-export const markReturnStarted = setting('return_started_at = $2');
-export const markReturnCalledOff = setting('return_started_at = NULL');
-export const markRecallDelivered = setting('recall_delivered_at = $2');
-export const markRecallAcknowledged = setting('recall_acknowledged_at = $2');
-export const moveToLocker = setting(
-  `locker_id = $2, left_door_unwatched = $3, turned_away = turned_away OR start_at <= $4,
-   locker_failed = false, first_unlock_at = NULL, last_unlock_at = NULL`,
-);
-
-/** Those whose start has passed lost part of their window, so they can be no no-show. */
-export async function excuseWaitingRenters(tx, lockerId, now) {
-  await tx.rows(
-    `UPDATE bookings SET turned_away = true
-     WHERE locker_id = $1 AND closed_at IS NULL AND start_at <= $2`,
-    [lockerId, now],
-  );
-}
-
-export function reservationsStartedBefore(db, time) {
+/** In the order of the ids. */
+export function findBookings(db, bookingIds) {
   return db.rows(
-    `SELECT id FROM bookings WHERE closed_at IS NULL AND state = 'reserved' AND start_at < $1`,
+    `${SELECT_BOOKINGS} WHERE booking.id = ANY ($1) ORDER BY array_position($1, booking.id)`,
+    [bookingIds],
+  );
+}
+
+/** The slots that are held, reserved or in use at any of these lockers, or by this renter. */
+export function listTakenSlots(db, { lockerIds, userId }) {
+  return db.rows(
+    `SELECT id, locker_id, user_id, start_at, end_at FROM bookings
+     WHERE closed_at IS NULL AND (locker_id = ANY ($1) OR user_id = $2)`,
+    [lockerIds, userId],
+  );
+}
+
+export function listTakenSlotsStartingBefore(db, time) {
+  return db.rows(
+    'SELECT locker_id, start_at, end_at FROM bookings WHERE closed_at IS NULL AND start_at < $1',
     [time],
   );
 }
 
-/** Whether another renter has had, or is getting, this booking's locker at any time since then. */
-export async function wasUsedByAnother(db, booking, since) {
+/** Whether another renter has had, or is getting, this locker at any time since then. */
+export async function wasLockerUsedByAnother(db, { lockerId, bookingId, since }) {
   const other = await db.row(
     `SELECT id FROM bookings WHERE locker_id = $1 AND id <> $2 AND last_unlock_at IS NOT NULL
        AND (closed_at IS NULL OR closed_at > $3) LIMIT 1`,
-    [booking.lockerId, booking.id, since],
+    [lockerId, bookingId, since],
   );
   return Boolean(other);
 }
 
-export async function countAfloat(db) {
-  const row = await db.row(`SELECT count(*)::int AS afloat FROM bookings WHERE state = 'active'`);
-  return row.afloat;
+export async function countActiveBookings(db) {
+  const { count } = await db.row(`SELECT count(*)::int FROM bookings WHERE state = 'active'`);
+  return count;
 }

@@ -1,14 +1,4 @@
-/** The refunds of the payment `p`, oldest first. */
-export const REFUNDS_JSON = `(
-  SELECT coalesce(json_agg(json_build_object(
-    'id', id, 'amountCents', amount_cents, 'reason', reason, 'status', status
-  ) ORDER BY created_at), '[]') FROM refunds WHERE payment_id = p.id)`;
-
-const WITH_PAYMENT = `r.id, r.payment_id, r.amount_cents, r.reason, r.status, r.gateway_id,
-  p.user_id, p.booking_id, p.currency,
-  json_build_object('brand', p.card_brand, 'last4', p.card_last4) AS card`;
-
-/** Nothing, if the id is taken. */
+/** Returns undefined if the id is taken. */
 export function insertRefund(tx, { id, paymentId, amountCents, reason, status, now }) {
   return tx.row(
     `INSERT INTO refunds (id, gateway_id, payment_id, amount_cents, reason, status,
@@ -18,40 +8,51 @@ export function insertRefund(tx, { id, paymentId, amountCents, reason, status, n
   );
 }
 
-export function refundById(db, id) {
+export function findRefund(db, refundId) {
   return db.row(
-    `SELECT ${WITH_PAYMENT} FROM refunds r JOIN payments p ON p.id = r.payment_id WHERE r.id = $1`,
-    [id],
+    `SELECT refund.*, to_jsonb(payment) AS payment
+     FROM refunds refund JOIN payments payment ON payment.id = refund.payment_id
+     WHERE refund.id = $1`,
+    [refundId],
   );
 }
 
-/** Nothing, unless the refund still had the status `from`. */
-export function moveRefund(tx, id, { from, to }) {
-  return tx.row('UPDATE refunds SET status = $3 WHERE id = $1 AND status = $2 RETURNING id', [
-    id,
-    from,
-    to,
-  ]);
+/** Returns undefined if the refund was no longer awaiting approval. */
+export function markRefundDecided(tx, { refundId, status }) {
+  return tx.row(
+    `UPDATE refunds SET status = $2 WHERE id = $1 AND status = 'awaiting_approval' RETURNING id`,
+    [refundId, status],
+  );
+}
+
+/** Returns undefined if the refund was no longer pending. */
+export function markRefundPaid(tx, refundId) {
+  return tx.row(
+    `UPDATE refunds SET status = 'succeeded' WHERE id = $1 AND status = 'pending' RETURNING id`,
+    [refundId],
+  );
+}
+
+/** Only the first to learn that this try has failed gives the refund its new gateway id. */
+export async function markRefundTryFailed(db, { refundId, gatewayId }) {
+  await db.rows(
+    `UPDATE refunds SET gateway_id = gen_random_uuid(), failures = failures + 1
+     WHERE id = $1 AND gateway_id = $2`,
+    [refundId, gatewayId],
+  );
 }
 
 /** Takes due refunds for this process. Each comes due again after 1 to 60 minutes. */
 export function claimDueRefunds(db, now) {
   return db.rows(
-    `UPDATE refunds r
-     SET due_at = $1::timestamptz + least(2 ^ least(failures, 6), 60) * interval '1 min'
-     FROM payments p WHERE p.id = r.payment_id AND r.id = ANY (ARRAY(
+    `WITH due AS (
        SELECT id FROM refunds WHERE status = 'pending' AND due_at <= $1
-       ORDER BY due_at LIMIT 50 FOR NO KEY UPDATE SKIP LOCKED))
-     RETURNING ${WITH_PAYMENT}`,
+       ORDER BY due_at LIMIT 50 FOR NO KEY UPDATE SKIP LOCKED
+     )
+     UPDATE refunds refund
+     SET due_at = $1::timestamptz + least(2 ^ least(failures, 6), 60) * interval '1 min'
+     FROM due, payments payment WHERE refund.id = due.id AND payment.id = refund.payment_id
+     RETURNING refund.*, payment.user_id, payment.booking_id`,
     [now],
-  );
-}
-
-/** Only the first to learn that a try has failed gives the refund its new id. */
-export async function renewGatewayId(db, { id, gatewayId }) {
-  await db.rows(
-    `UPDATE refunds SET gateway_id = gen_random_uuid(), failures = failures + 1
-     WHERE id = $1 AND gateway_id = $2`,
-    [id, gatewayId],
   );
 }

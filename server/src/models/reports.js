@@ -1,22 +1,8 @@
-import { beachTime } from '../utils/beachTime.js';
-import { pageBounds } from '../utils/paging.js';
-import { RENTER_JSON } from './users.js';
-
-const REPORT = `r.id, r.booking_id, r.locker_id, r.user_id, r.category, r.items, r.text, r.cause,
-  r.status, r.created_at,
-  (SELECT '/api/reports/' || r.id || '/photo' FROM report_photos WHERE report_id = r.id)
-    AS photo_url`;
-
-const PREVIOUS_RENTAL_JSON = `(
-  SELECT json_build_object('id', b.id, 'closedAt', b.closed_at, 'renter', ${RENTER_JSON})
-  FROM bookings b JOIN users u ON u.id = b.user_id
-  WHERE b.locker_id = r.locker_id AND b.closed_at <= r.created_at
-    AND b.checked_in_at IS NOT NULL AND b.id IS DISTINCT FROM r.booking_id
-  ORDER BY b.closed_at DESC LIMIT 1)`;
-
-/** Nothing, if it was filed before. */
-export function insertReport(tx, report, now) {
-  const { id, bookingId, lockerId, userId, category, items, text, cause } = report;
+/** Returns undefined if the report was filed before. */
+export function insertReport(
+  tx,
+  { id, bookingId, lockerId, userId, category, items, text, cause, now },
+) {
   return tx.row(
     `INSERT INTO reports (id, booking_id, locker_id, user_id, category, items, text, cause,
        created_at)
@@ -25,50 +11,65 @@ export function insertReport(tx, report, now) {
   );
 }
 
-export async function insertPhoto(tx, reportId, jpeg) {
-  await tx.rows('INSERT INTO report_photos VALUES ($1, $2)', [reportId, jpeg]);
+export async function insertPhoto(tx, { reportId, jpeg }) {
+  await tx.rows('INSERT INTO report_photos (report_id, jpeg) VALUES ($1, $2)', [reportId, jpeg]);
 }
 
-export function reportById(db, id) {
-  return db.row(`SELECT ${REPORT} FROM reports r WHERE r.id = $1`, [id]);
+export function findReport(db, reportId) {
+  return db.row(
+    `SELECT *, EXISTS (SELECT FROM report_photos WHERE report_id = $1) AS has_photo
+     FROM reports WHERE id = $1`,
+    [reportId],
+  );
 }
 
-export function photoOfReport(db, id) {
+export function findPhoto(db, reportId) {
   return db.row(
     'SELECT user_id, jpeg FROM reports JOIN report_photos ON report_id = id WHERE id = $1',
-    [id],
+    [reportId],
   );
 }
 
 /** Safety reports first, then the newest. */
-export async function pageOfOpenReports(db, page) {
-  const order = `r.category <> 'safety', r.created_at DESC, r.id`;
-  const rows = await db.rows(
-    `SELECT ${REPORT}, ${RENTER_JSON} AS renter, ${PREVIOUS_RENTAL_JSON} AS previous,
-       l.name AS locker_name, h.name AS beach_name, h.time_zone
-     FROM (SELECT * FROM reports r WHERE status = 'open' ORDER BY ${order} LIMIT $1 OFFSET $2) r
-     JOIN users u ON u.id = r.user_id
-     JOIN lockers l ON l.id = r.locker_id JOIN beaches h ON h.id = l.beach_id
-     ORDER BY ${order}`,
-    pageBounds(page),
+export async function listOpenReportIds(db, { limit, offset }) {
+  const reports = await db.rows(
+    `SELECT id FROM reports WHERE status = 'open'
+     ORDER BY category <> 'safety', created_at DESC, id LIMIT $1 OFFSET $2`,
+    [limit, offset],
   );
-  return rows.map(({ timeZone, previous, ...report }) => ({
-    ...report,
-    createdAt: beachTime(report.createdAt, timeZone),
-    previousRental: previous && { ...previous, closedAt: beachTime(previous.closedAt, timeZone) },
-  }));
+  return reports.map((report) => report.id);
+}
+
+/** In the order of the ids, each with its author and with whoever had the kit before. */
+export function findReportsWithPeople(db, reportIds) {
+  return db.rows(
+    `SELECT report.*, locker.name AS locker_name, beach.name AS beach_name, beach.time_zone,
+       to_jsonb(author) AS renter,
+       EXISTS (SELECT FROM report_photos WHERE report_id = report.id) AS has_photo,
+       (SELECT jsonb_build_object('id', earlier.id, 'closed_at', earlier.closed_at, 'renter', renter)
+        FROM bookings earlier JOIN users renter ON renter.id = earlier.user_id
+        WHERE earlier.locker_id = report.locker_id AND earlier.closed_at <= report.created_at
+          AND earlier.checked_in_at IS NOT NULL AND earlier.id IS DISTINCT FROM report.booking_id
+        ORDER BY earlier.closed_at DESC LIMIT 1) AS previous_rental
+     FROM reports report
+     JOIN users author ON author.id = report.user_id
+     JOIN lockers locker ON locker.id = report.locker_id
+     JOIN beaches beach ON beach.id = locker.beach_id
+     WHERE report.id = ANY ($1) ORDER BY array_position($1, report.id)`,
+    [reportIds],
+  );
 }
 
 export async function countOpenReports(db) {
-  const row = await db.row(`SELECT count(*)::int AS open FROM reports WHERE status = 'open'`);
-  return row.open;
+  const { count } = await db.row(`SELECT count(*)::int FROM reports WHERE status = 'open'`);
+  return count;
 }
 
-/** Nothing, if it was resolved before. */
-export function markResolved(tx, id) {
+/** Returns undefined if the report was already resolved. */
+export function markReportResolved(tx, reportId) {
   return tx.row(
     `UPDATE reports SET status = 'resolved' WHERE id = $1 AND status = 'open' RETURNING id`,
-    [id],
+    [reportId],
   );
 }
 

@@ -1,20 +1,20 @@
-export function insertSession(db, userId, expiresAt) {
+export function insertSession(db, { userId, expiresAt }) {
   return db.row('INSERT INTO sessions (user_id, expires_at) VALUES ($1, $2) RETURNING id', [
     userId,
     expiresAt,
   ]);
 }
 
-export function userOfSession(db, sessionId) {
+export function findUserOfSession(db, sessionId) {
   return db.row(
-    `SELECT u.id, u.role FROM sessions s JOIN users u ON u.id = s.user_id
-     WHERE s.id = $1 AND u.deletion_requested_at IS NULL`,
+    `SELECT users.id, users.role FROM sessions JOIN users ON users.id = sessions.user_id
+     WHERE sessions.id = $1 AND users.deletion_requested_at IS NULL`,
     [sessionId],
   );
 }
 
-export async function extendSession(db, id, expiresAt) {
-  await db.rows('UPDATE sessions SET expires_at = $2 WHERE id = $1', [id, expiresAt]);
+export async function extendSession(db, { sessionId, expiresAt }) {
+  await db.rows('UPDATE sessions SET expires_at = $2 WHERE id = $1', [sessionId, expiresAt]);
 }
 
 export async function revokeSession(db, id) {

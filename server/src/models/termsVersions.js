@@ -1,14 +1,10 @@
-export const CURRENT_TERMS_VERSION =
-  '(SELECT version FROM terms_versions ORDER BY sequence DESC LIMIT 1)';
-
-export function currentTerms(db) {
+export function findCurrentTerms(db) {
   return db.row(
-    `SELECT version, text, url, published_at FROM terms_versions
-     WHERE version = ${CURRENT_TERMS_VERSION}`,
+    'SELECT version, text, url, published_at FROM terms_versions ORDER BY sequence DESC LIMIT 1',
   );
 }
 
-/** Nothing, if the version exists: what people have accepted never changes. */
+/** Returns undefined if the version exists: what people have accepted never changes. */
 export function insertTerms(db, { version, text, url, now }) {
   return db.row(
     `INSERT INTO terms_versions (version, text, url, published_at) VALUES ($1, $2, $3, $4)

@@ -1,28 +1,36 @@
-import { checkHealth } from '../controllers/health.js';
-import { negotiate } from '../services/liveHub.js';
-import { accountRoutes } from './accountRoutes.js';
-import { bookingRoutes } from './bookingRoutes.js';
-import { checkoutRoutes } from './checkoutRoutes.js';
-import { operatorRoutes } from './operatorRoutes.js';
-import { pageRoutes } from './pageRoutes.js';
-import { reportRoutes } from './reportRoutes.js';
+import { alertsRouter } from './alertsRouter.js';
+import { beachesRouter } from './beachesRouter.js';
+import { bookingsRouter } from './bookingsRouter.js';
+import { fleetRouter } from './fleetRouter.js';
+import { healthRouter } from './healthRouter.js';
+import { liveRouter } from './liveRouter.js';
+import { lockersRouter } from './lockersRouter.js';
+import { meRouter } from './meRouter.js';
+import { pagesRouter } from './pagesRouter.js';
+import { paymentsRouter } from './paymentsRouter.js';
+import { refundsRouter } from './refundsRouter.js';
+import { rentalsRouter } from './rentalsRouter.js';
+import { reportsRouter } from './reportsRouter.js';
+import { signInRouter } from './signInRouter.js';
+import { termsRouter } from './termsRouter.js';
+import { todayRouter } from './todayRouter.js';
 
-/**
- * Every route, by method and path:
- * - `access`: 'public', 'user' or 'operator'
- * - `input`: the schema of the path's parameters together with the query or the body.
- *   A route that reads phone numbers has `inputIn(region)` instead.
- * - `controller(context, input, caller)`, whose result is sent as JSON, or as 204 if there is none
- * - `send(response, result, caller)` and `maxBodyBytes`, where the defaults do not serve
- */
-export const routes = {
-  // Express tries them in order, so the busiest come first.
-  ...bookingRoutes,
-  ...checkoutRoutes,
-  'GET /api/health': { access: 'public', controller: checkHealth },
-  'POST /live/negotiate': { access: 'user', controller: negotiate },
-  ...accountRoutes,
-  ...reportRoutes,
-  ...operatorRoutes,
-  ...pageRoutes,
+/** Each router, by the path that it is mounted on. */
+export const ROUTERS = {
+  '/api/alerts': alertsRouter,
+  '/api/beaches': beachesRouter,
+  '/api/bookings': bookingsRouter,
+  '/api/fleet': fleetRouter,
+  '/api/health': healthRouter,
+  '/api/lockers': lockersRouter,
+  '/api/me': meRouter,
+  '/api/payments': paymentsRouter,
+  '/api/refunds': refundsRouter,
+  '/api/rentals': rentalsRouter,
+  '/api/reports': reportsRouter,
+  '/api/terms': termsRouter,
+  '/api/today': todayRouter,
+  '/api': signInRouter,
+  '/live': liveRouter,
+  '/': pagesRouter,
 };

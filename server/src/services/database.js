@@ -1,7 +1,7 @@
+import camelcaseKeys from 'camelcase-keys';
 import pg from 'pg';
 
 const statementNames = new Map();
-const propertyNames = new Map();
 
 // A named statement is planned once for each connection instead of once for each call.
 function statementName(text) {
@@ -9,27 +9,19 @@ function statementName(text) {
   return statementNames.get(text);
 }
 
-function propertyName({ name }) {
-  if (!propertyNames.has(name)) {
-    const camelCase = name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
-    propertyNames.set(name, camelCase);
-  }
-  return propertyNames.get(name);
-}
-
 /** What models query through: `rows` and `row`, with column names in camel case. */
 function queriesOn(connection) {
   async function rows(text, values) {
     const name = statementName(text);
-    const result = await connection.query({ name, text, values, rowMode: 'array' });
-    const properties = result.fields.map(propertyName);
-    return result.rows.map((cells) => {
-      const row = {};
-      properties.forEach((property, index) => (row[property] = cells[index]));
-      return row;
-    });
+    const result = await connection.query({ name, text, values });
+    return camelcaseKeys(result.rows, { deep: true });
   }
-  return { rows, row: async (text, values) => (await rows(text, values))[0] };
+  async function row(text, values) {
+    const [first] = await rows(text, values);
+    return first;
+  }
+
+  return { rows, row };
 }
 
 /** With the system's own keep-alive, a connection that dies silently would go unnoticed for hours. */

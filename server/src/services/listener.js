@@ -2,12 +2,12 @@ import { EventEmitter } from 'node:events';
 
 import pg from 'pg';
 
-import { CHANNEL } from '../models/notices.js';
+import { CHANNEL } from '../models/messages.js';
 import { connectionSettings } from './database.js';
 
 /**
- * Hears the notices that any server process publishes, and emits each under its topic.
- * It emits 'resumed' after a break, during which notices were lost.
+ * Hears the messages that any server process publishes, and emits each under its topic.
+ * It emits 'resumed' after a break, during which messages were lost.
  */
 export function createListener({ databaseUrl, logger, timeouts }) {
   const topics = new EventEmitter();
@@ -19,8 +19,8 @@ export function createListener({ databaseUrl, logger, timeouts }) {
     client = new pg.Client(connectionSettings(databaseUrl));
     client.on('error', (err) => logger.warn({ err }, 'listener connection lost'));
     client.on('notification', ({ payload }) => {
-      const { topic, ...notice } = JSON.parse(payload);
-      topics.emit(topic, notice);
+      const { topic, ...message } = JSON.parse(payload);
+      topics.emit(topic, message);
     });
     client.once('end', () => {
       if (!isClosed) retryTimer = setTimeout(listenAgain, timeouts.listenAgainMs);
@@ -46,11 +46,11 @@ export function createListener({ databaseUrl, logger, timeouts }) {
   }
 
   function on(topic, handle) {
-    topics.on(topic, async (notice) => {
+    topics.on(topic, async (message) => {
       try {
-        await handle(notice);
+        await handle(message);
       } catch (err) {
-        logger.error({ err, topic }, 'notice not handled');
+        logger.error({ err, topic }, 'message not handled');
       }
     });
   }

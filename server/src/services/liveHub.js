@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { WebSocketServer } from 'ws';
 
 import { dropSilentSockets } from './sockets.js';
@@ -10,16 +8,6 @@ const MAX_FRAME_BYTES = 4096;
 
 const encode = (record) => Buffer.from(JSON.stringify(record) + RECORD_END);
 const write = (socket, frame) => socket.send(frame, { binary: false });
-
-/** The token is what admits a socket, so no process needs to remember these ids. */
-export function negotiate() {
-  return {
-    negotiateVersion: 1,
-    connectionId: randomUUID(),
-    connectionToken: randomUUID(),
-    availableTransports: [{ transport: 'WebSockets', transferFormats: ['Text'] }],
-  };
-}
 
 /** The server half of SignalR's JSON protocol, one way: phones listen and invoke nothing. */
 export function createLiveHub({ clock, logger }) {

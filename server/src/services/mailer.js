@@ -1,14 +1,14 @@
 import nodemailer from 'nodemailer';
 
 // Inside the 15 s that the app waits for a sign-in code to be sent.
-const TIMEOUT = 10_000;
+const TIMEOUT_MS = 10_000;
 
 export function createMailer({ smtpUrl, from }) {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
-    connectionTimeout: TIMEOUT,
-    greetingTimeout: TIMEOUT,
-    socketTimeout: TIMEOUT,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
   });
 
   return {

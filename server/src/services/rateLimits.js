@@ -13,7 +13,7 @@ const LIMITS = {
   labelsPerIp: { calls: 60, per: MINUTE },
 };
 
-/** Returns `spend(limit, who)`, which refuses once `who` has used that limit up. */
+/** Returns `rateLimit(limit, who)`, which refuses once `who` has used that limit up. */
 export function createRateLimits(pool, tokens) {
   const limiters = {};
   for (const [name, { calls, per }] of Object.entries(LIMITS)) {
@@ -28,7 +28,7 @@ export function createRateLimits(pool, tokens) {
     });
   }
 
-  return async function spend(limit, who) {
+  return async function rateLimit(limit, who) {
     try {
       await limiters[limit].consume(tokens.fingerprint(who));
     } catch (outcome) {

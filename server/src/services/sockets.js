@@ -1,4 +1,4 @@
-const PING_EVERY = 15_000;
+const PING_EVERY_MS = 15_000;
 const MISSED_PINGS_ALLOWED = 2;
 
 /** Pings a WebSocket server's clients and drops those that fall silent. Returns `stop`. */
@@ -16,7 +16,7 @@ export function dropSilentSockets(sockets, ping) {
       if (count > MISSED_PINGS_ALLOWED) socket.terminate();
       else ping(socket);
     }
-  }, PING_EVERY);
+  }, PING_EVERY_MS);
 
   return () => clearInterval(timer);
 }

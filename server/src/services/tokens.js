@@ -1,19 +1,12 @@
 import { createHmac, createSecretKey } from 'node:crypto';
 
 import jwt from 'jsonwebtoken';
-import { LRUCache } from 'lru-cache';
 
 const seconds = (time) => Math.floor(time / 1000);
 
 export function createTokens(secret) {
   // jsonwebtoken would parse a string secret again on every call, at twenty times the cost.
   const key = createSecretKey(secret, 'utf8');
-  // A phone shows the same token on every call, and its signature needs checking only once.
-  const verified = new LRUCache({
-    max: 20_000,
-    memoMethod: (token) =>
-      jwt.verify(token, key, { algorithms: ['HS256'], ignoreExpiration: true }),
-  });
 
   return {
     sign({ user, sessionId, now, expiresAt }) {
@@ -24,8 +17,7 @@ export function createTokens(secret) {
     /** The claims, or null for a token that is forged or has expired. */
     read(token, now) {
       try {
-        const claims = verified.memo(token);
-        return claims.exp > seconds(now) ? claims : null;
+        return jwt.verify(token, key, { algorithms: ['HS256'], clockTimestamp: seconds(now) });
       } catch {
         return null;
       }

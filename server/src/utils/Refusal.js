@@ -11,11 +11,16 @@ export class Refusal extends Error {
 export class InputRefusal extends Refusal {}
 
 /** Throws what a rule returned, if it refused. */
-export function enforce(refusal) {
+export function throwIfRefused(refusal) {
   if (refusal) throw new Refusal(refusal.code, refusal.values);
 }
 
 export function orNotFound(row) {
   if (!row) throw new Refusal('not_found');
   return row;
+}
+
+/** What is someone else's looks exactly like what does not exist. */
+export function requireOwner(record, userId) {
+  if (record?.userId !== userId) throw new Refusal('not_found');
 }

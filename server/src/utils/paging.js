@@ -1,10 +1,11 @@
 const PAGE_SIZE = 30;
 
-/** LIMIT and OFFSET for a page. One row more than fits tells that another page follows. */
+/** One row more than fits is read, which tells whether another page follows. */
 export function pageBounds(page) {
-  return [PAGE_SIZE + 1, (page - 1) * PAGE_SIZE];
+  return { limit: PAGE_SIZE + 1, offset: (page - 1) * PAGE_SIZE };
 }
 
-export function paged(name, rows, page) {
-  return { [name]: rows.slice(0, PAGE_SIZE), nextPage: rows.length > PAGE_SIZE ? page + 1 : null };
+export function paged(name, entries, page) {
+  const nextPage = entries.length > PAGE_SIZE ? page + 1 : null;
+  return { [name]: entries.slice(0, PAGE_SIZE), nextPage };
 }

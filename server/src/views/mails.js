@@ -9,6 +9,7 @@ import {
 } from '@paddlehatch/rules';
 
 import { letterHtml, letterText } from './letter.js';
+import { cardView } from './payment.js';
 import { translatorFor } from './translate.js';
 
 /** `compose(t, about, locale)` gives a letter. Its title is the subject unless it has its own. */
@@ -41,12 +42,12 @@ export const receiptMail = mail((t, booking, locale) => ({
   ],
 }));
 
-export const refundMail = mail((t, refund) => ({
-  title: t('mail.refund.title', { amount: refund }),
+export const refundMail = mail((t, { id, amountCents, payment }) => ({
+  title: t('mail.refund.title', { amount: { amountCents, currency: payment.currency } }),
   paragraphs: [t('mail.refund.body')],
   facts: [
-    [t('mail.card'), cardText(refund.card)],
-    [t('mail.reference'), refund.id],
+    [t('mail.card'), cardText(cardView(payment))],
+    [t('mail.reference'), id],
   ],
 }));
 

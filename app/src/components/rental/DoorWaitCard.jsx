@@ -1,4 +1,4 @@
-import { DOOR_WAIT, SECOND } from '@paddlehatch/rules';
+import { DOOR_WAIT_MS, SECOND } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { FactRow } from '../FactRow';
 export function DoorWaitCard({ deadlineAt }) {
   const { t } = useTranslation();
   const secondsLeft = useTimed((now) => Math.floor((Date.parse(deadlineAt) - now) / SECOND));
-  const percentGone = Math.round(100 - (100 * secondsLeft * SECOND) / DOOR_WAIT);
+  const percentGone = Math.round(100 - (100 * secondsLeft * SECOND) / DOOR_WAIT_MS);
 
   return (
     <Card>

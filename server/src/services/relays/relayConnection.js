@@ -5,18 +5,18 @@ import { unsafeSettings } from './unsafeSettings.js';
 const PULSE_SECONDS = 2;
 
 /**
- * Speaks Shelly's JSON-RPC with one relay. `report.settings` and `report.door` are called one at
+ * Speaks Shelly's JSON-RPC with one relay. `handlers.onSettings` and `handlers.onDoor` are called one at
  * a time, in the order in which things happened.
  */
-export function talkToRelay({ socket, tcp, report, logger, timeouts }) {
+export function talkToRelay({ socket, tcp, handlers, logger, timeouts }) {
   const heard = new EventEmitter();
   let lastCallId = 0;
-  let reports = Promise.resolve();
+  let handling = Promise.resolve();
   let pulseUnderWay = null;
   let openedFor = null;
 
   function inTurn(step) {
-    reports = reports.then(step).catch((err) => {
+    handling = handling.then(step).catch((err) => {
       // The relay dials again and sends its whole state, which makes up for what was missed.
       logger.warn({ err }, 'relay dropped');
       socket.terminate();
@@ -42,7 +42,7 @@ export function talkToRelay({ socket, tcp, report, logger, timeouts }) {
   async function checkSettings() {
     const reply = await call('Shelly.GetConfig');
     if (!reply) throw new Error('The relay did not show its settings');
-    await report.settings(unsafeSettings(reply.result));
+    await handlers.onSettings(unsafeSettings(reply.result));
   }
 
   function readStatus(frame) {
@@ -51,7 +51,7 @@ export function talkToRelay({ socket, tcp, report, logger, timeouts }) {
     if (frame.method === 'NotifyStatus' && input?.state === undefined) return;
 
     const doorClosed = typeof input?.state === 'boolean' ? input.state : null;
-    inTurn(() => report.door(doorClosed));
+    inTurn(() => handlers.onDoor(doorClosed));
     if (doorClosed === false) heard.emit('door opened', frame);
   }
 
@@ -91,8 +91,8 @@ export function talkToRelay({ socket, tcp, report, logger, timeouts }) {
   const finished = new Promise((resolve) => {
     socket.on('close', () => {
       heard.emit('closed');
-      inTurn(report.gone);
-      resolve(reports);
+      inTurn(handlers.onGone);
+      resolve(handling);
     });
   });
 

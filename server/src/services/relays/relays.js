@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { WebSocketServer } from 'ws';
 
-import { publish } from '../../models/notices.js';
+import { publishMessage } from '../../models/messages.js';
 import { dropSilentSockets } from '../sockets.js';
 import { talkToRelay } from './relayConnection.js';
 
@@ -19,8 +19,9 @@ export function createRelays({ db, listener, clock, logger, timeouts }) {
     const connection = connections.get(connectionId);
     if (!connection || clock.now() > expiresAt) return;
     const isReleased = await connection.unlock(onceFor);
-    await publish(db, 'unlocked', { commandId, isReleased });
+    await publishMessage(db, 'unlocked', { commandId, isReleased });
   });
+  listener.on('disowned', ({ connectionId }) => connections.get(connectionId)?.drop());
   listener.on('unlocked', ({ commandId, isReleased }) => {
     awaitedAnswers.get(commandId)?.(isReleased);
   });
@@ -37,7 +38,7 @@ export function createRelays({ db, listener, clock, logger, timeouts }) {
     const timer = setTimeout(awaitedAnswers.get(commandId), timeouts.unlockMs, false);
     try {
       const expiresAt = clock.now().getTime() + timeouts.unlockMs;
-      await publish(db, 'unlock', { commandId, connectionId, onceFor, expiresAt });
+      await publishMessage(db, 'unlock', { commandId, connectionId, onceFor, expiresAt });
       return await answer;
     } finally {
       clearTimeout(timer);
@@ -45,17 +46,9 @@ export function createRelays({ db, listener, clock, logger, timeouts }) {
     }
   }
 
-  /** `reportsFor(connectionId)` gives the `{settings, door, gone}` to call for this relay. */
-  function accept({ request, tcp, head }, reportsFor) {
+  function accept({ request, tcp, head }, connectionId, handlers) {
     sockets.handleUpgrade(request, tcp, head, (socket) => {
-      const connectionId = randomUUID();
-      const connection = talkToRelay({
-        socket,
-        tcp,
-        report: reportsFor(connectionId),
-        logger,
-        timeouts,
-      });
+      const connection = talkToRelay({ socket, tcp, handlers, logger, timeouts });
       connections.set(connectionId, connection);
       connection.finished.then(() => connections.delete(connectionId));
       sockets.emit('connection', socket);
@@ -74,7 +67,6 @@ export function createRelays({ db, listener, clock, logger, timeouts }) {
     accept,
     unlock,
     connectionIds: () => [...connections.keys()],
-    drop: (connectionId) => connections.get(connectionId)?.drop(),
     close,
   };
 }

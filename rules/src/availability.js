@@ -1,0 +1,17 @@
+/**
+ * Returns why the locker cannot be rented from this moment on, or null. The map, the operator's
+ * count and "Start now" all ask this.
+ *
+ * @param {{beach: import('./types.js').MapBeach, locker: import('./types.js').MapLocker}} place
+ */
+export function rentNowRefusal({ beach, locker }) {
+  if (locker.state === 'out_of_service') return { code: 'locker_out_of_service' };
+  if (locker.booked) return { code: 'slot_taken' };
+  if (!beach.openNow) {
+    return { code: 'outside_hours', values: { opensAt: beach.opensAt, closesAt: beach.closesAt } };
+  }
+  if (locker.state === 'in_use') return { code: 'board_still_out' };
+  if (beach.flag !== 'green') return { code: 'flag_not_green' };
+  if (!locker.online) return { code: 'locker_offline' };
+  return null;
+}

@@ -1,0 +1,99 @@
+// The shapes that travel between the server and the app. This file holds no code.
+
+/**
+ * A position as the phone's receiver gives it.
+ *
+ * @typedef {object} Fix
+ * @property {number} lat
+ * @property {number} lon
+ * @property {number} accuracyM
+ * @property {number} at Milliseconds since 1970
+ */
+
+/**
+ * A fix as it travels to the server.
+ *
+ * @typedef {Omit<Fix, 'at'> & {at: string}} Position
+ */
+
+/**
+ * @typedef {object} Beach
+ * @property {string} id
+ * @property {string} name
+ * @property {number} lat
+ * @property {number} lon
+ * @property {string} timeZone
+ * @property {string} currency
+ * @property {number} hourlyRateCents
+ * @property {string} opensAt HH:MM
+ * @property {string} closesAt HH:MM
+ * @property {number} maxDistanceM
+ * @property {string} operatorPhone
+ * @property {string} emergencyPhone
+ * @property {'green' | 'yellow' | 'red'} flag
+ * @property {string} flagUpdatedAt When the flag was last set or confirmed
+ * @property {string} flagSince When its colour last changed
+ * @property {?number} windKn
+ * @property {?number} gustsKn
+ * @property {boolean} offshore
+ */
+
+/**
+ * @typedef {object} Locker
+ * @property {string} id
+ * @property {string} beachId
+ * @property {string} name
+ * @property {string} code What its door's label says
+ * @property {number} lat
+ * @property {number} lon
+ * @property {'available' | 'in_use' | 'out_of_service'} state
+ * @property {boolean} online
+ * @property {?boolean} doorClosed Null when the relay cannot tell
+ * @property {?string} lastSeenAt
+ */
+
+/**
+ * On the map, `openNow` and `booked` speak of an hour that starts now.
+ *
+ * @typedef {Beach & {openNow: boolean}} MapBeach
+ * @typedef {Locker & {booked: boolean}} MapLocker
+ */
+
+/**
+ * Its times are ISO 8601, with the beach's offset.
+ *
+ * @typedef {object} Booking
+ * @property {string} id
+ * @property {string} userId
+ * @property {string} lockerId
+ * @property {'reserved' | 'active' | 'returned' | 'cancelled' | 'no_show' | 'refunded_cancel'} state
+ * @property {string} startAt
+ * @property {string} endAt
+ * @property {number} adults
+ * @property {number} children
+ * @property {boolean} weightConfirmed
+ * @property {number} priceCents
+ * @property {string} currency
+ * @property {string} paymentId
+ * @property {{brand: string, last4: string}} card
+ * @property {{id: string, amountCents: number, reason: string, status: string}[]} refunds
+ * @property {?string} refundId The newest refund that was not turned down
+ * @property {?string} checkedInAt
+ * @property {?string} lastUnlockAt
+ * @property {?string} doorOpenedAt
+ * @property {?string} closedAt
+ * @property {?string} endReason
+ * @property {boolean} turnedAway The flag or the locker kept the renter from starting
+ * @property {boolean} lockerFailed
+ * @property {boolean} mayHaveReachedKit
+ * @property {boolean} kitChecked
+ * @property {string[]} reportedItems
+ * @property {?{failures: number, deadlineAt: ?string}} returning
+ * @property {?('not_reached' | 'delivered' | 'acknowledged')} recall
+ * @property {boolean} firstRental
+ * @property {boolean} anotherBoardOut The renter has another active booking
+ * @property {Locker} locker
+ * @property {Beach} beach
+ */
+
+export {};

@@ -1,0 +1,55 @@
+import { closeAccount, loadUser } from '../domain/accounts.js';
+import { recordTermsAcceptance } from '../domain/terms.js';
+import { listPaymentsOfUser } from '../models/payments.js';
+import { updateLanguage, updateProfile } from '../models/users.js';
+import { localeOf } from '../utils/locale.js';
+import { pageBounds, paged } from '../utils/paging.js';
+import { Refusal } from '../utils/Refusal.js';
+import { paymentView } from '../views/payment.js';
+
+/** The app asks for this at each start, which keeps mail in the phone's language. */
+export async function showProfile(req, res) {
+  const { db } = req.context;
+  await updateLanguage(db, { userId: req.user.id, language: localeOf(req) });
+  res.json(await loadUser(db, req.user.id));
+}
+
+export async function editProfile(req, res) {
+  const { db } = req.context;
+  const { registered } = await loadUser(db, req.user.id);
+  if (!registered) throw new Refusal('not_registered');
+  await updateProfile(db, { ...req.input, userId: req.user.id });
+  res.json(await loadUser(db, req.user.id));
+}
+
+export async function deleteAccount(req, res) {
+  const { db, clock } = req.context;
+  await db.transaction((tx) => closeAccount(tx, { userId: req.user.id, clock }));
+  res.status(204).end();
+}
+
+export async function register(req, res) {
+  const { db, clock } = req.context;
+  const { termsVersion, ...profile } = req.input;
+  const userId = req.user.id;
+  await db.transaction(async (tx) => {
+    await recordTermsAcceptance(tx, { userId, termsVersion, now: clock.now() });
+    await updateProfile(tx, { ...profile, userId });
+  });
+  res.json(await loadUser(db, userId));
+}
+
+export async function acceptTerms(req, res) {
+  const { db, clock } = req.context;
+  await recordTermsAcceptance(db, { ...req.input, userId: req.user.id, now: clock.now() });
+  res.json(await loadUser(db, req.user.id));
+}
+
+export async function listPayments(req, res) {
+  const { page } = req.input;
+  const rows = await listPaymentsOfUser(req.context.db, {
+    userId: req.user.id,
+    ...pageBounds(page),
+  });
+  res.json(paged('payments', rows.map(paymentView), page));
+}

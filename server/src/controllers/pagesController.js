@@ -1,0 +1,29 @@
+import { doorLink } from '@paddlehatch/rules';
+
+import { findLockerByCode } from '../models/lockers.js';
+import { findPayment } from '../models/payments.js';
+import { localeOf } from '../utils/locale.js';
+import { orNotFound } from '../utils/Refusal.js';
+import { doorLabel } from '../views/doorLabel.js';
+import { backFromBankPage, doorPage } from '../views/pages.js';
+import { refreshPayment } from '../workflows/charging.js';
+
+export async function showDoorPage(req, res) {
+  const locker = orNotFound(await findLockerByCode(req.context.db, req.input.code));
+  res.send(doorPage(localeOf(req), locker));
+}
+
+/** Public, so that any browser can print it: it holds only what is on the door anyway. */
+export async function printDoorLabel(req, res) {
+  const { db, rateLimit, publicUrl } = req.context;
+  await rateLimit('labelsPerIp', req.ip);
+  const locker = orNotFound(await findLockerByCode(db, req.input.code));
+  res.type('pdf').send(await doorLabel(locker, doorLink(publicUrl, locker.code)));
+}
+
+/** The bank's redirect is only a hint to look: nothing in its query is read. */
+export async function returnFromBank(req, res) {
+  const payment = orNotFound(await findPayment(req.context.db, req.input.id));
+  await refreshPayment(req.context, payment);
+  res.send(backFromBankPage(localeOf(req)));
+}

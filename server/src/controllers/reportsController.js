@@ -1,0 +1,51 @@
+import { withOwnBooking } from '../domain/booking/withBooking.js';
+import { withLocker } from '../domain/locker/withLocker.js';
+import { fileReport, resolveByOperator } from '../domain/reports.js';
+import {
+  findPhoto,
+  findReport,
+  findReportsWithPeople,
+  listOpenReportIds,
+} from '../models/reports.js';
+import { cleanPhoto } from '../services/photos.js';
+import { pageBounds, paged } from '../utils/paging.js';
+import { orNotFound, Refusal, requireOwner } from '../utils/Refusal.js';
+import { operatorReportView, reportView } from '../views/report.js';
+
+export async function sendReport(req, res) {
+  const { context } = req;
+  const { requestId, bookingId, lockerId, photo, ...fields } = req.input;
+  const userId = req.user.id;
+  await context.rateLimit('reportsPerUser', userId);
+
+  const jpeg = photo && (await cleanPhoto(photo));
+  const file = (scope) => fileReport(scope, { ...fields, id: requestId, userId, jpeg });
+  if (bookingId) await withOwnBooking(context, { bookingId, userId }, file);
+  else await withLocker(context, { lockerId, actorId: userId }, file);
+
+  const filed = await findReport(context.db, requestId);
+  if (filed.userId !== userId) throw new Refusal('request_id_used');
+  res.json(reportView(filed));
+}
+
+export async function showPhoto(req, res) {
+  const photo = orNotFound(await findPhoto(req.context.db, req.input.id));
+  if (req.user.role !== 'operator') requireOwner(photo, req.user.id);
+  res.type('jpeg').send(photo.jpeg);
+}
+
+export async function listReports(req, res) {
+  const { db } = req.context;
+  const { page } = req.input;
+  const rows = await findReportsWithPeople(db, await listOpenReportIds(db, pageBounds(page)));
+  res.json(paged('reports', rows.map(operatorReportView), page));
+}
+
+export async function resolveReport(req, res) {
+  const { db, clock } = req.context;
+  const reportId = req.input.id;
+  await db.transaction((tx) =>
+    resolveByOperator(tx, { reportId, actorId: req.user.id, now: clock.now() }),
+  );
+  res.json(reportView(await findReport(db, reportId)));
+}

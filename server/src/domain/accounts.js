@@ -1,0 +1,55 @@
+import { chooseLocale } from '@paddlehatch/rules';
+
+import { listOpenBookingIdsOfUser } from '../models/bookingLists.js';
+import { lockLockersOfUser } from '../models/lockerLocks.js';
+import { publishMessage } from '../models/messages.js';
+import { revokeSessionsOf } from '../models/sessions.js';
+import {
+  findOrInsertUser,
+  findUser,
+  lockUser,
+  markForDeletion,
+  updateRole,
+} from '../models/users.js';
+import { orNotFound, Refusal } from '../utils/Refusal.js';
+import { userView } from '../views/user.js';
+import { endBooking } from './booking/ending.js';
+import { releaseHoldsOfUser } from './booking/lifecycle.js';
+import { lockBooking } from './booking/withBooking.js';
+
+export async function grantOperatorRole(db, email) {
+  await findOrInsertUser(db, { email, language: chooseLocale([]) });
+  await updateRole(db, { email, role: 'operator' });
+}
+
+export async function revokeOperatorRole(db, email) {
+  orNotFound(await updateRole(db, { email, role: 'renter' }));
+}
+
+export async function loadUser(db, userId) {
+  return userView(await findUser(db, userId));
+}
+
+/** Taken before any locker's lock. */
+export async function lockRenter(tx, userId) {
+  const row = await lockUser(tx, userId);
+  if (!row) throw new Refusal('signed_out');
+  return userView(row);
+}
+
+/** Refunds what is booked and signs out everywhere. A job erases the personal data later. */
+export async function closeAccount(tx, { userId, clock }) {
+  await lockUser(tx, userId);
+  await lockLockersOfUser(tx, userId);
+
+  for (const bookingId of await listOpenBookingIdsOfUser(tx, userId)) {
+    const scope = await lockBooking(tx, { bookingId, actorId: userId, clock });
+    if (scope.booking.state === 'active') throw new Refusal('board_out');
+    await endBooking(scope, 'deletion');
+  }
+  await releaseHoldsOfUser(tx, userId);
+
+  await markForDeletion(tx, { userId, now: clock.now() });
+  await revokeSessionsOf(tx, userId);
+  await publishMessage(tx, 'revoked', { userId });
+}

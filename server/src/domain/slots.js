@@ -1,0 +1,48 @@
+// Whether a slot can be had. `taken` is always a list of open bookings, as `listTakenSlots` gives.
+import { MINUTE, rentNowRefusal } from '@paddlehatch/rules';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+
+import { listTakenSlots } from '../models/bookings.js';
+import { findLocker } from '../models/lockers.js';
+import { orNotFound } from '../utils/Refusal.js';
+import { beachView } from '../views/beach.js';
+import { lockerView } from '../views/locker.js';
+import { fitsOpeningHours } from './timetable.js';
+
+// The gap that is kept between two renters of one locker.
+export const TURNAROUND_MS = 15 * MINUTE;
+
+export function lockerFreeAt(endAt) {
+  return addMilliseconds(endAt, TURNAROUND_MS);
+}
+
+function overlaps(slot, other, gapMs) {
+  return slot.start < other.endAt.getTime() + gapMs && other.startAt.getTime() < slot.end + gapMs;
+}
+
+export function isLockerTaken(slot, { locker, taken }) {
+  return taken.some(
+    (other) => other.lockerId === locker.id && overlaps(slot, other, TURNAROUND_MS),
+  );
+}
+
+function isRenterBusy(slot, { userId, taken }) {
+  return taken.some((other) => other.userId === userId && overlaps(slot, other, 0));
+}
+
+/** What `slotRefusal` needs to know of a locker and a renter. */
+export async function loadOffer(db, { lockerId, userId }) {
+  const row = orNotFound(await findLocker(db, lockerId));
+  const taken = await listTakenSlots(db, { lockerIds: [lockerId], userId });
+  return { locker: lockerView(row), beach: beachView(row.beach), userId, taken };
+}
+
+/** For a slot of the timetable, or for one that starts now. Listing and booking both ask this. */
+export function slotRefusal(slot, offer) {
+  const { beach, locker } = offer;
+  if (locker.state === 'out_of_service') return { code: 'locker_out_of_service' };
+  if (isRenterBusy(slot, offer)) return { code: 'own_overlap' };
+  if (isLockerTaken(slot, offer)) return { code: 'slot_taken' };
+  if (!slot.isNow) return null;
+  return rentNowRefusal({ beach: { ...beach, openNow: fitsOpeningHours(beach, slot) }, locker });
+}

@@ -1,0 +1,29 @@
+import { TZDate } from '@date-fns/tz';
+import { rentNowRefusal } from '@paddlehatch/rules';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import { countOpenAlerts } from '../models/alerts.js';
+import { countActiveBookings } from '../models/bookings.js';
+import { sumTakingsSince } from '../models/payments.js';
+import { countOpenReports } from '../models/reports.js';
+import { loadMap } from './map.js';
+
+/** The figures at the top of the operator's tab. */
+export async function loadToday(db, now) {
+  const { beaches, lockers } = await loadMap(db, now);
+  const beachesById = new Map(beaches.map((beach) => [beach.id, beach]));
+  const free = lockers.filter(
+    (locker) => !rentNowRefusal({ locker, beach: beachesById.get(locker.beachId) }),
+  );
+
+  const timeZones = [...new Set(beaches.map((beach) => beach.timeZone))];
+  const midnights = timeZones.map((zone) => startOfDay(new TZDate(now, zone)).toISOString());
+
+  return {
+    afloat: await countActiveBookings(db),
+    lockers: { free: free.length, total: lockers.length },
+    openReports: await countOpenReports(db),
+    openAlerts: await countOpenAlerts(db),
+    takings: await sumTakingsSince(db, { timeZones, midnights }),
+  };
+}

@@ -1,0 +1,53 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { MINUTE, SECOND } from '@paddlehatch/rules';
+
+import { clearFinishedAlerts } from './clearFinishedAlerts.js';
+import { closeMissedBookings } from './closeMissedBookings.js';
+import { failExpiredReturns } from './failExpiredReturns.js';
+import { payDueRefunds } from './payDueRefunds.js';
+import { purgeOldData } from './purgeOldData.js';
+import { raiseDueAlerts } from './raiseDueAlerts.js';
+import { recoverOverduePayments } from './recoverOverduePayments.js';
+import { sendDueMail } from './sendDueMail.js';
+import { trackRelays } from './trackRelays.js';
+
+// Each job finds its work in the database by the time, so any process may run it at any moment.
+const JOBS = [
+  { run: trackRelays, everyMs: 30 * SECOND },
+  { run: failExpiredReturns, everyMs: SECOND },
+  { run: closeMissedBookings, everyMs: 5 * SECOND },
+  { run: recoverOverduePayments, everyMs: 5 * SECOND },
+  { run: payDueRefunds, everyMs: SECOND },
+  { run: raiseDueAlerts, everyMs: 5 * SECOND },
+  { run: clearFinishedAlerts, everyMs: SECOND },
+  { run: sendDueMail, everyMs: SECOND },
+  { run: purgeOldData, everyMs: 10 * MINUTE },
+];
+
+export function createJobs(context) {
+  const stopping = new AbortController();
+  let loops = [];
+
+  // A loop for each, so that a stalled gateway or mail server holds up no safety alert.
+  async function repeat({ run, everyMs }) {
+    while (!stopping.signal.aborted) {
+      await run(context).catch((err) => context.logger.error({ err, job: run.name }, 'job failed'));
+      // Stopping rejects the sleep.
+      await sleep(everyMs, null, { signal: stopping.signal }).catch(() => {});
+    }
+  }
+
+  return {
+    start() {
+      loops = JOBS.map(repeat);
+    },
+    async runOnce() {
+      for (const { run } of JOBS) await run(context);
+    },
+    async stop() {
+      stopping.abort();
+      await Promise.all(loops);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { loadAlert } from '../domain/alerts/handling.js';
+import { loadBooking } from '../domain/booking/withBooking.js';
+import { claimDueMails, deleteMail } from '../models/mails.js';
+import { findRefund } from '../models/refunds.js';
+import { alertMail, lockerClosedMail, receiptMail, refundMail } from '../views/mails.js';
+
+const MAILS_AT_ONCE = 10;
+
+const MAIL_KINDS = {
+  receipt: { load: loadBooking, write: receiptMail },
+  refund: { load: findRefund, write: refundMail },
+  alert: { load: loadAlert, write: alertMail },
+  locker_closed: {
+    load: loadBooking,
+    write: lockerClosedMail,
+    isOutdated: ({ state, locker }) => state !== 'reserved' || locker.state !== 'out_of_service',
+  },
+};
+
+export async function sendDueMail(context) {
+  const mails = await claimDueMails(context.db, { now: context.clock.now(), limit: MAILS_AT_ONCE });
+  const logFailure = (err) => context.logger.warn({ err }, 'mail not sent yet');
+  await Promise.all(mails.map((mail) => deliver(context, mail).catch(logFailure)));
+}
+
+async function deliver({ db, mailer }, { id, kind, aboutId, email, language }) {
+  const { load, write, isOutdated } = MAIL_KINDS[kind];
+  const about = await load(db, aboutId);
+  if (email && !isOutdated?.(about)) await mailer.send({ to: email, ...write(language, about) });
+  await deleteMail(db, id);
+}

@@ -1,0 +1,60 @@
+// What has lasted long enough to raise an alert. Each row names its subjects as an alert does.
+
+export function listRentalsDueBackBy(db, time) {
+  return db.rows(
+    `SELECT booking.id AS booking_id, booking.locker_id, locker.beach_id
+     FROM bookings booking JOIN lockers locker ON locker.id = booking.locker_id
+     WHERE booking.state = 'active' AND booking.end_at <= $1`,
+    [time],
+  );
+}
+
+export function listUnansweredRecallsSince(db, time) {
+  return db.rows(
+    `SELECT booking.id AS booking_id, booking.locker_id, locker.beach_id, beach.flag_since AS since
+     FROM bookings booking
+     JOIN lockers locker ON locker.id = booking.locker_id
+     JOIN beaches beach ON beach.id = locker.beach_id
+     WHERE booking.state = 'active' AND beach.flag = 'red' AND beach.flag_since <= $1
+       AND (booking.recall_acknowledged_at IS NULL
+         OR booking.recall_acknowledged_at < beach.flag_since)`,
+    [time],
+  );
+}
+
+export function listDoorsOpenSince(db, { withoutRental, duringRental }) {
+  return db.rows(
+    `SELECT booking.id AS booking_id, locker.id AS locker_id, locker.beach_id,
+       locker.door_moved_at AS since
+     FROM lockers locker
+     LEFT JOIN bookings booking ON booking.locker_id = locker.id AND booking.state = 'active'
+     WHERE NOT locker.door_closed
+       AND (booking.id IS NULL AND locker.door_moved_at <= $1 OR locker.door_moved_at <= $2)`,
+    [withoutRental, duringRental],
+  );
+}
+
+export function listLockersOfflineSince(db, time) {
+  return db.rows(
+    `SELECT id AS locker_id, beach_id, last_seen_at AS since FROM lockers
+     WHERE online_since IS NULL AND NOT withdrawn AND last_seen_at <= $1`,
+    [time],
+  );
+}
+
+export function listGreenFlagsSetBefore(db, time) {
+  return db.rows(
+    `SELECT id AS beach_id, flag_updated_at AS since FROM beaches
+     WHERE flag = 'green' AND flag_updated_at < $1`,
+    [time],
+  );
+}
+
+export function listStuckRefunds(db, { failures, owedSince }) {
+  return db.rows(
+    `SELECT refund.id AS refund_id, payment.booking_id, payment.beach_id
+     FROM refunds refund JOIN payments payment ON payment.id = refund.payment_id
+     WHERE refund.status = 'pending' AND (refund.failures >= $1 OR refund.created_at <= $2)`,
+    [failures, owedSince],
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  cardInput,
+  freeText,
+  KIT_ITEMS,
+  MAX_POSITIONS_PER_UPLOAD,
+  RENTAL_HOURS,
+  reportFields,
+  withParty,
+} from '@paddlehatch/rules';
+import express from 'express';
+import { z } from 'zod';
+
+import {
+  answerRecall,
+  bookAndPay,
+  cancelForRefund,
+  checkIn,
+  confirmKit,
+  listAlternatives,
+  listBookings,
+  reopen,
+  showBooking,
+  startReturn,
+  stopReturn,
+  switchLocker,
+  uploadPositions,
+} from '../controllers/bookingsController.js';
+import { requireUser } from '../middleware/auth.js';
+import { validate } from '../middleware/validate.js';
+import { idInput, idSchema, pageSchema, positionInput, timeInput } from './schemas.js';
+
+const orderSchema = withParty({
+  requestId: idInput,
+  lockerId: idInput,
+  startAt: timeInput.nullable(),
+  hours: z.literal(RENTAL_HOURS),
+  weightConfirmed: z.literal(true, 'weight_unconfirmed'),
+  priceCents: z.int().positive(),
+  currency: z.string().length(3).optional(),
+  card: cardInput,
+});
+const unlockSchema = idSchema.extend({
+  position: positionInput.nullish(),
+  lockerCode: freeText(3000, 'invalid_input').nullish(),
+});
+const items = z.object(Object.fromEntries(KIT_ITEMS.map((item) => [item, z.boolean()])));
+const kitCheckSchema = idSchema.extend({ items });
+const returnSchema = unlockSchema.extend({
+  items,
+  report: z.object({ text: reportFields.text }).nullish(),
+});
+const positionsSchema = idSchema.extend({
+  positions: z.array(positionInput).max(MAX_POSITIONS_PER_UPLOAD, 'too_many_positions'),
+});
+const recallSchema = idSchema.extend({ status: z.enum(['delivered', 'acknowledged']) });
+const switchSchema = idSchema.extend({ lockerId: idInput });
+
+export const bookingsRouter = express.Router();
+
+bookingsRouter.get('/', requireUser, validate(pageSchema), listBookings);
+bookingsRouter.post('/', requireUser, validate(orderSchema), bookAndPay);
+bookingsRouter.get('/:id', requireUser, validate(idSchema), showBooking);
+bookingsRouter.post('/:id/check-in', requireUser, validate(unlockSchema), checkIn);
+bookingsRouter.post('/:id/kit-check', requireUser, validate(kitCheckSchema), confirmKit);
+bookingsRouter.post('/:id/reopen', requireUser, validate(unlockSchema), reopen);
+bookingsRouter.post('/:id/positions', requireUser, validate(positionsSchema), uploadPositions);
+bookingsRouter.post('/:id/recall', requireUser, validate(recallSchema), answerRecall);
+bookingsRouter.post('/:id/return', requireUser, validate(returnSchema), startReturn);
+bookingsRouter.delete('/:id/return', requireUser, validate(idSchema), stopReturn);
+bookingsRouter.post('/:id/cancel', requireUser, validate(idSchema), cancelForRefund);
+bookingsRouter.get('/:id/alternatives', requireUser, validate(idSchema), listAlternatives);
+bookingsRouter.post('/:id/switch', requireUser, validate(switchSchema), switchLocker);

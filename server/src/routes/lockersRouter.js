@@ -1,0 +1,36 @@
+import { RENTAL_HOURS, siteFields } from '@paddlehatch/rules';
+import express from 'express';
+import { z } from 'zod';
+
+import {
+  addLocker,
+  editLocker,
+  listSlots,
+  openRemotely,
+  replaceRelayUrl,
+  setService,
+  showLocker,
+  showMap,
+} from '../controllers/lockersController.js';
+import { requireOperator, requireUser } from '../middleware/auth.js';
+import { validate } from '../middleware/validate.js';
+import { idInput, idSchema } from './schemas.js';
+
+const slotsSchema = idSchema.extend({
+  hours: z.coerce.number().pipe(z.literal(RENTAL_HOURS)).default(1),
+});
+const addLockerSchema = z.object({ beachId: idInput, ...siteFields });
+const editLockerSchema = idSchema.extend(siteFields);
+const serviceSchema = idSchema.extend({ outOfService: z.boolean() });
+
+export const lockersRouter = express.Router();
+
+lockersRouter.get('/', requireUser, showMap);
+lockersRouter.get('/:id/slots', requireUser, validate(slotsSchema), listSlots);
+
+lockersRouter.post('/', requireOperator, validate(addLockerSchema), addLocker);
+lockersRouter.get('/:id', requireOperator, validate(idSchema), showLocker);
+lockersRouter.put('/:id', requireOperator, validate(editLockerSchema), editLocker);
+lockersRouter.put('/:id/service', requireOperator, validate(serviceSchema), setService);
+lockersRouter.post('/:id/open', requireOperator, validate(idSchema), openRemotely);
+lockersRouter.post('/:id/relay-url', requireOperator, validate(idSchema), replaceRelayUrl);

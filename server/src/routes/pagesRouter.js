@@ -1,0 +1,18 @@
+import { readLockerCode } from '@paddlehatch/rules';
+import express from 'express';
+import helmet from 'helmet';
+import { z } from 'zod';
+
+import { printDoorLabel, returnFromBank, showDoorPage } from '../controllers/pagesController.js';
+import { validate } from '../middleware/validate.js';
+import { idSchema } from './schemas.js';
+
+const codeSchema = z.object({ code: z.string().transform(readLockerCode) });
+
+/** What a browser opens. None of it is about a person, so none of it needs a token. */
+export const pagesRouter = express.Router();
+
+pagesRouter.use(helmet());
+pagesRouter.get('/l/:code', validate(codeSchema), showDoorPage);
+pagesRouter.get('/l/:code/label.pdf', validate(codeSchema), printDoorLabel);
+pagesRouter.get('/payments/:id/return', validate(idSchema), returnFromBank);

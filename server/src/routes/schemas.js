@@ -1,0 +1,25 @@
+// The parts of requests that only the server reads. Those of forms are in rules/.
+import { freeText } from '@paddlehatch/rules';
+import { z } from 'zod';
+
+export const idInput = z.guid().toLowerCase();
+
+export const timeInput = z.iso
+  .datetime({ offset: true })
+  .regex(/^(19|20)/)
+  .transform((iso) => new Date(iso).toISOString());
+
+export const positionInput = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  accuracyM: z.number().min(0).max(20_000_000),
+  at: timeInput,
+});
+
+export const idSchema = z.object({ id: idInput });
+export const pageSchema = z.object({
+  page: z.coerce.number().int().min(1).max(100_000).default(1),
+});
+export const searchSchema = pageSchema.extend({
+  search: freeText(254, 'invalid_input').default(''),
+});

@@ -1,0 +1,29 @@
+import { beachTime } from '../utils/beachTime.js';
+
+/** @returns {import('@paddlehatch/rules/src/types.js').Beach} */
+export function beachView(row) {
+  return {
+    id: row.id,
+    name: row.name,
+    lat: row.lat,
+    lon: row.lon,
+    timeZone: row.timeZone,
+    currency: row.currency,
+    hourlyRateCents: row.hourlyRateCents,
+    opensAt: row.opensAt,
+    closesAt: row.closesAt,
+    maxDistanceM: row.maxDistanceM,
+    operatorPhone: row.operatorPhone,
+    emergencyPhone: row.emergencyPhone,
+    flag: row.flag,
+    flagUpdatedAt: beachTime(row.flagUpdatedAt, row.timeZone),
+    flagSince: beachTime(row.flagSince, row.timeZone),
+    windKn: row.windKn,
+    gustsKn: row.gustsKn,
+    offshore: row.offshore,
+  };
+}
+
+export function operatorBeachView(row) {
+  return { ...beachView(row), afloat: row.afloat };
+}

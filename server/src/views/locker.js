@@ -1,0 +1,33 @@
+import { beachTime } from '../utils/beachTime.js';
+import { beachView } from './beach.js';
+
+function stateOf({ inService, boardOut }) {
+  if (!inService) return 'out_of_service';
+  return boardOut ? 'in_use' : 'available';
+}
+
+/** @returns {import('@paddlehatch/rules/src/types.js').Locker} */
+export function lockerView(row) {
+  return {
+    id: row.id,
+    beachId: row.beachId,
+    name: row.name,
+    code: row.code,
+    lat: row.lat,
+    lon: row.lon,
+    state: stateOf(row),
+    online: row.onlineSince !== null,
+    doorClosed: row.doorClosed,
+    lastSeenAt: row.lastSeenAt,
+  };
+}
+
+export function operatorLockerView(row) {
+  return {
+    ...lockerView(row),
+    withdrawn: row.withdrawn,
+    unsafeSettings: row.unsafeSettings,
+    lastSeenAt: beachTime(row.lastSeenAt, row.beach.timeZone),
+    beach: beachView(row.beach),
+  };
+}

@@ -1,0 +1,20 @@
+import { beachTime } from '../utils/beachTime.js';
+
+export function positionView(sample, timeZone) {
+  if (!sample) return null;
+  const { lat, lon, distanceM } = sample;
+  return { lat, lon, distanceM, at: beachTime(sample.at, timeZone) };
+}
+
+/** The reply to an upload: how a locked phone, which keeps no socket, learns of changes. */
+export function uploadReplyView(row, lastPosition) {
+  return {
+    state: row.state,
+    flag: row.flag,
+    flagSince: beachTime(row.flagSince, row.timeZone),
+    flagUpdatedAt: beachTime(row.flagUpdatedAt, row.timeZone),
+    endAt: beachTime(row.endAt, row.timeZone),
+    maxDistanceM: row.maxDistanceM,
+    distanceM: lastPosition?.distanceM ?? null,
+  };
+}

@@ -1,0 +1,23 @@
+export function userView(row) {
+  return {
+    id: row.id,
+    email: row.email,
+    authSubject: row.email,
+    name: row.name,
+    phone: row.phone,
+    role: row.role,
+    language: row.language,
+    adults: row.adults,
+    children: row.children,
+    termsVersion: row.termsVersion,
+    termsAcceptedAt: row.termsAcceptedAt,
+    deletionRequestedAt: row.deletionRequestedAt,
+    registered: row.name !== null,
+    termsCurrent: row.termsVersion !== null && row.termsVersion === row.currentTermsVersion,
+  };
+}
+
+/** What an operator sees of a renter. */
+export function renterView({ id, name, phone, email }) {
+  return { id, name, phone, email };
+}

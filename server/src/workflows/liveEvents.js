@@ -1,0 +1,54 @@
+import { loadAlert } from '../domain/alerts/handling.js';
+import { toMapBeach, toMapLockers } from '../domain/map.js';
+import { findBeach } from '../models/beaches.js';
+import { findLockers } from '../models/lockers.js';
+import { listOperatorIds } from '../models/users.js';
+
+/**
+ * Turns the server processes' messages into live events. Renters hear of the map and of their own
+ * bookings only. Returns `stop`.
+ */
+export function startLiveEvents({ db, clock, hub, cache, listener, logger, timeouts }) {
+  const changedLockerIds = new Set();
+  let gatherTimer = null;
+
+  // The role is read for each send, so a demoted operator hears nothing more.
+  async function sendToOperators(event, payload) {
+    hub.sendTo(await listOperatorIds(db), event, payload);
+  }
+
+  async function sendGatheredChanges() {
+    const lockerIds = [...changedLockerIds];
+    changedLockerIds.clear();
+    gatherTimer = null;
+    try {
+      if (lockerIds.length > 0) {
+        const rows = await findLockers(db, lockerIds);
+        hub.sendToAll('lockers', await toMapLockers(db, { rows, now: clock.now() }));
+      }
+      await sendToOperators('operations', {});
+    } catch (err) {
+      logger.warn({ err }, 'changes not announced');
+    }
+  }
+
+  listener.on('changed', async ({ beachId, lockerId, bookingId, userId }) => {
+    cache.clear();
+    if (lockerId) changedLockerIds.add(lockerId);
+    gatherTimer ??= setTimeout(sendGatheredChanges, timeouts.gatherChangesMs);
+
+    if (userId) hub.sendTo([userId], 'booking', { id: bookingId });
+    if (beachId) hub.sendToAll('beach', toMapBeach(await findBeach(db, beachId), clock.now()));
+  });
+
+  listener.on('alert', async ({ alertId }) => {
+    cache.clear();
+    await sendToOperators('alert', await loadAlert(db, alertId));
+  });
+
+  listener.on('revoked', ({ userId }) => hub.hangUpOn((session) => session.userId === userId));
+  // Messages were lost meanwhile. Phones refetch when they reconnect.
+  listener.on('resumed', () => hub.hangUpOn(() => true));
+
+  return () => clearTimeout(gatherTimer);
+}
