@@ -1,4 +1,3 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -7,25 +6,24 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { CrashBoundary } from './components/CrashBoundary';
-import { Toast } from './components/Toast';
-import { ServicesContext } from './hooks/useServices';
-import { watchDestinations } from './navigation/destinations';
+import { Toast } from './components/ui/Toast';
+import { CrashBoundary } from './navigation/CrashBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
+import { QueryCacheProvider } from './queries/queryCache';
+import { ServicesContext } from './stores/services';
 import { fontFiles } from './theme/fontFiles';
 
 SplashScreen.preventAutoHideAsync();
 
 export function App({ services }) {
-  const { session, tracker, serverData, i18n } = services;
+  const { session, tracker, queryCache, i18n } = services;
   const [hasFonts, fontError] = useFonts(fontFiles);
   const hasSession = useStore(session.store, (state) => state.status !== 'starting');
   const isReady = hasSession && (hasFonts || Boolean(fontError));
 
   useEffect(() => {
-    session.restore().then(tracker.matchBooking);
-    return watchDestinations(services);
-  }, [services, session, tracker]);
+    session.restore().then(tracker.syncTracking);
+  }, [session, tracker]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -36,12 +34,12 @@ export function App({ services }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <I18nextProvider i18n={i18n}>
-            <QueryClientProvider client={serverData.queries}>
+            <QueryCacheProvider queryCache={queryCache}>
               <CrashBoundary>
                 {isReady && <RootNavigator />}
                 <Toast />
               </CrashBoundary>
-            </QueryClientProvider>
+            </QueryCacheProvider>
           </I18nextProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -3,34 +3,34 @@ import { registerRootComponent } from 'expo';
 
 import { createApi } from './api';
 import { createServerClock } from './api/serverClock';
-import { createTokenKeeper } from './api/tokenKeeper';
+import { createTokenStorage } from './api/tokenStorage';
 import { App } from './App';
 import { DEFAULT_TIMEOUTS } from './config/timeouts';
 import en from './locales/en.json';
 import es from './locales/es.json';
-import { createServerData } from './stores/serverData';
+import { createQueryCache } from './queries/queryCache';
 import { createSession } from './stores/session';
-import { createShell } from './stores/shell';
+import { createUiStore } from './stores/uiStore';
 import { createTracker } from './tracking/tracker';
 
 /** Builds the app on this device, and gives its root component. Nothing needs to be mounted. */
 export function startApp({ device, serverUrl, timeouts = DEFAULT_TIMEOUTS }) {
   const i18n = createTranslator({ en, es }, chooseLocale(device.system.preferences().languages));
   const { t } = i18n;
-  const tokens = createTokenKeeper(device);
+  const tokens = createTokenStorage(device);
   const clock = createServerClock(device);
   const onTokenRefused = () => session.lapse();
 
   const api = createApi({ serverUrl, device, tokens, clock, i18n, timeouts, onTokenRefused });
   const tracker = createTracker({ device, api, clock, t });
-  const serverData = createServerData({ device, api, tracker });
-  const session = createSession({ device, api, tokens, clock, tracker, serverData });
-  const shell = createShell();
+  const queryCache = createQueryCache(device);
+  const session = createSession({ device, api, tokens, clock, tracker, queryCache });
+  const uiStore = createUiStore();
 
   // Android may end the app as soon as the task is done, which would cut an alarm short.
   device.location.defineTask((fixes) => tracker.receiveFixes(fixes).then(device.alarm.finished));
-  device.screen.watch(tracker.matchBooking);
-  device.notifications.prepare({ alarm: t('channels.alarm'), notice: t('channels.notice') });
+  device.screen.watch(tracker.syncTracking);
+  device.notifications.prepare({ alarm: t('channels.alarm'), reminder: t('channels.reminder') });
 
   const services = {
     device,
@@ -41,9 +41,9 @@ export function startApp({ device, serverUrl, timeouts = DEFAULT_TIMEOUTS }) {
     clock,
     api,
     tracker,
-    serverData,
+    queryCache,
     session,
-    shell,
+    uiStore,
   };
   function Root() {
     return <App services={services} />;

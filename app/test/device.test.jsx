@@ -63,7 +63,7 @@ test('a fix with no accuracy counts as a poor one, and its time is rounded', asy
 });
 
 test('notifications show and sound while the app is on screen', async () => {
-  await notifications.prepare({ alarm: 'Alarms', notice: 'Notices' });
+  await notifications.prepare({ alarm: 'Alarms', reminder: 'Reminders' });
   const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
   expect(await handleNotification()).toMatchObject({
     shouldShowBanner: true,
@@ -72,7 +72,7 @@ test('notifications show and sound while the app is on screen', async () => {
 });
 
 test('a reminder is handed to the system with its date', () => {
-  notifications.show({ id: 'overdue', urgency: 'notice', at: 5000 });
+  notifications.show({ id: 'overdue', urgency: 'reminder', at: 5000 });
   expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
     identifier: 'overdue',
     trigger: { type: 'date', date: 5000, channelId: 'notice-1' },
@@ -80,13 +80,11 @@ test('a reminder is handed to the system with its date', () => {
 });
 
 test('the notification whose tap started the app is passed on', () => {
-  const content = { data: { opens: { screen: 'OnWater' } } };
+  const content = { data: { link: 'paddlehatch://rental' } };
   Notifications.getLastNotificationResponse.mockReturnValueOnce({
     notification: { request: { content } },
   });
-  const onTap = jest.fn();
-  notifications.watchTaps(onTap);
-  expect(onTap).toHaveBeenCalledWith({ screen: 'OnWater' });
+  expect(notifications.launchLink()).toBe('paddlehatch://rental');
 });
 
 test('the alarm vibrates, and plays when muted and off screen', async () => {
@@ -129,7 +127,7 @@ test('a system prompt over the app is not the screen going off', () => {
 });
 
 test('the link that started the app is passed on', async () => {
-  expect(await new Promise(device.system.watchLinks)).toBe('paddlehatch://l/K7M2QX');
+  expect(await device.system.launchLink()).toBe('paddlehatch://l/K7M2QX');
 });
 
 test('a phone with no region still gives its languages', () => {

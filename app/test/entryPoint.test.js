@@ -6,14 +6,14 @@ import Constants from 'expo-constants';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
-import { createTokenKeeper } from '../src/api/tokenKeeper';
+import { createTokenStorage } from '../src/api/tokenStorage';
 import { secrets, storage } from '../src/device/storage';
 
 const world = freshWorld();
 
 test('with nothing mounted, the real entry point turns a fix into an alarm and an upload', async () => {
   const booking = await goOut(world);
-  await createTokenKeeper({ secrets, storage }).write(world.renter.token);
+  await createTokenStorage({ secrets, storage }).write(world.renter.token);
   await storage.write('rental', { booking: await booking.reload() });
   await storage.write('serverAhead', world.clock.now() - Date.now());
   Constants.expoConfig.extra.serverUrl = world.server.url;

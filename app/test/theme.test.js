@@ -14,14 +14,21 @@ const named = (texts, grounds) =>
   );
 
 const TEXT_PAIRS = [
-  ...named(['ink', 'muted', 'navy', 'orangeText', 'red', 'green'], ['white', 'page']),
-  ...named(['white', 'mist'], ['navy', 'navyRaised']),
-  ...named(['white'], ['alarm']),
-  ...named(['orange'], ['navy']),
-  ...named(['ink'], ['orange']),
-  ['a disabled button', tones.grey.text, colors.edge],
+  ...named(
+    ['text', 'textMuted', 'primary', 'accentText', 'danger', 'success'],
+    ['surface', 'background'],
+  ),
+  ...named(['textOnPrimary', 'textOnPrimaryMuted'], ['primary', 'primaryRaised']),
+  ...named(['textOnPrimary'], ['emergency']),
+  ...named(['accent'], ['primary']),
+  ...named(['text'], ['accent']),
+  ['a disabled button', tones.neutral.text, colors.border],
   ...Object.entries(tones).map(([name, tone]) => [`the ${name} tone`, tone.text, tone.tint]),
-  ...Object.entries(flagLooks).map(([name, look]) => [`the ${name} flag`, colors.white, look.fill]),
+  ...Object.entries(flagLooks).map(([name, look]) => [
+    `the ${name} flag`,
+    colors.textOnPrimary,
+    look.fill,
+  ]),
 ];
 
 test.each(TEXT_PAIRS)('%s reaches 4.5:1', (_name, text, ground) => {

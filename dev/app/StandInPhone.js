@@ -88,8 +88,8 @@ export class StandInPhone {
     }
   }
 
-  tapNotification({ opens }) {
-    return this.tell('tap', opens);
+  tapNotification({ link }) {
+    return this.tell('tap', link);
   }
 
   scan(text) {

@@ -88,6 +88,7 @@ export function standInDevice(phone) {
       },
       withdraw: async (id) => void phone.scheduled.delete(id),
       withdrawAll: async () => phone.scheduled.clear(),
+      launchLink: () => undefined,
       watchTaps: (onTap) => phone.listen('tap', onTap),
     },
 
@@ -102,10 +103,8 @@ export function standInDevice(phone) {
         currency: 'EUR',
         timeZone: 'Europe/Madrid',
       }),
-      watchLinks(onLink) {
-        if (phone.launchLink) onLink(phone.launchLink);
-        return phone.listen('link', onLink);
-      },
+      launchLink: async () => phone.launchLink ?? null,
+      watchLinks: (onLink) => phone.listen('link', onLink),
     },
   };
 }

@@ -2,7 +2,7 @@ import { refusalText } from '@paddlehatch/rules';
 import axios from 'axios';
 
 /** Its message is fit to show. After a refusal nothing has changed; otherwise we cannot know. */
-class CallFailure extends Error {
+class ApiError extends Error {
   constructor(response, t) {
     const code = response ? (response.data?.code ?? 'server_fault') : 'no_connection';
     super(response?.data?.code ? response.data.message : refusalText(t, { code }));
@@ -33,7 +33,7 @@ export function createHttp({ serverUrl, device, tokens, clock, i18n, timeouts, o
     },
     async ({ response }) => {
       if (response) readServerTime(response);
-      const failure = new CallFailure(response, i18n.t);
+      const failure = new ApiError(response, i18n.t);
       const refusedToken = failure.code === 'signed_out' && response.config.sentToken;
       if (refusedToken && refusedToken === (await tokens.read())) onTokenRefused();
       throw failure;

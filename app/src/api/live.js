@@ -1,6 +1,6 @@
 import { HttpTransportType, HubConnectionBuilder, LogLevel } from '@microsoft/signalr';
 
-const LONGEST_PAUSE = 15_000;
+const LONGEST_PAUSE_MS = 15_000;
 
 /**
  * Keeps a connection to the hub until `stop` is called. SignalR's own reconnecting skips the
@@ -30,7 +30,7 @@ export function listenLive({ serverUrl, tokens, handlers, onUp, onDown }) {
     if (isStopped) return;
     onDown();
     // The random part keeps a whole beach from dialling in the same instant after a restart.
-    const pause = Math.min(500 * 2 ** failures++, LONGEST_PAUSE) * (1 + Math.random());
+    const pause = Math.min(500 * 2 ** failures++, LONGEST_PAUSE_MS) * (1 + Math.random());
     retryTimer = setTimeout(dial, pause);
   }
 

@@ -2,7 +2,7 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
 import { Vibration } from 'react-native';
 
-const SOUND_LASTS = 6000;
+const SOUND_DURATION_MS = 6000;
 let player;
 let playing = Promise.resolve();
 
@@ -24,7 +24,7 @@ export const alarm = {
     player ??= createAudioPlayer(require('../../assets/alarm.wav'));
     await player.seekTo(0);
     player.play();
-    playing = new Promise((resolve) => setTimeout(resolve, SOUND_LASTS));
+    playing = new Promise((resolve) => setTimeout(resolve, SOUND_DURATION_MS));
   },
 
   finished: () => playing,

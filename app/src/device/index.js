@@ -8,7 +8,26 @@ import { photos } from './photos';
 import { secrets, storage } from './storage';
 import { browser, screen, system } from './system';
 
-/** All that the app asks of the phone. Tests and the preview hand in an object of this shape. */
+/**
+ * All that the app asks of the phone. Tests and the preview hand in an object of this shape.
+ *
+ * @typedef {object} Device
+ * @property {typeof alarm} alarm Sound and vibration that pass a muted phone
+ * @property {typeof browser} browser
+ * @property {typeof camera} camera Its permission, and the QR viewfinder
+ * @property {typeof haptics} haptics
+ * @property {typeof location} location Its permissions, and fixes on and off screen
+ * @property {typeof MapCanvas} MapCanvas Null in a build that has no map
+ * @property {typeof network} network
+ * @property {typeof notifications} notifications Local ones only
+ * @property {typeof photos} photos
+ * @property {typeof screen} screen Whether the app is in view
+ * @property {typeof secrets} secrets The secure store
+ * @property {typeof storage} storage JSON on the disk
+ * @property {typeof system} system The clock, ids, calls, links and preferences
+ */
+
+/** @type {Device} */
 export const device = {
   alarm,
   browser,

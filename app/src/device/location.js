@@ -58,7 +58,7 @@ export const location = {
       foregroundService: {
         notificationTitle: title,
         notificationBody: body,
-        notificationColor: colors.navy,
+        notificationColor: colors.primary,
         killServiceOnDestroy: false,
       },
     });

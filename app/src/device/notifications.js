@@ -14,12 +14,18 @@ const URGENCIES = {
       vibrationPattern: [0, 800, 300, 800, 300, 800],
     },
   },
-  notice: {
+  reminder: {
     channelId: 'notice-1',
     content: { sound: 'default', interruptionLevel: 'timeSensitive' },
     channel: { importance: Notifications.AndroidImportance.HIGH, vibrationPattern: [0, 400] },
   },
 };
+
+// The system would otherwise report the same tap again at the next start.
+function takeLink(response) {
+  Notifications.clearLastNotificationResponse();
+  return response.notification.request.content.data.link;
+}
 
 export const notifications = {
   /** `channelNames` has a name for each urgency. */
@@ -38,12 +44,12 @@ export const notifications = {
   ask: () => Notifications.requestPermissionsAsync(),
 
   /** Shows it now, or `at` that time on the phone's clock. It replaces any with the same id. */
-  show({ id, title, body, urgency, opens, at }) {
+  show({ id, title, body, urgency, link, at }) {
     const { channelId, content } = URGENCIES[urgency];
     const when = at && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at };
     return Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { ...content, title, body, data: { opens } },
+      content: { ...content, title, body, data: { link } },
       trigger: { channelId, ...when },
     });
   },
@@ -58,15 +64,17 @@ export const notifications = {
     await Notifications.dismissAllNotificationsAsync();
   },
 
-  /** Calls back with what a tapped notification `opens`, also if that tap started the app. */
-  watchTaps(onTap) {
-    function handle(response) {
-      Notifications.clearLastNotificationResponse();
-      onTap(response.notification.request.content.data.opens);
-    }
-    const launchedBy = Notifications.getLastNotificationResponse();
-    if (launchedBy) handle(launchedBy);
-    const subscription = Notifications.addNotificationResponseReceivedListener(handle);
+  /** The link of the notification whose tap started the app, if one did. */
+  launchLink() {
+    const response = Notifications.getLastNotificationResponse();
+    return response ? takeLink(response) : undefined;
+  },
+
+  /** Calls back with the link of each notification that is tapped. */
+  watchTaps(onLink) {
+    const subscription = Notifications.addNotificationResponseReceivedListener((response) =>
+      onLink(takeLink(response)),
+    );
     return () => subscription.remove();
   },
 };

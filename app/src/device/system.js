@@ -38,9 +38,10 @@ export const system = {
     };
   },
 
-  /** Calls back with each link that opens the app, the one that started it included. */
+  /** The link that started the app, or null. */
+  launchLink: () => Linking.getInitialURL(),
+
   watchLinks(onLink) {
-    Linking.getInitialURL().then((url) => url && onLink(url));
     const subscription = Linking.addEventListener('url', ({ url }) => onLink(url));
     return () => subscription.remove();
   },

@@ -1,36 +1,31 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useServices } from './useServices';
-
-const LOOK_AGAIN_AFTER = 1500;
+import { usePaymentCall } from '../queries/payments';
+import { useServices } from '../stores/services';
+import { useRequestId } from './useRequestId';
 
 /** Pays for an order, and follows a payment that is `pending` until it is settled. */
 export function useCheckout({ onBooked, onRefused }) {
-  const { api, device, serverData } = useServices();
+  const { api, device, timeouts } = useServices();
   // Kept until the server has said no, so that sending again can never charge twice.
-  const [requestId, setRequestId] = useState(device.system.newId);
+  const [requestId, renewRequestId] = useRequestId();
   const [pending, setPending] = useState(null);
 
   const {
     mutate: ask,
     isPending: isAsking,
     error,
-  } = useMutation({
-    mutationFn: (call) => call(),
-    onSuccess(answer) {
-      setPending(answer.status === 'pending' ? answer : null);
-      if (answer.status === 'pending') return;
-      device.haptics.success();
-      serverData.keepBooking(answer);
-      onBooked(answer);
-    },
-    onError(failure) {
-      if (!failure.isRefusal) return;
-      setRequestId(device.system.newId());
+  } = usePaymentCall({
+    onPending: setPending,
+    onBooked(booking) {
       setPending(null);
-      serverData.refetch('map', 'slots', 'profile');
-      onRefused(failure);
+      device.haptics.success();
+      onBooked(booking);
+    },
+    onRefused(refusal) {
+      renewRequestId();
+      setPending(null);
+      onRefused(refusal);
     },
   });
 
@@ -42,9 +37,9 @@ export function useCheckout({ onBooked, onRefused }) {
   useEffect(() => {
     if (!pending || isAsking) return undefined;
     const look = () => api.checkout.payment(pending.paymentId);
-    const timer = setInterval(() => ask(look), LOOK_AGAIN_AFTER);
+    const timer = setInterval(() => ask(look), timeouts.paymentPollMs);
     return () => clearInterval(timer);
-  }, [api, ask, pending, isAsking]);
+  }, [api, ask, pending, isAsking, timeouts]);
 
   // Left behind, the hidden hold would keep this renter from booking again until it expires.
   const abandonIfPending = useEffectEvent(() => {

@@ -2,8 +2,8 @@ import { isUsablePosition, metresBetween } from '@paddlehatch/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { usePermissions } from './usePermissions';
-import { useServices } from './useServices';
+import { usePermissions } from '../queries/device';
+import { useServices } from '../stores/services';
 
 /** Metres to the place while this screen is showing, or null. It never asks for permission. */
 export function useDistanceTo({ lat, lon }) {

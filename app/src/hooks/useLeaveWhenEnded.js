@@ -2,8 +2,8 @@ import { hasEnded } from '@paddlehatch/rules';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { overBookings } from '../navigation/destinations';
-import { useServices } from './useServices';
+import { useServices } from '../stores/services';
+import { overBookings } from '../utils/routes';
 
 /** Moves on to Booking Detail when the booking ends, whoever ended it. */
 export function useLeaveWhenEnded(booking) {

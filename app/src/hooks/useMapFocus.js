@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useServices } from '../stores/services';
 import { freshPosition } from '../tracking/freshPosition';
 import { nearestLocker, regionAround } from '../utils/mapPins';
-import { useServices } from './useServices';
 
 /** The region to show: the whole fleet at first, then the nearest locker if we may know it. */
 export function useMapFocus(lockers, canLocate) {

@@ -1,15 +1,10 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 
-import { useServices } from './useServices';
+import { useServices } from '../stores/services';
 
-/** Gives the same id while the same thing is sent again, and a new one once it was edited. */
+/** Returns `[requestId, renew]`. The server acts once on whatever is sent under one id. */
 export function useRequestId() {
-  const { device } = useServices();
-  const last = useRef({});
-
-  return function requestIdFor(content) {
-    const text = JSON.stringify(content);
-    if (last.current.text !== text) last.current = { text, id: device.system.newId() };
-    return last.current.id;
-  };
+  const { newId } = useServices().device.system;
+  const [requestId, setRequestId] = useState(newId);
+  return [requestId, () => setRequestId(newId())];
 }

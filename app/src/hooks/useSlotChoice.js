@@ -1,25 +1,17 @@
-import { SECOND } from '@paddlehatch/rules';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useServices } from './useServices';
+import { useSlots } from '../queries/lockers';
 
 /**
  * A locker's free slots and the one that is chosen. That is "Start now", or the day's first,
  * until the renter picks one. A pick that stops being free is never swapped for another.
  */
 export function useSlotChoice(locker) {
-  const { api } = useServices();
   const [hours, setHours] = useState(1);
   const [pickedDate, setPickedDate] = useState(null);
   const [pickedKey, setPickedKey] = useState(null);
 
-  const query = useQuery({
-    queryKey: ['slots', locker.beachId, locker.id, hours],
-    queryFn: () => api.checkout.slots(locker.id, hours),
-    placeholderData: (previous) => previous,
-    refetchInterval: 30 * SECOND,
-  });
+  const query = useSlots(locker, hours);
 
   const days = (query.data?.days ?? []).map(({ date, slots }, index) => {
     const startNow = index === 0 && query.data.startNow;

@@ -2,11 +2,12 @@ import { isUsablePosition, presenceRefusal, refusalText, SECOND } from '@paddleh
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnlockDoor } from '../queries/bookings';
+import { readPermissions, useAskForPermissions } from '../queries/device';
+import { useServices } from '../stores/services';
 import { freshPosition } from '../tracking/freshPosition';
-import { askForPermissions, readPermissions } from './usePermissions';
-import { useServices } from './useServices';
 
-const TIME_TO_ARRIVE = 15 * SECOND;
+const TIME_TO_ARRIVE_MS = 15 * SECOND;
 
 /**
  * The way from a tap to a released lock. `purpose` is the call to make: checkIn, reopen or
@@ -15,7 +16,9 @@ const TIME_TO_ARRIVE = 15 * SECOND;
  */
 export function useUnlock({ booking, purpose, request }) {
   const services = useServices();
-  const { device, api, clock, serverData } = services;
+  const { device, clock } = services;
+  const unlockDoor = useUnlockDoor(booking.id, purpose);
+  const askForPermissions = useAskForPermissions();
   const { t } = useTranslation();
   const [step, setStep] = useState({ name: 'locating' });
   const hasLeft = useRef(false);
@@ -30,7 +33,7 @@ export function useUnlock({ booking, purpose, request }) {
 
   async function askPermissions() {
     setStep({ name: 'locating' });
-    await askForPermissions(services);
+    await askForPermissions();
     await locate();
   }
 
@@ -56,7 +59,7 @@ export function useUnlock({ booking, purpose, request }) {
 
   function passScanner(lockerCode) {
     const { position } = step;
-    const hasAged = position && !isUsablePosition(position, clock.now() + TIME_TO_ARRIVE);
+    const hasAged = position && !isUsablePosition(position, clock.now() + TIME_TO_ARRIVE_MS);
     return hasAged ? locate({ lockerCode }) : unlock(position, { lockerCode });
   }
 
@@ -65,12 +68,10 @@ export function useUnlock({ booking, purpose, request }) {
     if (hasLeft.current) return;
     setStep({ name: 'unlocking' });
     try {
-      const body = { ...request, ...scan, position };
-      serverData.keepBooking(await api.bookings[purpose](booking.id, body));
+      await unlockDoor.mutateAsync({ ...request, ...scan, position });
       setStep({ name: 'opened' });
     } catch (error) {
       device.haptics.warning();
-      serverData.refetch('bookings');
       setStep({ name: 'failed', error, scan });
     }
   }

@@ -1,24 +1,111 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 
-import { useSession } from '../hooks/useServices';
+import { useSessionSync } from '../hooks/useSessionSync';
+import { useReducedMotion } from '../queries/device';
+import { useProfile } from '../queries/profile';
 import { CodeScreen } from '../screens/account/CodeScreen';
+import { DeleteDataScreen } from '../screens/account/DeleteDataScreen';
+import { EditProfileScreen } from '../screens/account/EditProfileScreen';
 import { EmailScreen } from '../screens/account/EmailScreen';
+import { PaymentsScreen } from '../screens/account/PaymentsScreen';
+import { RegistrationScreen } from '../screens/account/RegistrationScreen';
+import { TermsScreen } from '../screens/account/TermsScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
-import { SignedInNavigator } from './SignedInNavigator';
-import { Stack, useStackOptions } from './stack';
+import { BookingDetailScreen } from '../screens/bookings/BookingDetailScreen';
+import { ReportScreen } from '../screens/bookings/ReportScreen';
+import { BookingConfirmScreen } from '../screens/checkout/BookingConfirmScreen';
+import { LockerDetailScreen } from '../screens/checkout/LockerDetailScreen';
+import { AlertsScreen } from '../screens/operator/AlertsScreen';
+import { BeachFormScreen } from '../screens/operator/BeachFormScreen';
+import { BeachScreen } from '../screens/operator/BeachScreen';
+import { LockerFormScreen } from '../screens/operator/LockerFormScreen';
+import { LockerScreen } from '../screens/operator/LockerScreen';
+import { RentalScreen } from '../screens/operator/RentalScreen';
+import { RentalSearchScreen } from '../screens/operator/RentalSearchScreen';
+import { BriefingScreen } from '../screens/rental/BriefingScreen';
+import { CollectScreen } from '../screens/rental/CollectScreen';
+import { DoorScreen } from '../screens/rental/DoorScreen';
+import { OnWaterScreen } from '../screens/rental/OnWaterScreen';
+import { ReturnDoorScreen } from '../screens/rental/ReturnDoorScreen';
+import { ReturnScreen } from '../screens/rental/ReturnScreen';
+import { UnlockScreen } from '../screens/unlock/UnlockScreen';
+import { useRental, useServices, useSession } from '../stores/services';
+import { overBookings } from '../utils/routes';
+import { createLinking } from './linking';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
 
 export function RootNavigator() {
+  const services = useServices();
+  const [linking] = useState(() => createLinking(services));
   const isSignedIn = useSession((session) => session.status === 'signedIn');
-  const options = useStackOptions();
-  if (isSignedIn) return <SignedInNavigator />;
+  const isRegistered = Boolean(useProfile().data?.registered);
+  const isAfloat = useRental((rental) => Boolean(rental.booking));
+  const animation = useReducedMotion() ? 'none' : 'default';
 
   return (
-    <NavigationContainer>
-      <Stack.Navigator screenOptions={options}>
-        <Stack.Screen name="Welcome" component={WelcomeScreen} />
-        <Stack.Screen name="Email" component={EmailScreen} />
-        <Stack.Screen name="Code" component={CodeScreen} />
+    <NavigationContainer
+      linking={linking}
+      initialState={isAfloat ? overBookings('OnWater') : undefined}>
+      {isSignedIn && <SessionSync />}
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        // Keeps a link that arrives before sign-in until its screen exists.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+        {!isSignedIn && (
+          <Stack.Group>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="Email" component={EmailScreen} />
+            <Stack.Screen name="Code" component={CodeScreen} />
+          </Stack.Group>
+        )}
+
+        {isSignedIn && !isRegistered && (
+          <Stack.Group>
+            <Stack.Screen name="Registration" component={RegistrationScreen} />
+            <Stack.Screen name="RegistrationTerms" component={TermsScreen} />
+          </Stack.Group>
+        )}
+
+        {isSignedIn && isRegistered && (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="LockerDetail" component={LockerDetailScreen} />
+            <Stack.Screen name="BookingConfirm" component={BookingConfirmScreen} />
+            <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} />
+
+            <Stack.Screen name="Unlock" component={UnlockScreen} />
+            <Stack.Screen name="Collect" component={CollectScreen} />
+            <Stack.Screen name="Door" component={DoorScreen} />
+            <Stack.Screen name="Briefing" component={BriefingScreen} />
+            <Stack.Screen name="OnWater" component={OnWaterScreen} />
+            <Stack.Screen name="Return" component={ReturnScreen} />
+            <Stack.Screen name="ReturnDoor" component={ReturnDoorScreen} />
+
+            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            <Stack.Screen name="Terms" component={TermsScreen} />
+            <Stack.Screen name="Payments" component={PaymentsScreen} />
+            <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+
+            <Stack.Screen name="Alerts" component={AlertsScreen} />
+            <Stack.Screen name="RentalSearch" component={RentalSearchScreen} />
+            <Stack.Screen name="Rental" component={RentalScreen} />
+            <Stack.Screen name="Beach" component={BeachScreen} />
+            <Stack.Screen name="BeachForm" component={BeachFormScreen} />
+            <Stack.Screen name="Locker" component={LockerScreen} />
+            <Stack.Screen name="LockerForm" component={LockerFormScreen} />
+          </Stack.Group>
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );
+}
+
+function SessionSync() {
+  useSessionSync();
+  return null;
 }

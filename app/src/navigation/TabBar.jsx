@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CurrentBookingBar } from '../components/bookings/CurrentBookingBar';
-import { Copy } from '../components/Copy';
-import { Icon } from '../components/Icon';
-import { Tap } from '../components/Tap';
+import { Icon } from '../components/ui/Icon';
+import { Touchable } from '../components/ui/Touchable';
+import { Typography } from '../components/ui/Typography';
 import { colors, radius, size, space } from '../theme';
 
 const ICONS = {
@@ -34,19 +34,19 @@ export function TabBar({ state, navigation, insets }) {
       <View role="tablist" style={styles.bar}>
         {state.routes.map(({ key, name }, index) => {
           const isSelected = index === state.index;
-          const color = isSelected ? colors.orange : colors.mist;
+          const color = isSelected ? colors.accent : colors.textOnPrimaryMuted;
           return (
-            <Tap
+            <Touchable
               key={key}
               role="tab"
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}>
               <Icon name={ICONS[name]} size={24} color={color} />
-              <Copy variant="tab" color={color}>
+              <Typography variant="tab" color={color}>
                 {t(`tabs.${name}`)}
-              </Copy>
-            </Tap>
+              </Typography>
+            </Touchable>
           );
         })}
       </View>
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     height: size.tabBar,
     paddingHorizontal: space.xs,
     borderRadius: radius.hero,
-    backgroundColor: colors.navy,
+    backgroundColor: colors.primary,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { useSession } from '../hooks/useServices';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { BookingListScreen } from '../screens/bookings/BookingListScreen';
-import { MapScreen } from '../screens/checkout/MapScreen';
+import { MapScreen } from '../screens/map/MapScreen';
 import { OperatorScreen } from '../screens/operator/OperatorScreen';
+import { useSession } from '../stores/services';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();

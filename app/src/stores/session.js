@@ -1,11 +1,12 @@
 import { DAY, SECOND } from '@paddlehatch/rules';
+import { isBefore } from 'date-fns/isBefore';
 import { jwtDecode } from 'jwt-decode';
 import { createStore } from 'zustand/vanilla';
 
 // Tokens last 30 days. Renewing this early means that none can end during a booking.
-const RENEW_WITH_LEFT = 29 * DAY;
+const RENEW_WITH_LEFT_MS = 29 * DAY;
 
-export function createSession({ device, api, tokens, clock, tracker, serverData }) {
+export function createSession({ device, api, tokens, clock, tracker, queryCache }) {
   const store = createStore(() => ({ status: 'starting', token: null, claims: null }));
   const trackedBooking = () => tracker.store.getState().booking;
 
@@ -18,7 +19,7 @@ export function createSession({ device, api, tokens, clock, tracker, serverData 
     // A secret that the phone can no longer decrypt is as good as none.
     const [token] = await Promise.all([
       tokens.read().catch(() => null),
-      serverData.restore(),
+      queryCache.restore(),
       tracker.ready,
     ]);
     if (token) hold(token);
@@ -28,7 +29,7 @@ export function createSession({ device, api, tokens, clock, tracker, serverData 
   async function signIn(email, code) {
     const { token } = await api.account.redeemCode(email, code);
     if (trackedBooking()?.userId !== jwtDecode(token).sub) await tracker.forget();
-    await serverData.clear();
+    await queryCache.clear();
     await tokens.write(token);
     hold(token);
   }
@@ -37,7 +38,7 @@ export function createSession({ device, api, tokens, clock, tracker, serverData 
   async function renewIfDue(role) {
     const { claims, token: old } = store.getState();
     if (!claims) return;
-    if (claims.role === role && claims.exp * SECOND - clock.now() > RENEW_WITH_LEFT) return;
+    if (claims.role === role && claims.exp * SECOND - clock.now() > RENEW_WITH_LEFT_MS) return;
 
     const renewal = await api.account.renewToken().catch(() => null);
     if (!renewal || store.getState().token !== old) return;
@@ -49,8 +50,8 @@ export function createSession({ device, api, tokens, clock, tracker, serverData 
   async function lapse() {
     await tokens.clear();
     store.setState({ status: 'signedOut', token: null, claims: null });
-    await serverData.clear();
-    const isTimeRunning = clock.now() < Date.parse(trackedBooking()?.endAt);
+    await queryCache.clear();
+    const isTimeRunning = isBefore(clock.now(), trackedBooking()?.endAt);
     if (!isTimeRunning) await tracker.forget();
   }
 

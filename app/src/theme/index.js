@@ -1,41 +1,51 @@
 export const colors = {
-  page: '#F4F7FB',
-  white: '#FFFFFF',
-  edge: '#D9E2EC',
-  chipEdge: '#BCC9D8',
-  inputEdge: '#7C8BA0',
-  ink: '#1E293B',
-  muted: '#5F6F85',
-  navy: '#173B6C',
-  navyRaised: '#30507C',
-  navyDeep: '#0F2A50',
-  mist: '#C9D7EC',
-  orange: '#F28C28',
-  orangeText: '#A84F00',
-  red: '#C03535',
-  alarm: '#A62B2B',
-  green: '#146948',
+  background: '#F4F7FB',
+  surface: '#FFFFFF',
+  border: '#D9E2EC',
+  borderStrong: '#BCC9D8',
+  inputBorder: '#7C8BA0',
+  text: '#1E293B',
+  textMuted: '#5F6F85',
+  primary: '#173B6C',
+  primaryRaised: '#30507C',
+  primaryDark: '#0F2A50',
+  textOnPrimary: '#FFFFFF',
+  textOnPrimaryMuted: '#C9D7EC',
+  overlayOnPrimary: 'rgba(255, 255, 255, 0.14)',
+  accent: '#F28C28',
+  accentText: '#A84F00',
+  danger: '#C03535',
+  emergency: '#A62B2B',
+  success: '#146948',
+  backdrop: 'rgba(15, 42, 80, 0.55)',
+  transparent: 'transparent',
+};
+
+/** The paints of the drawings, which have no role. */
+export const artColors = {
+  white: colors.surface,
+  mist: colors.textOnPrimaryMuted,
+  navy: colors.primary,
+  navyDeep: colors.primaryDark,
+  orange: colors.accent,
   sea: '#2A5793',
   shallows: '#4A7BBE',
   sand: '#FFF0DD',
-  veil: 'rgba(255, 255, 255, 0.14)',
-  scrim: 'rgba(15, 42, 80, 0.55)',
-  clear: 'transparent',
 };
 
 export const tones = {
-  navy: { tint: '#E6EEFA', edge: '#C9D7EC', text: colors.navy },
-  green: { tint: '#E7F7EF', edge: '#B5E2CB', text: colors.green },
-  gold: { tint: '#FFF8E5', edge: '#EEDA9A', text: '#7A6118' },
-  red: { tint: '#FDECEC', edge: '#F2B9B9', text: '#A03333' },
-  grey: { tint: '#EDF1F6', edge: colors.edge, text: '#526176' },
+  info: { tint: '#E6EEFA', edge: '#C9D7EC', text: colors.primary },
+  success: { tint: '#E7F7EF', edge: '#B5E2CB', text: colors.success },
+  warning: { tint: '#FFF8E5', edge: '#EEDA9A', text: '#7A6118' },
+  danger: { tint: '#FDECEC', edge: '#F2B9B9', text: '#A03333' },
+  neutral: { tint: '#EDF1F6', edge: colors.border, text: '#526176' },
 };
 
 /** A flag is always an icon and a word as well as a colour. */
 export const flagLooks = {
-  green: { icon: 'flag', tone: 'green', fill: colors.green },
-  yellow: { icon: 'flag-minus', tone: 'gold', fill: tones.gold.text },
-  red: { icon: 'flag-remove', tone: 'red', fill: colors.red },
+  green: { icon: 'flag', tone: 'success', fill: colors.success },
+  yellow: { icon: 'flag-minus', tone: 'warning', fill: tones.warning.text },
+  red: { icon: 'flag-remove', tone: 'danger', fill: colors.danger },
 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, side: 24, xxl: 32 };

@@ -2,8 +2,8 @@ import { isUsablePosition, SECOND } from '@paddlehatch/rules';
 
 import { toPosition } from './positionQueue';
 
-const GIVE_UP_AFTER = 10 * SECOND;
-const FRESH_WITHIN = 5 * SECOND;
+const FIX_TIMEOUT_MS = 10 * SECOND;
+const FRESH_WITHIN_MS = 5 * SECOND;
 
 /**
  * Where the phone is now, or null if it cannot tell in time. Phones first offer a fix that they
@@ -13,12 +13,12 @@ export async function freshPosition({ device, clock }) {
   const askedAt = device.system.now();
   let settle;
   const found = new Promise((resolve) => (settle = resolve));
-  const timer = setTimeout(settle, GIVE_UP_AFTER, null);
+  const timer = setTimeout(settle, FIX_TIMEOUT_MS, null);
 
   const watching = device.location
     .watch((fix) => {
       const position = toPosition({ ...fix, at: clock.fromPhone(fix.at) });
-      const isFresh = fix.at >= askedAt - FRESH_WITHIN;
+      const isFresh = fix.at >= askedAt - FRESH_WITHIN_MS;
       if (isFresh && isUsablePosition(position, clock.now())) settle(position);
     })
     .catch(() => settle(null));

@@ -8,7 +8,7 @@ export function toPosition({ lat, lon, accuracyM, at }) {
 
 /** Positions wait here, through restarts, until the server has them. */
 export function createPositionQueue({ storage, api, onReply }) {
-  const queue = createSavedState(storage, 'positions', { waiting: [] });
+  const queue = createSavedState({ storage, key: 'positions', initial: { waiting: [] } });
   let uploading = null;
 
   async function sendBatch() {

@@ -1,8 +1,10 @@
 import { compassPointTo, MINUTE, SECOND } from '@paddlehatch/rules';
 
+import { links } from '../utils/routes';
+
 const REMINDERS = { endingSoon: -15 * MINUTE, overdue: 15 * MINUTE };
-const REMINDER_LEAD = 45 * SECOND;
-const SILENCE_ALLOWED = 3 * MINUTE;
+const REMINDER_LEAD_MS = 45 * SECOND;
+const SILENCE_ALLOWED_MS = 3 * MINUTE;
 const IDS = ['warning', 'alarm', 'recall', 'comeIn', 'stopped', ...Object.keys(REMINDERS)];
 
 const remindersFor = (endAt) =>
@@ -15,10 +17,10 @@ export function createRentalAlerts({ device, clock, t }) {
   // Sound, vibration and notification each go ahead whether or not the others can.
   const all = (...attempts) => Promise.allSettled(attempts);
 
-  function notify(id, { values = {}, urgency = 'notice', at, opens = { screen: 'OnWater' } } = {}) {
+  function notify(id, { values = {}, urgency = 'reminder', at, link = links.rental() } = {}) {
     const title = t(`notifications.${id}.title`);
     const body = t(`notifications.${id}.body`, values);
-    return notifications.show({ id, title, body, urgency, opens, at: at && clock.toPhone(at) });
+    return notifications.show({ id, title, body, urgency, link, at: at && clock.toPhone(at) });
   }
 
   async function replace(id, notification) {
@@ -46,26 +48,25 @@ export function createRentalAlerts({ device, clock, t }) {
     },
 
     remindOfEnd({ endAt }) {
-      const ahead = remindersFor(endAt).filter(({ at }) => at - REMINDER_LEAD > clock.now());
+      const ahead = remindersFor(endAt).filter(({ at }) => at - REMINDER_LEAD_MS > clock.now());
       return all(...ahead.map(({ id, at }) => notify(id, { values: { endAt }, at })));
     },
 
     /** Android may hold a scheduled reminder back, so a fix just before its time shows it itself. */
     remindIfDue({ endAt }, { lastFixAt, fixAt }) {
       const isJustAhead = (at) =>
-        lastFixAt < at - REMINDER_LEAD && at - REMINDER_LEAD <= fixAt && fixAt < at;
+        lastFixAt < at - REMINDER_LEAD_MS && at - REMINDER_LEAD_MS <= fixAt && fixAt < at;
       const due = remindersFor(endAt).filter(({ at }) => isJustAhead(at));
       return all(...due.map(({ id }) => replace(id, { values: { endAt } })));
     },
 
     /** The system shows this unless another fix comes in time, even if the app is dead by then. */
-    expectNextFix(isGuarded) {
-      const urgency = isGuarded ? 'alarm' : 'notice';
-      return all(replace('stopped', { urgency, at: clock.now() + SILENCE_ALLOWED }));
+    expectNextFix(hasBackgroundTracking) {
+      const urgency = hasBackgroundTracking ? 'alarm' : 'reminder';
+      return all(replace('stopped', { urgency, at: clock.now() + SILENCE_ALLOWED_MS }));
     },
 
-    ended: (bookingId) =>
-      all(notify('ended', { opens: { screen: 'BookingDetail', params: { bookingId } } })),
+    ended: (bookingId) => all(notify('ended', { link: links.booking(bookingId) })),
 
     withdraw() {
       device.alarm.silence();

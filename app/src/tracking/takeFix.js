@@ -1,22 +1,22 @@
 import { advanceRange, MINUTE, RANGE_AT_LOCKER, SECOND } from '@paddlehatch/rules';
 
 // iOS sends a fix every second. Android's come every 30 s, and sometimes a little early.
-const SAMPLE_EVERY = 28 * SECOND;
-const CLOCK_TOLERANCE = 5 * SECOND;
+const SAMPLE_EVERY_MS = 28 * SECOND;
+const CLOCK_TOLERANCE_MS = 5 * SECOND;
 const TRAIL_LENGTH = 40;
 
 /** Moves the rental on by one fix and raises its alert. Resolves with whether it was queued. */
 export async function takeFix({ rental, alerts, queue, clock }, fix) {
-  const { booking, isGuarded } = rental.get();
+  const { booking, hasBackgroundTracking } = rental.get();
   // The system may begin with a fix that it remembers from the way to the beach.
-  if (fix.at < Date.parse(booking.checkedInAt) - CLOCK_TOLERANCE) return false;
+  if (fix.at < Date.parse(booking.checkedInAt) - CLOCK_TOLERANCE_MS) return false;
 
   const { range: before, trail } = tripSoFar(rental.get(), clock.now());
   const { maxDistanceM } = booking.beach;
   const { range, alert } = advanceRange(before, fix, { locker: booking.locker, maxDistanceM });
 
   const lastFixAt = trail.at(-1)?.at ?? 0;
-  const isSample = range.fix !== before.fix && (alert || fix.at - lastFixAt >= SAMPLE_EVERY);
+  const isSample = range.fix !== before.fix && (alert || fix.at - lastFixAt >= SAMPLE_EVERY_MS);
   if (!isSample) {
     await rental.change({ range, trail });
     return false;
@@ -30,7 +30,7 @@ export async function takeFix({ rental, alerts, queue, clock }, fix) {
       ...(alert === 'alarm' && { isHeadingBack: false }),
     }),
     queue.add(booking.id, fix),
-    alerts.expectNextFix(isGuarded),
+    alerts.expectNextFix(hasBackgroundTracking),
     alerts.remindIfDue(booking, { lastFixAt, fixAt: fix.at }),
   ]);
   return true;

@@ -1,52 +1,39 @@
-import { hasEnded, MINUTE, RANGE_AT_LOCKER } from '@paddlehatch/rules';
+import { hasEnded, isAtOrAfter, MINUTE } from '@paddlehatch/rules';
 
 import { createLocationFeed } from './locationFeed';
 import { createPositionQueue } from './positionQueue';
 import { createRecall } from './recall';
 import { createRentalAlerts } from './rentalAlerts';
-import { createSavedState } from './savedState';
+import { createSavedRental, NO_RENTAL } from './savedRental';
 import { takeFix } from './takeFix';
-
-const NO_RENTAL = {
-  booking: null,
-  range: RANGE_AT_LOCKER,
-  trail: [],
-  // Whether distance control works with the phone locked. Null until that is known.
-  isGuarded: null,
-  isHeadingBack: false,
-  announced: null,
-  recall: null,
-  reportedRecall: null,
-  endedId: null,
-};
 
 /** Watches over the active rental. It runs without React, from the background task too. */
 export function createTracker({ device, api, clock, t }) {
-  const rental = createSavedState(device.storage, 'rental', NO_RENTAL);
-  const queue = createPositionQueue({ storage: device.storage, api, onReply: hearUploadReply });
+  const rental = createSavedRental(device.storage);
+  const queue = createPositionQueue({ storage: device.storage, api, onReply: handleUploadReply });
   const alerts = createRentalAlerts({ device, clock, t });
   const feed = createLocationFeed({ device, t, onFix: (fix) => receiveFixes([fix]) });
   const recall = createRecall({ rental, alerts, api, clock });
   const ready = Promise.all([rental.loaded, queue.loaded, clock.loaded]);
-  let matching = ready;
+  let syncing = ready;
   let calledServerAt = 0;
 
   /** The one place where tracking and reminders are brought in line with the booking. */
-  function matchBooking() {
-    matching = matching.then(startOrStop).catch(console.warn);
-    return matching;
+  function syncTracking() {
+    syncing = syncing.then(startOrStop).catch(console.warn);
+    return syncing;
   }
 
   async function startOrStop() {
-    const { booking, isGuarded: wasGuarded } = rental.get();
+    const { booking, hasBackgroundTracking: hadBackgroundTracking } = rental.get();
     if (!booking) {
       await Promise.all([alerts.withdraw(), feed.stop()]);
       return;
     }
     await alerts.remindOfEnd(booking);
-    const isGuarded = await feed.start(wasGuarded);
-    if (wasGuarded === null) await alerts.expectNextFix(isGuarded);
-    await rental.change({ isGuarded });
+    const hasBackgroundTracking = await feed.start(hadBackgroundTracking);
+    if (hadBackgroundTracking === null) await alerts.expectNextFix(hasBackgroundTracking);
+    await rental.change({ hasBackgroundTracking });
   }
 
   /** Takes any of the renter's bookings, as often as the server sends one. */
@@ -61,16 +48,16 @@ export function createTracker({ device, api, clock, t }) {
 
     const beach = isTracked ? newerOf(tracked.beach, booking.beach) : booking.beach;
     await rental.change({ ...(!isTracked && NO_RENTAL), booking: { ...booking, beach } });
-    await Promise.all([recall.announce().then(recall.report), matchBooking()]);
+    await Promise.all([recall.announce().then(recall.report), syncTracking()]);
   }
 
   async function finish(bookingId) {
     await rental.change({ ...NO_RENTAL, endedId: bookingId });
-    await matchBooking();
+    await syncTracking();
     if (!device.screen.isOn()) await alerts.ended(bookingId);
   }
 
-  async function hearBeach(news) {
+  async function handleBeachUpdate(news) {
     await ready;
     const { booking } = rental.get();
     if (booking?.beach.id !== news.id) return;
@@ -79,18 +66,18 @@ export function createTracker({ device, api, clock, t }) {
     await recall.report();
   }
 
-  async function hearUploadReply(bookingId, reply) {
+  async function handleUploadReply(bookingId, reply) {
     const { booking } = rental.get();
     if (booking?.id !== bookingId) return;
     if (hasEnded(reply)) return finish(bookingId);
     const { flag, flagSince, flagUpdatedAt, maxDistanceM } = reply;
-    await hearBeach({ ...booking.beach, flag, flagSince, flagUpdatedAt, maxDistanceM });
+    await handleBeachUpdate({ ...booking.beach, flag, flagSince, flagUpdatedAt, maxDistanceM });
   }
 
   /** Alerts first and uploads second, so that no alarm waits for the network. */
   async function receiveFixes(fixes) {
     await ready;
-    if (!rental.get().booking) return matchBooking();
+    if (!rental.get().booking) return syncTracking();
 
     const corrected = fixes.map((fix) => ({ ...fix, at: clock.fromPhone(fix.at) }));
     const kept = await Promise.all(
@@ -101,7 +88,7 @@ export function createTracker({ device, api, clock, t }) {
     calledServerAt = clock.now();
 
     // Location may have been switched back on without the app leaving the screen.
-    if (!rental.get().isGuarded) await matchBooking();
+    if (!rental.get().hasBackgroundTracking) await syncTracking();
     await recall.announce();
     await (isSampled ? queue.upload() : askForNews());
   }
@@ -110,7 +97,7 @@ export function createTracker({ device, api, clock, t }) {
   async function askForNews() {
     const id = rental.get().booking?.id;
     const reply = id && (await api.bookings.sendPositions(id, []).catch(() => null));
-    if (reply) await hearUploadReply(id, reply);
+    if (reply) await handleUploadReply(id, reply);
   }
 
   async function headBack() {
@@ -123,16 +110,16 @@ export function createTracker({ device, api, clock, t }) {
   async function forget() {
     await ready;
     await Promise.all([rental.change(NO_RENTAL), queue.clear()]);
-    await matchBooking();
+    await syncTracking();
   }
 
   return {
     store: rental.store,
     ready,
     follow,
-    hearBeach,
+    handleBeachUpdate,
     receiveFixes,
-    matchBooking,
+    syncTracking,
     catchUp: () => queue.upload().then(recall.report),
     headBack,
     forget,
@@ -141,5 +128,5 @@ export function createTracker({ device, api, clock, t }) {
 
 /** Live events, replies and refetches race each other, and an old green must not undo a red. */
 function newerOf(known, heard) {
-  return Date.parse(heard.flagUpdatedAt) >= Date.parse(known.flagUpdatedAt) ? heard : known;
+  return isAtOrAfter(heard.flagUpdatedAt, known.flagUpdatedAt) ? heard : known;
 }

@@ -1,5 +1,7 @@
 import { calendarDateOf, DAY, inOffsetOf, isoWithOffset, MINUTE } from '@paddlehatch/rules';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { parseISO } from 'date-fns/parseISO';
 
 /** "72 min", "2 h 5 min" or "3 days", rounded up so that it never says 0 while time is left. */
 export function spanText(t, from, to) {
@@ -12,7 +14,7 @@ export function spanText(t, from, to) {
 
 function daysFromToday(iso, now) {
   const today = calendarDateOf(inOffsetOf(iso, now));
-  return (Date.parse(calendarDateOf(iso)) - Date.parse(today)) / DAY;
+  return differenceInCalendarDays(parseISO(calendarDateOf(iso)), parseISO(today));
 }
 
 /** "Today 11:00–13:00", where today is the beach's. */
@@ -44,11 +46,11 @@ export function windText(t, { windKn, gustsKn }) {
 }
 
 /** Joins what there is with a middle dot. */
-export function dotted(...parts) {
+export function joinWithDots(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
 /** A failed call's message is written for people. Any other error's is not. */
-export function failureText(t, error) {
+export function errorText(t, error) {
   return 'isRefusal' in error ? error.message : t('common.wentWrong');
 }

@@ -7,7 +7,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { startMobileLink } from '../../../dev/standIns/mobileLink';
 import { pointFrom } from '../../../dev/standIns/pointFrom';
-import { createTokenKeeper } from '../../src/api/tokenKeeper';
+import { createTokenStorage } from '../../src/api/tokenStorage';
 import { DEFAULT_TIMEOUTS } from '../../src/config/timeouts';
 import { startApp } from '../../src/startApp';
 import { expectText, tap } from './gestures';
@@ -25,7 +25,7 @@ export function freshApp(world = freshWorld()) {
     },
 
     async launchAs({ token }) {
-      await createTokenKeeper(app.phone.device).write(token);
+      await createTokenStorage(app.phone.device).write(token);
       app.launch();
     },
 

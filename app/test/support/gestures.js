@@ -8,11 +8,16 @@ async function press(role, name) {
 export const tap = (name) => press('button', name);
 export const tick = (name) => press('checkbox', name);
 export const choose = (name) => press('radio', name);
-export const toggle = (name) => press('switch', name);
+
 export const goTo = (name) => press('tab', name);
 
 export function findButton(name, state) {
   return screen.findByRole('button', { name, ...state });
+}
+
+export async function toggle(name) {
+  const control = await screen.findByRole('switch', { name });
+  fireEvent(control, 'valueChange', !control.props.value);
 }
 
 export async function type(label, typed) {

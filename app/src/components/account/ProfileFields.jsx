@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../Card';
-import { Field } from '../Field';
-import { PartyFields } from '../PartyFields';
+import { PartyFields } from '../party/PartyFields';
+import { Card } from '../ui/Card';
+import { Field } from '../ui/Field';
 
 export function ProfileFields({ form }) {
   const { t } = useTranslation();

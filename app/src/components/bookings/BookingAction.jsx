@@ -2,17 +2,17 @@ import { canFetchBelongings, flagRefusal, refusalText, windowRefusal } from '@pa
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useTimed } from '../../hooks/useTimed';
-import { Button } from '../Button';
-import { GuardedButton } from '../GuardedButton';
+import { useClockValue } from '../../hooks/useClockValue';
+import { Button } from '../ui/Button';
+import { GuardedButton } from '../ui/GuardedButton';
 
 /** The main action of Booking Detail. */
 export function BookingAction({ booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canFetch = useTimed((now) => canFetchBelongings(booking, now));
+  const canFetch = useClockValue((now) => canFetchBelongings(booking, now));
   // Neither distance nor the locker's state disables the button: a tap checks those afresh.
-  const obstacle = useTimed((now) => {
+  const obstacle = useClockValue((now) => {
     const refusal = windowRefusal(booking, now) ?? flagRefusal(booking.beach);
     return refusal && refusalText(t, refusal);
   });

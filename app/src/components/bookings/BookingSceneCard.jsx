@@ -1,14 +1,15 @@
 import { checkInWindow, placeText } from '@paddlehatch/rules';
+import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTimed } from '../../hooks/useTimed';
-import { dotted, partyText, slotText, spanText } from '../../utils/texts';
-import { SceneCard } from '../SceneCard';
+import { useClockValue } from '../../hooks/useClockValue';
+import { joinWithDots, partyText, slotText, spanText } from '../../utils/texts';
+import { SceneCard } from '../ui/SceneCard';
 
 function headline(t, booking, now) {
   const countdown = (name, until) =>
-    now < Date.parse(until) &&
+    isBefore(now, until) &&
     t(`booking.headline.${name}`, { span: spanText(t, now, Date.parse(until)) });
 
   if (booking.state === 'reserved') {
@@ -25,15 +26,15 @@ function headline(t, booking, now) {
 
 export function BookingSceneCard({ booking }) {
   const { t } = useTranslation();
-  const title = useTimed((now) => headline(t, booking, now));
-  const slot = useTimed((now) => slotText(t, booking, now));
+  const title = useClockValue((now) => headline(t, booking, now));
+  const slot = useClockValue((now) => slotText(t, booking, now));
   useAnnouncement(booking.closedAt && title);
 
   return (
     <SceneCard
       eyebrow={placeText(booking)}
       title={title}
-      detail={dotted(t(`bookingStates.${booking.state}`), slot, partyText(t, booking))}
+      detail={joinWithDots(t(`bookingStates.${booking.state}`), slot, partyText(t, booking))}
       door={booking.closedAt ? 'shut' : 'open'}
     />
   );

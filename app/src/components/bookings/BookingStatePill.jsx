@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Pill } from '../Pill';
+import { Pill } from '../ui/Pill';
 
 const LOOKS = {
-  reserved: { icon: 'calendar-check', tone: 'navy' },
-  active: { icon: 'waves', tone: 'green' },
-  returned: { icon: 'check', tone: 'grey' },
-  cancelled: { icon: 'close', tone: 'grey' },
-  refunded_cancel: { icon: 'cash-refund', tone: 'grey' },
-  no_show: { icon: 'clock-remove-outline', tone: 'gold' },
+  reserved: { icon: 'calendar-check', tone: 'info' },
+  active: { icon: 'waves', tone: 'success' },
+  returned: { icon: 'check', tone: 'neutral' },
+  cancelled: { icon: 'close', tone: 'neutral' },
+  refunded_cancel: { icon: 'cash-refund', tone: 'neutral' },
+  no_show: { icon: 'clock-remove-outline', tone: 'warning' },
 };
 
 export function BookingStatePill({ state }) {

@@ -2,18 +2,18 @@ import { cancelGround, refundableCents } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBookingChange } from '../../hooks/useBookings';
-import { useTimed } from '../../hooks/useTimed';
-import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
-import { FactRow } from '../FactRow';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useCancelForRefund } from '../../queries/bookings';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ListItem } from '../ui/ListItem';
 
 /** There only while the booking can be cancelled. It shows the amount and the rule first. */
 export function CancelButton({ booking }) {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
-  const ground = useTimed((now) => cancelGround(booking, now));
-  const cancel = useBookingChange((bookings) => bookings.cancel(booking.id));
+  const ground = useClockValue((now) => cancelGround(booking, now));
+  const cancel = useCancelForRefund(booking.id);
   if (!ground) return null;
 
   const amount = { amountCents: refundableCents(booking), currency: booking.currency };
@@ -33,9 +33,9 @@ export function CancelButton({ booking }) {
           variant="danger"
           action={cancel}
           onClose={() => setIsAsking(false)}>
-          <FactRow
+          <ListItem
             icon="cash-refund"
-            tone="green"
+            tone="success"
             title={t('cancel.amount', { amount })}
             detail={t(
               booking.mayHaveReachedKit ? 'cancel.afterApproval' : 'cancel.toCard',

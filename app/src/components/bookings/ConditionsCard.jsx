@@ -1,12 +1,13 @@
-import { checkInWindow, windowRefusal } from '@paddlehatch/rules';
+import { checkInWindow, OPENING_RADIUS_M, windowRefusal } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
-import { useTimed } from '../../hooks/useTimed';
-import { flagLooks } from '../../theme';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useDistanceTo } from '../../hooks/useDistanceTo';
+import { flagLooks, tones } from '../../theme';
 import { momentText } from '../../utils/texts';
-import { Card } from '../Card';
-import { ConditionRow } from './ConditionRow';
-import { DistanceCondition } from './DistanceCondition';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ListItem } from '../ui/ListItem';
 
 const WINDOWS = {
   too_early: { standing: 'open', title: 'booking.windowAhead', detail: 'booking.between' },
@@ -18,8 +19,8 @@ const WINDOWS = {
 export function ConditionsCard({ booking }) {
   const { t } = useTranslation();
   const { flag, flagUpdatedAt } = booking.beach;
-  const updated = useTimed((now) => momentText(t, flagUpdatedAt, now));
-  const timing = WINDOWS[useTimed((now) => windowRefusal(booking, now)?.code ?? 'now')];
+  const updated = useClockValue((now) => momentText(t, flagUpdatedAt, now));
+  const timing = WINDOWS[useClockValue((now) => windowRefusal(booking, now)?.code ?? 'now')];
 
   return (
     <Card>
@@ -37,5 +38,41 @@ export function ConditionsCard({ booking }) {
       />
       <DistanceCondition locker={booking.locker} />
     </Card>
+  );
+}
+
+function DistanceCondition({ locker }) {
+  const { t } = useTranslation();
+  const distanceM = useDistanceTo(locker);
+  const isNear = distanceM !== null && distanceM <= OPENING_RADIUS_M;
+
+  return (
+    <ConditionRow
+      standing={isNear ? 'met' : 'open'}
+      icon="map-marker-outline"
+      title={t(isNear ? 'booking.atLocker' : 'booking.comeNear', { radiusM: OPENING_RADIUS_M })}
+      detail={distanceM === null ? t('booking.checkedOnOpening') : t('common.away', { distanceM })}
+    />
+  );
+}
+
+const STANDINGS = {
+  met: { tone: 'success', mark: 'check-circle' },
+  open: { tone: 'neutral', mark: 'circle-outline' },
+  unmet: { tone: 'danger', mark: 'close-circle' },
+};
+
+function ConditionRow({ standing, icon, title, detail }) {
+  const { t } = useTranslation();
+  const { tone, mark } = STANDINGS[standing];
+  return (
+    <ListItem
+      aria-label={`${title}. ${detail}. ${t(`booking.standing.${standing}`)}`}
+      icon={icon}
+      tone={tone}
+      title={title}
+      detail={detail}
+      end={<Icon name={mark} size={24} color={tones[tone].text} />}
+    />
   );
 }

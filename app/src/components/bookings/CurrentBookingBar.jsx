@@ -3,15 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useBookingList } from '../../hooks/useBookings';
-import { useRental } from '../../hooks/useServices';
-import { useTimed } from '../../hooks/useTimed';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useBookingList } from '../../queries/bookings';
+import { useRental } from '../../stores/services';
 import { colors, radius, shadow, size, space } from '../../theme';
 import { emergencyOf } from '../../tracking/emergency';
-import { dotted } from '../../utils/texts';
-import { Copy } from '../Copy';
-import { Icon } from '../Icon';
-import { Tap } from '../Tap';
+import { joinWithDots } from '../../utils/texts';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { Typography } from '../ui/Typography';
 
 /** Keeps the active rental, or the booking that can be opened now, one tap from every tab. */
 export function CurrentBookingBar() {
@@ -20,7 +20,7 @@ export function CurrentBookingBar() {
   const active = useRental((rental) => rental.booking);
   const emergency = useRental(emergencyOf);
   const bookings = useBookingList().data ?? [];
-  const readyIndex = useTimed((now) =>
+  const readyIndex = useClockValue((now) =>
     bookings.findIndex((booking) => booking.state === 'reserved' && !windowRefusal(booking, now)),
   );
 
@@ -28,20 +28,22 @@ export function CurrentBookingBar() {
   if (!booking) return null;
 
   const title = active ? t(`water.title.${emergency ?? 'calm'}`) : t('booking.windowOpen');
-  const [fill, text] = emergency ? [colors.red, colors.white] : [colors.white, colors.navy];
+  const [fill, text] = emergency
+    ? [colors.danger, colors.textOnPrimary]
+    : [colors.surface, colors.primary];
   return (
-    <Tap
-      aria-label={dotted(title, placeText(booking))}
+    <Touchable
+      aria-label={joinWithDots(title, placeText(booking))}
       onPress={() =>
         navigation.navigate(active ? 'OnWater' : 'BookingDetail', { bookingId: booking.id })
       }
       style={[styles.bar, { backgroundColor: fill }]}>
       <Icon name={active ? 'waves' : 'lock-open-variant-outline'} color={text} />
-      <Copy variant="strong" color={text} style={styles.title}>
+      <Typography variant="strong" color={text} style={styles.title}>
         {title}
-      </Copy>
+      </Typography>
       <Icon name="chevron-right" color={text} />
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -55,7 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderRadius: radius.control,
     borderWidth: 2,
-    borderColor: colors.navy,
+    borderColor: colors.primary,
   },
   title: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import { cancelGround, flagRefusal, lockerRefusal } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
-import { useTimed } from '../../hooks/useTimed';
-import { Notice } from '../Notice';
+import { useClockValue } from '../../hooks/useClockValue';
+import { Notice } from '../ui/Notice';
 import { CancelButton } from './CancelButton';
 import { SwitchButton } from './SwitchButton';
 
@@ -15,7 +15,7 @@ function obstacleOf(booking, now) {
 /** Says what is in a reservation's way, with the ways on. With nothing in the way, only Cancel. */
 export function ObstacleNotice({ booking }) {
   const { t } = useTranslation();
-  const obstacle = useTimed((now) => obstacleOf(booking, now));
+  const obstacle = useClockValue((now) => obstacleOf(booking, now));
   if (!obstacle) return <CancelButton booking={booking} />;
 
   return (

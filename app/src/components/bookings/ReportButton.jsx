@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../Button';
+import { Button } from '../ui/Button';
 
-export function ReportButton({ booking, category, fills }) {
+export function ReportButton({ booking, category, grow }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Button
-      fills={fills}
+      grow={grow}
       variant="quiet"
       icon="message-alert-outline"
       label={t('report.title')}

@@ -2,15 +2,15 @@ import { isLockerAtFault } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTimed } from '../../hooks/useTimed';
-import { Button } from '../Button';
+import { useClockValue } from '../../hooks/useClockValue';
+import { Button } from '../ui/Button';
 import { SwitchSheet } from './SwitchSheet';
 
 /** There only while the renter may switch lockers. */
 export function SwitchButton({ booking }) {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
-  const maySwitch = useTimed((now) => isLockerAtFault(booking, now));
+  const maySwitch = useClockValue((now) => isLockerAtFault(booking, now));
   if (!maySwitch) return null;
 
   return (

@@ -1,43 +1,38 @@
 import { metresBetween } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useBookingChange } from '../../hooks/useBookings';
-import { useServices } from '../../hooks/useServices';
-import { overBookings } from '../../navigation/destinations';
-import { Copy } from '../Copy';
-import { FactRow } from '../FactRow';
-import { FailureNotice } from '../FailureNotice';
-import { NotLoaded } from '../NotLoaded';
-import { Sheet } from '../Sheet';
+import { useAlternatives, useSwitchLocker } from '../../queries/bookings';
+import { useServices } from '../../stores/services';
+import { overBookings } from '../../utils/routes';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { ListItem } from '../ui/ListItem';
+import { QueryStatus } from '../ui/QueryStatus';
+import { Sheet } from '../ui/Sheet';
+import { Typography } from '../ui/Typography';
 
 export function SwitchSheet({ booking, onClose }) {
   const { t } = useTranslation();
-  const { api, shell } = useServices();
+  const { uiStore } = useServices();
   const navigation = useNavigation();
-  const query = useQuery({
-    queryKey: ['bookings', booking.id, 'alternatives'],
-    queryFn: () => api.bookings.alternatives(booking.id),
-  });
-  const move = useBookingChange(
-    (bookings, lockerId) => bookings.switchLocker(booking.id, lockerId),
-    ({ locker }) => {
-      shell.showToast(t('switch.done', { locker: locker.name }));
+  const query = useAlternatives(booking.id);
+  const move = useSwitchLocker(booking.id, {
+    onSuccess({ locker }) {
+      uiStore.showToast(t('switch.done', { locker: locker.name }));
       navigation.reset(overBookings('BookingDetail', { bookingId: booking.id }));
     },
-  );
+  });
 
   const lockers = query.data?.lockers;
   return (
     <Sheet title={t('switch.title')} onClose={onClose}>
       {lockers ? (
-        <Copy>{t(lockers.length > 0 ? 'switch.lead' : 'switch.none')}</Copy>
+        <Typography>{t(lockers.length > 0 ? 'switch.lead' : 'switch.none')}</Typography>
       ) : (
-        <NotLoaded query={query} />
+        <QueryStatus query={query} />
       )}
       {lockers?.map((locker) => (
-        <FactRow
+        <ListItem
           key={locker.id}
           icon="locker"
           title={locker.name}
@@ -46,7 +41,7 @@ export function SwitchSheet({ booking, onClose }) {
           onPress={() => move.mutate(locker.id)}
         />
       ))}
-      <FailureNotice error={move.error} />
+      <ErrorNotice error={move.error} />
     </Sheet>
   );
 }

@@ -1,33 +1,35 @@
-import { freeCancelDeadline, HOUR, inOffsetOf, moneyText, lockerText } from '@paddlehatch/rules';
+import { freeCancelDeadline, inOffsetOf, lockerText, moneyText } from '@paddlehatch/rules';
+import { addHours } from 'date-fns/addHours';
+import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
 
-import { useTimed } from '../../hooks/useTimed';
+import { useClockValue } from '../../hooks/useClockValue';
 import { momentText, slotText } from '../../utils/texts';
-import { Card } from '../Card';
-import { Copy } from '../Copy';
-import { FactRow } from '../FactRow';
+import { Card } from '../ui/Card';
+import { ListItem } from '../ui/ListItem';
+import { Typography } from '../ui/Typography';
 
 export function OrderCard({ locker, slot, hours, price }) {
   const { t, i18n } = useTranslation();
-  const when = useTimed((now) =>
+  const when = useClockValue((now) =>
     slot.isNow
-      ? t('time.nowUntil', { endAt: inOffsetOf(slot.endAt, now + hours * HOUR) })
+      ? t('time.nowUntil', { endAt: inOffsetOf(slot.endAt, addHours(now, hours)) })
       : slotText(t, slot, now),
   );
-  const freeUntil = useTimed((now) => {
+  const freeUntil = useClockValue((now) => {
     const deadline = freeCancelDeadline(slot);
-    return now < Date.parse(deadline) && momentText(t, deadline, now);
+    return isBefore(now, deadline) && momentText(t, deadline, now);
   });
 
   return (
     <Card title={lockerText(locker)}>
-      <FactRow
+      <ListItem
         icon="clock-outline"
         title={when}
         detail={t('locker.hours', { count: hours })}
-        end={<Copy variant="action">{moneyText(price, i18n.language)}</Copy>}
+        end={<Typography variant="action">{moneyText(price, i18n.language)}</Typography>}
       />
-      <FactRow
+      <ListItem
         icon="cash-refund"
         title={
           freeUntil ? t('confirm.freeUntil', { moment: freeUntil }) : t('confirm.noCancelling')

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
-import { Button } from '../Button';
-import { Copy } from '../Copy';
-import { GuardedButton } from '../GuardedButton';
-import { Row } from '../Row';
+import { Button } from '../ui/Button';
+import { GuardedButton } from '../ui/GuardedButton';
+import { Row } from '../ui/Row';
+import { Typography } from '../ui/Typography';
 
 function obstacleOf({ locker, slot, isOffline }) {
   if (isOffline) return 'refusals.no_connection';
@@ -27,11 +27,13 @@ export function SlotAction({ locker, choice, isOffline }) {
   return (
     <Row>
       <View accessible style={styles.summary}>
-        <Copy variant="action">{moneyText(price, i18n.language)}</Copy>
-        <Copy variant="small">{t(slot.isNow ? 'time.nowUntil' : 'time.fromUntil', slot)}</Copy>
+        <Typography variant="action">{moneyText(price, i18n.language)}</Typography>
+        <Typography variant="small">
+          {t(slot.isNow ? 'time.nowUntil' : 'time.fromUntil', slot)}
+        </Typography>
       </View>
       <Button
-        fills
+        grow
         label={t('locker.book')}
         busy={query.isPlaceholderData}
         onPress={() => navigation.navigate('BookingConfirm', { lockerId: locker.id, slot, hours })}

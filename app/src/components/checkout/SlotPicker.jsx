@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { space } from '../../theme';
-import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { Copy } from '../Copy';
-import { NotLoaded } from '../NotLoaded';
-import { Row } from '../Row';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { QueryStatus } from '../ui/QueryStatus';
+import { Row } from '../ui/Row';
+import { Typography } from '../ui/Typography';
 
 const SHOWN_AT_FIRST = 12;
 
@@ -16,13 +16,13 @@ export function SlotPicker({ choice }) {
   const { t, i18n } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const { query, days, day, hours, slot } = choice;
-  if (!day) return <NotLoaded query={query} />;
+  if (!day) return <QueryStatus query={query} />;
 
   const slots = showsAll ? day.slots : day.slots.slice(0, SHOWN_AT_FIRST);
   const notNow = day === days[0] && query.data.startNowRefusal;
   return (
     <>
-      <Copy variant="heading">{t('locker.when')}</Copy>
+      <Typography variant="heading">{t('locker.when')}</Typography>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -51,7 +51,9 @@ export function SlotPicker({ choice }) {
         ))}
       </Row>
       {notNow && (
-        <Copy variant="small">{t('locker.notNow', { reason: refusalText(t, notNow) })}</Copy>
+        <Typography variant="small">
+          {t('locker.notNow', { reason: refusalText(t, notNow) })}
+        </Typography>
       )}
       <Row>
         {slots.map(({ key, isNow, startAt }) => (
@@ -64,7 +66,7 @@ export function SlotPicker({ choice }) {
           />
         ))}
       </Row>
-      {slots.length === 0 && <Copy centered>{t('locker.dayFull')}</Copy>}
+      {slots.length === 0 && <Typography centered>{t('locker.dayFull')}</Typography>}
       {slots.length < day.slots.length && (
         <Button
           variant="quiet"

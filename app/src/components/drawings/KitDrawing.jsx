@@ -1,9 +1,9 @@
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
-import { colors } from '../../theme';
-import { IconTile } from '../IconTile';
+import { artColors } from '../../theme';
+import { IconTile } from '../ui/IconTile';
 
-const { navy, orange, white } = colors;
+const { navy, orange, white } = artColors;
 const ink = { stroke: navy, strokeWidth: 2, strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 const DRAWINGS = {

@@ -4,11 +4,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { useServices } from '../../hooks/useServices';
+import { useReducedMotion } from '../../queries/device';
+import { useServices } from '../../stores/services';
 import { indexLockers, isOneBeach, pinsIn, regionAround } from '../../utils/mapPins';
-import { dotted } from '../../utils/texts';
-import { Sheet } from '../Sheet';
+import { joinWithDots } from '../../utils/texts';
+import { Sheet } from '../ui/Sheet';
 import { offerText } from './availability';
 import { LockerRows } from './LockerRows';
 import { pinImages } from './pinImages';
@@ -20,7 +20,7 @@ function pinLabel(t, lockers) {
   if (!isOneBeach(lockers)) return count;
   const what =
     lockers.length > 1 ? [beach.name, count] : [lockerText(locker), offerText(t, locker)];
-  return dotted(...what, t(`flags.${beach.flag}`));
+  return joinWithDots(...what, t(`flags.${beach.flag}`));
 }
 
 /** The map moves whenever `focus`, a region, changes. */

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { FactRow } from '../FactRow';
+import { ListItem } from '../ui/ListItem';
 import { AVAILABILITY_LOOKS, offerText } from './availability';
 
 export function LockerRows({ lockers, onChoose }) {
   const { t } = useTranslation();
   return lockers.map((locker) => (
-    <FactRow
+    <ListItem
       key={locker.id}
       {...AVAILABILITY_LOOKS[locker.availability]}
       title={locker.name}

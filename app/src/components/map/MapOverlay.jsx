@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '../../theme';
-import { RoundButton } from '../RoundButton';
+import { RoundButton } from '../ui/RoundButton';
 
 /** What floats over the map: a `notice` and the list button above, and its children below. */
 export function MapOverlay({ notice, onShowList, children }) {

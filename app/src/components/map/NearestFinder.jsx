@@ -3,16 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLocateMe } from '../../hooks/useLocateMe';
-import { usePermissions } from '../../hooks/usePermissions';
+import { useLocateMe, usePermissions } from '../../queries/device';
 import { nearestLocker } from '../../utils/mapPins';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { ConfirmSheet } from '../ConfirmSheet';
-import { Copy } from '../Copy';
-import { FlagPill } from '../FlagPill';
-import { NotLocatedNotice } from '../NotLocatedNotice';
-import { Row } from '../Row';
+import { FlagPill } from '../beach/FlagPill';
+import { NotLocatedNotice } from '../permissions/NotLocatedNotice';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Row } from '../ui/Row';
+import { Typography } from '../ui/Typography';
 import { offerText } from './availability';
 
 /** The "Nearest" button, and the card of the locker that it finds. */
@@ -44,15 +43,17 @@ export function NearestFinder({ lockers, isOffline, onFound, onChoose }) {
         <Card>
           <Row apart>
             <FlagPill flag={locker.beach.flag} />
-            <Copy variant="small">{t('common.away', { distanceM: locker.distanceM })}</Copy>
+            <Typography variant="small">
+              {t('common.away', { distanceM: locker.distanceM })}
+            </Typography>
           </Row>
           <View>
-            <Copy variant="heading" numberOfLines={2}>
+            <Typography variant="heading" numberOfLines={2}>
               {lockerText(locker)}
-            </Copy>
-            <Copy variant="small">
+            </Typography>
+            <Typography variant="small">
               {isOffline ? t('refusals.no_connection') : offerText(t, locker)}
-            </Copy>
+            </Typography>
           </View>
           <Button label={t('map.book')} disabled={isOffline} onPress={() => onChoose(locker)} />
         </Card>

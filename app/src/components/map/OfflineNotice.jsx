@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { useTimed } from '../../hooks/useTimed';
+import { useClockValue } from '../../hooks/useClockValue';
 import { inPhoneZone, momentText } from '../../utils/texts';
-import { Notice } from '../Notice';
+import { Notice } from '../ui/Notice';
 
 export function OfflineNotice({ asOf }) {
   const { t } = useTranslation();
-  const moment = useTimed((now) => momentText(t, inPhoneZone(asOf), now));
+  const moment = useClockValue((now) => momentText(t, inPhoneZone(asOf), now));
   return (
     <Notice
-      tone="grey"
+      tone="neutral"
       icon="wifi-off"
       title={t('common.offline')}
       body={t('map.asOf', { moment })}

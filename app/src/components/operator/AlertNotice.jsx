@@ -1,48 +1,47 @@
 import { alertText } from '@paddlehatch/rules';
-import { useNavigation } from '@react-navigation/native';
+import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useOperatorAction } from '../../hooks/useOperator';
-import { alertDestination } from '../../navigation/destinations';
-import { dotted } from '../../utils/texts';
-import { Button } from '../Button';
-import { FailureNotice } from '../FailureNotice';
-import { Notice } from '../Notice';
-import { Row } from '../Row';
+import { useDismissAlert } from '../../queries/alerts';
+import { useDecideRefund } from '../../queries/rentals';
+import { alertPath } from '../../utils/routes';
+import { joinWithDots } from '../../utils/texts';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
 import { CallRenterButton } from './CallRenterButton';
 
 export function AlertNotice({ alert }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { title, place, advice, lastPosition } = alertText(t, alert);
-  const { screen, params } = alertDestination(alert);
 
   // A refund that is waiting cannot be dismissed: it stays until someone decides on it.
   const { refundId } = alert.details;
-  const settle = useOperatorAction((operator) =>
-    refundId ? operator.decideRefund(refundId, true) : operator.dismissAlert(alert.id),
-  );
+  const approve = useDecideRefund(refundId);
+  const dismiss = useDismissAlert(alert.id);
 
   return (
     <Notice
-      tone={alert.urgent ? 'red' : 'gold'}
+      tone={alert.urgent ? 'danger' : 'warning'}
       title={title}
-      body={`${dotted(place, alert.renter?.name)}\n${lastPosition ?? advice}`}
+      body={`${joinWithDots(place, alert.renter?.name)}\n${lastPosition ?? advice}`}
       end={<CallRenterButton renter={alert.renter} isUrgent={alert.urgent} />}>
-      <FailureNotice error={settle.error} />
+      <ErrorNotice error={approve.error ?? dismiss.error} />
       <Row>
         <Button
-          fills
+          grow
           variant="outline"
           label={t('operator.view')}
-          onPress={() => navigation.navigate(screen, params)}
+          onPress={() => linkTo(`/${alertPath(alert)}`)}
         />
         <Button
-          fills
+          grow
           variant="outline"
           label={t(refundId ? 'rentals.approve' : 'operator.dismiss')}
-          busy={settle.isPending}
-          onPress={settle.mutate}
+          busy={approve.isPending || dismiss.isPending}
+          onPress={() => (refundId ? approve.mutate(true) : dismiss.mutate())}
         />
       </Row>
     </Notice>

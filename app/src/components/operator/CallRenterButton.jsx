@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../hooks/useServices';
-import { RoundButton } from '../RoundButton';
+import { useServices } from '../../stores/services';
+import { RoundButton } from '../ui/RoundButton';
 
 export function CallRenterButton({ renter, isUrgent }) {
   const { t } = useTranslation();

@@ -2,32 +2,32 @@ import { FLAGS } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTimed } from '../../hooks/useTimed';
+import { useClockValue } from '../../hooks/useClockValue';
 import { flagLooks } from '../../theme';
-import { dotted, momentText, windText } from '../../utils/texts';
-import { Card } from '../Card';
-import { Chip } from '../Chip';
-import { FactRow } from '../FactRow';
-import { Row } from '../Row';
+import { joinWithDots, momentText, windText } from '../../utils/texts';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { ListItem } from '../ui/ListItem';
+import { Row } from '../ui/Row';
 import { FlagSheet } from './FlagSheet';
 
 export function FlagCard({ beach, onPress }) {
   const { t } = useTranslation();
   const [wanted, setWanted] = useState(null);
-  const moment = useTimed((now) => momentText(t, beach.flagUpdatedAt, now));
+  const moment = useClockValue((now) => momentText(t, beach.flagUpdatedAt, now));
 
   return (
     <Card>
-      <FactRow
+      <ListItem
         title={beach.name}
-        detail={dotted(windText(t, beach), beach.offshore && t('weather.offshore'), moment)}
+        detail={joinWithDots(windText(t, beach), beach.offshore && t('weather.offshore'), moment)}
         onPress={onPress}
       />
       <Row>
         {FLAGS.map((flag) => (
           <Chip
             key={flag}
-            aria-label={dotted(t(`flags.${flag}`), beach.name)}
+            aria-label={joinWithDots(t(`flags.${flag}`), beach.name)}
             label={t(`beaches.colours.${flag}`)}
             icon={flagLooks[flag].icon}
             color={flagLooks[flag].fill}

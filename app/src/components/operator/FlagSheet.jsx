@@ -2,14 +2,14 @@ import { weatherFields } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useOperatorAction } from '../../hooks/useOperator';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSetFlag } from '../../queries/beaches';
 import { flagLooks } from '../../theme';
-import { ConfirmSheet } from '../ConfirmSheet';
-import { Field } from '../Field';
-import { Notice } from '../Notice';
-import { Pair } from '../Pair';
-import { TickField } from '../TickField';
+import { CheckboxField } from '../ui/CheckboxField';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Field } from '../ui/Field';
+import { Grid } from '../ui/Grid';
+import { Notice } from '../ui/Notice';
 
 const schema = z.object(weatherFields);
 
@@ -20,13 +20,12 @@ export function FlagSheet({ beach, flag, onRecall, onClose }) {
     gustsKn: String(beach.gustsKn ?? ''),
     offshore: beach.offshore,
   });
-  const save = useOperatorAction(
-    (operator, weather) => operator.setFlag(beach.id, { ...weather, flag }),
-    () => {
+  const save = useSetFlag(beach.id, {
+    onSuccess() {
       onClose();
       if (flag === 'red' && beach.afloat > 0) onRecall?.();
     },
-  );
+  });
 
   const { tone, icon } = flagLooks[flag];
   const consequence = flag !== 'green' && beach.afloat === 0 ? 'nobody' : flag;
@@ -36,7 +35,7 @@ export function FlagSheet({ beach, flag, onRecall, onClose }) {
       label={t(`beaches.set.${flag}`)}
       variant={flag === 'red' ? 'danger' : 'main'}
       action={save}
-      onConfirm={handleSubmit((weather) => save.mutate(weather))}
+      onConfirm={handleSubmit((weather) => save.mutate({ ...weather, flag }))}
       onClose={onClose}>
       <Notice
         tone={tone}
@@ -44,11 +43,11 @@ export function FlagSheet({ beach, flag, onRecall, onClose }) {
         title={t(`flags.${flag}`)}
         body={t(`beaches.consequence.${consequence}`, { count: beach.afloat })}
       />
-      <Pair>
+      <Grid>
         <Field control={control} name="windKn" label={t('beaches.wind')} inputMode="decimal" />
         <Field control={control} name="gustsKn" label={t('beaches.gusts')} inputMode="decimal" />
-      </Pair>
-      <TickField control={control} name="offshore" label={t('weather.offshore')} />
+      </Grid>
+      <CheckboxField control={control} name="offshore" label={t('weather.offshore')} />
     </ConfirmSheet>
   );
 }

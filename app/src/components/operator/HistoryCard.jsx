@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { dotted } from '../../utils/texts';
-import { Card } from '../Card';
-import { FactRow } from '../FactRow';
+import { joinWithDots } from '../../utils/texts';
+import { Card } from '../ui/Card';
+import { ListItem } from '../ui/ListItem';
 
 // How each of an event's details is put into words.
 const DETAILS = {
@@ -19,7 +19,7 @@ const DETAILS = {
 export function HistoryCard({ events }) {
   const { t } = useTranslation();
   const describe = ({ kind, details }) =>
-    dotted(
+    joinWithDots(
       t(`history.kinds.${kind}`),
       ...Object.entries(details).map(([name, value]) => DETAILS[name]?.(t, value)),
     );
@@ -27,10 +27,10 @@ export function HistoryCard({ events }) {
   return (
     <Card title={t('history.title')}>
       {events.map((event) => (
-        <FactRow
+        <ListItem
           key={event.id}
           title={describe(event)}
-          detail={dotted(t('time.dayAndClock', { at: event.at }), event.actorName)}
+          detail={joinWithDots(t('time.dayAndClock', { at: event.at }), event.actorName)}
         />
       ))}
     </Card>

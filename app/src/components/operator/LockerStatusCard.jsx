@@ -1,23 +1,24 @@
 import { lockerText } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Switch } from 'react-native';
 
-import { useTimed } from '../../hooks/useTimed';
+import { useClockValue } from '../../hooks/useClockValue';
 import { colors } from '../../theme';
 import { momentText } from '../../utils/texts';
-import { Card } from '../Card';
-import { FactRow } from '../FactRow';
-import { Icon } from '../Icon';
-import { Notice } from '../Notice';
-import { Pill } from '../Pill';
-import { Row } from '../Row';
+import { Card } from '../ui/Card';
+import { ListItem } from '../ui/ListItem';
+import { Notice } from '../ui/Notice';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { Typography } from '../ui/Typography';
 import { ServiceSheet } from './ServiceSheet';
 
-const STATE_TONES = { available: 'green', in_use: 'navy', out_of_service: 'red' };
+const STATE_TONES = { available: 'success', in_use: 'info', out_of_service: 'danger' };
 const DOORS = {
-  true: { name: 'shut', icon: 'door-closed', tone: 'grey' },
-  false: { name: 'open', icon: 'door-open', tone: 'gold' },
-  null: { name: 'unknown', icon: 'help', tone: 'grey' },
+  true: { name: 'shut', icon: 'door-closed', tone: 'neutral' },
+  false: { name: 'open', icon: 'door-open', tone: 'warning' },
+  null: { name: 'unknown', icon: 'help', tone: 'neutral' },
 };
 
 function connectionText(t, { online, lastSeenAt }, now) {
@@ -30,15 +31,15 @@ function connectionText(t, { online, lastSeenAt }, now) {
 export function LockerStatusCard({ locker, onPress }) {
   const { t } = useTranslation();
   const [isToggling, setIsToggling] = useState(false);
-  const connection = useTimed((now) => connectionText(t, locker, now));
+  const connection = useClockValue((now) => connectionText(t, locker, now));
   const { state, online, withdrawn, unsafeSettings } = locker;
   const door = DOORS[locker.doorClosed];
 
   return (
     <Card>
-      <FactRow
+      <ListItem
         icon={online ? 'wifi' : 'wifi-off'}
-        tone={online ? 'green' : 'red'}
+        tone={online ? 'success' : 'danger'}
         title={lockerText(locker)}
         detail={connection}
         onPress={onPress}
@@ -49,24 +50,23 @@ export function LockerStatusCard({ locker, onPress }) {
       </Row>
       {unsafeSettings.length > 0 && (
         <Notice
-          tone="red"
+          tone="danger"
           title={t('alerts.unsafe_relay.title')}
           body={unsafeSettings.map((name) => t(`lockers.unsafe.${name}`)).join('\n')}
         />
       )}
-      <FactRow
-        role="switch"
-        aria-checked={withdrawn}
-        title={t('lockers.states.out_of_service')}
-        end={
-          <Icon
-            name={withdrawn ? 'toggle-switch' : 'toggle-switch-off'}
-            size={48}
-            color={withdrawn ? colors.red : colors.inputEdge}
-          />
-        }
-        onPress={() => setIsToggling(true)}
-      />
+      <Row apart>
+        <Typography aria-hidden variant="strong">
+          {t('lockers.states.out_of_service')}
+        </Typography>
+        <Switch
+          role="switch"
+          aria-label={t('lockers.states.out_of_service')}
+          value={withdrawn}
+          trackColor={{ false: colors.inputBorder, true: colors.danger }}
+          onValueChange={() => setIsToggling(true)}
+        />
+      </Row>
       {isToggling && <ServiceSheet locker={locker} onClose={() => setIsToggling(false)} />}
     </Card>
   );

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOperatorAction } from '../../hooks/useOperator';
-import { Button } from '../Button';
-import { Copy } from '../Copy';
-import { FailureNotice } from '../FailureNotice';
-import { Sheet } from '../Sheet';
+import { useReplaceRelayUrl } from '../../queries/fleet';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { Sheet } from '../ui/Sheet';
+import { Typography } from '../ui/Typography';
 import { RelayAddress } from './RelayAddress';
 
 /** Asks and then answers in one sheet, because iOS will not show a second as the first closes. */
 export function NewAddressSheet({ lockerId, onClose }) {
   const { t } = useTranslation();
-  const replace = useOperatorAction((operator) => operator.replaceRelayUrl(lockerId));
+  const replace = useReplaceRelayUrl(lockerId);
 
   return (
     <Sheet title={t('lockers.replace')} onClose={onClose}>
@@ -18,8 +18,8 @@ export function NewAddressSheet({ lockerId, onClose }) {
         <RelayAddress relayUrl={replace.data.relayUrl} onDone={onClose} />
       ) : (
         <>
-          <Copy>{t('lockers.replaceDetail')}</Copy>
-          <FailureNotice error={replace.error} />
+          <Typography>{t('lockers.replaceDetail')}</Typography>
+          <ErrorNotice error={replace.error} />
           <Button
             variant="danger"
             label={t('lockers.replaceConfirm')}

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '../Copy';
-import { FactRow } from '../FactRow';
+import { ListItem } from '../ui/ListItem';
+import { Typography } from '../ui/Typography';
 import { renterName } from './rentalTexts';
 
 export function OpenRentalRows({ rentals, onChoose }) {
   const { t } = useTranslation();
-  if (rentals.length === 0) return <Copy variant="small">{t('lockers.noBookings')}</Copy>;
+  if (rentals.length === 0)
+    return <Typography variant="small">{t('lockers.noBookings')}</Typography>;
 
   return rentals.map((rental) => (
-    <FactRow
+    <ListItem
       key={rental.id}
       icon={rental.state === 'active' ? 'waves' : 'calendar-check'}
       title={renterName(t, rental.renter)}

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useOperatorAction } from '../../hooks/useOperator';
-import { useServices, useSession } from '../../hooks/useServices';
-import { dotted } from '../../utils/texts';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Copy } from '../Copy';
-import { FactRow } from '../FactRow';
-import { FailureNotice } from '../FailureNotice';
-import { Pill } from '../Pill';
+import { useResolveReport } from '../../queries/reports';
+import { useServices, useSession } from '../../stores/services';
+import { joinWithDots } from '../../utils/texts';
 import { CATEGORY_ICONS } from '../report/CategoryField';
 import { ReportPhoto } from '../report/ReportPhoto';
-import { Row } from '../Row';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { ListItem } from '../ui/ListItem';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { Typography } from '../ui/Typography';
 import { renterName } from './rentalTexts';
 
 export function OpenReportCard({ report }) {
@@ -20,45 +20,45 @@ export function OpenReportCard({ report }) {
   const { serverUrl } = useServices();
   const navigation = useNavigation();
   const token = useSession((session) => session.token);
-  const resolve = useOperatorAction((operator) => operator.resolveReport(report.id));
+  const resolve = useResolveReport(report.id);
   const { category, cause, text, photoUrl, previousRental } = report;
   const toRental = (id) => (id ? () => navigation.navigate('Rental', { id }) : undefined);
 
   return (
-    <Card title={dotted(report.beachName, report.lockerName)}>
+    <Card title={joinWithDots(report.beachName, report.lockerName)}>
       <Row>
         <Pill
-          tone={category === 'safety' ? 'red' : 'gold'}
+          tone={category === 'safety' ? 'danger' : 'warning'}
           icon={CATEGORY_ICONS[category]}
           label={t(`report.categories.${category}`)}
         />
         {report.items.map((item) => (
-          <Pill key={item} tone="grey" label={t(`kit.${item}.name`)} />
+          <Pill key={item} tone="neutral" label={t(`kit.${item}.name`)} />
         ))}
       </Row>
-      {cause && <Copy variant="small">{t(`reports.causes.${cause}`)}</Copy>}
-      {text ? <Copy>{text}</Copy> : null}
+      {cause && <Typography variant="small">{t(`reports.causes.${cause}`)}</Typography>}
+      {text ? <Typography>{text}</Typography> : null}
       {photoUrl && (
         <ReportPhoto
           source={{ uri: serverUrl + photoUrl, headers: { Authorization: `Bearer ${token}` } }}
         />
       )}
-      <FactRow
+      <ListItem
         icon="account-outline"
         title={renterName(t, report.renter)}
         detail={t('reports.reportedAt', { at: report.createdAt })}
         onPress={toRental(report.bookingId)}
       />
       {previousRental && (
-        <FactRow
+        <ListItem
           icon="history"
-          tone="grey"
+          tone="neutral"
           title={renterName(t, previousRental.renter)}
           detail={t('reports.previous', { at: previousRental.closedAt })}
           onPress={toRental(previousRental.id)}
         />
       )}
-      <FailureNotice error={resolve.error} />
+      <ErrorNotice error={resolve.error} />
       <Button
         variant="outline"
         icon="check"

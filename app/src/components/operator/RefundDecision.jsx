@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOperatorAction } from '../../hooks/useOperator';
-import { Button } from '../Button';
-import { FailureNotice } from '../FailureNotice';
-import { Row } from '../Row';
+import { useDecideRefund } from '../../queries/rentals';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { Row } from '../ui/Row';
 
 export function RefundDecision({ refund }) {
   const { t } = useTranslation();
-  const decide = useOperatorAction((operator, approved) =>
-    operator.decideRefund(refund.id, approved),
-  );
+  const decide = useDecideRefund(refund.id);
   return (
     <>
-      <FailureNotice error={decide.error} />
+      <ErrorNotice error={decide.error} />
       <Row>
         <Button
-          fills
+          grow
           variant="outline"
           icon="check"
           label={t('rentals.approve')}
@@ -23,7 +21,7 @@ export function RefundDecision({ refund }) {
           onPress={() => decide.mutate(true)}
         />
         <Button
-          fills
+          grow
           variant="outline"
           icon="close"
           label={t('rentals.turnDown')}

@@ -9,11 +9,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useOperatorAction } from '../../hooks/useOperator';
+import { useRequestId } from '../../hooks/useRequestId';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useServices } from '../../hooks/useServices';
-import { ConfirmSheet } from '../ConfirmSheet';
-import { Field } from '../Field';
+import { useGrantRefund } from '../../queries/rentals';
+import { useServices } from '../../stores/services';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Field } from '../ui/Field';
 
 function suggestedRefund(rental, now) {
   if (!rental.checkedInAt) return refundableCents(rental);
@@ -23,9 +24,9 @@ function suggestedRefund(rental, now) {
 
 export function RefundSheet({ rental, onClose }) {
   const { t } = useTranslation();
-  const { device, clock } = useServices();
+  const { clock } = useServices();
   const { currency } = rental;
-  const [requestId] = useState(device.system.newId);
+  const [requestId] = useRequestId();
   const [suggested] = useState(() => suggestedRefund(rental, clock.now()));
 
   const schema = z.object({
@@ -35,10 +36,7 @@ export function RefundSheet({ rental, onClose }) {
       .pipe(centsInput),
   });
   const form = useSchemaForm(schema, { amountCents: writeAmount(suggested, currency) });
-  const refund = useOperatorAction(
-    (operator, { amountCents }) => operator.refund(rental.id, { requestId, amountCents }),
-    onClose,
-  );
+  const refund = useGrantRefund(rental.id, { onSuccess: onClose });
 
   const amounts = {
     suggested: { amountCents: suggested, currency },
@@ -50,7 +48,7 @@ export function RefundSheet({ rental, onClose }) {
       body={t('rentals.refundDetail', amounts)}
       label={t('rentals.sendRefund')}
       action={refund}
-      onConfirm={form.handleSubmit((values) => refund.mutate(values))}
+      onConfirm={form.handleSubmit((values) => refund.mutate({ ...values, requestId }))}
       onClose={onClose}>
       <Field
         control={form.control}

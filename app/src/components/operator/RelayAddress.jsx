@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
-import { Button } from '../Button';
-import { Copy } from '../Copy';
-import { Notice } from '../Notice';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Typography } from '../ui/Typography';
 
 export function RelayAddress({ relayUrl, onDone }) {
   const { t } = useTranslation();
   return (
     <>
-      <Copy>{t('lockers.relayAddressDetail')}</Copy>
-      <Copy variant="strong" selectable>
+      <Typography>{t('lockers.relayAddressDetail')}</Typography>
+      <Typography variant="strong" selectable>
         {relayUrl}
-      </Copy>
+      </Typography>
       <Notice icon="key-outline" body={t('lockers.shownOnce')} />
       <Button
         variant="outline"

@@ -1,26 +1,26 @@
 import { placeText } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
-import { useTimed } from '../../hooks/useTimed';
+import { useClockValue } from '../../hooks/useClockValue';
 import { slotText } from '../../utils/texts';
 import { BookingStatePill } from '../bookings/BookingStatePill';
-import { Card } from '../Card';
-import { FactRow } from '../FactRow';
-import { Pill } from '../Pill';
-import { Row } from '../Row';
+import { Card } from '../ui/Card';
+import { ListItem } from '../ui/ListItem';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
 import { CallRenterButton } from './CallRenterButton';
 import { lastHeardText, renterName } from './rentalTexts';
 
 const RECALL_LOOKS = {
-  not_reached: { tone: 'red', icon: 'cellphone-off' },
-  delivered: { tone: 'gold', icon: 'check' },
-  acknowledged: { tone: 'green', icon: 'check-all' },
+  not_reached: { tone: 'danger', icon: 'cellphone-off' },
+  delivered: { tone: 'warning', icon: 'check' },
+  acknowledged: { tone: 'success', icon: 'check-all' },
 };
 
 export function RentalCard({ rental, onPress, children }) {
   const { t } = useTranslation();
   const { recall, renter, state } = rental;
-  const detail = useTimed((now) =>
+  const detail = useClockValue((now) =>
     [slotText(t, rental, now), state === 'active' && lastHeardText(t, rental, now)]
       .filter(Boolean)
       .join('\n'),
@@ -28,7 +28,7 @@ export function RentalCard({ rental, onPress, children }) {
 
   return (
     <Card title={placeText(rental)}>
-      <FactRow title={renterName(t, renter)} detail={detail} onPress={onPress} />
+      <ListItem title={renterName(t, renter)} detail={detail} onPress={onPress} />
       <Row apart>
         {recall ? (
           <Pill {...RECALL_LOOKS[recall]} label={t(`rentals.recall.${recall}`)} />

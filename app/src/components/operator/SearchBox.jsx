@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 
-import { Input } from '../Input';
+import { Input } from '../ui/Input';
 
-const PAUSE = 300;
+const TYPING_PAUSE_MS = 300;
 
 /** Reports what was typed once the typing pauses. */
 export function SearchBox({ label, onSearch, ...input }) {
   const [text, setText] = useState('');
 
   useEffect(() => {
-    const timer = setTimeout(onSearch, PAUSE, text.trim());
+    const timer = setTimeout(onSearch, TYPING_PAUSE_MS, text.trim());
     return () => clearTimeout(timer);
   }, [text, onSearch]);
 

@@ -2,20 +2,17 @@ import { lockerText } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOperatorAction, useOperatorRecord } from '../../hooks/useOperator';
-import { ConfirmSheet } from '../ConfirmSheet';
-import { NotLoaded } from '../NotLoaded';
+import { useLocker, useSetOutOfService } from '../../queries/fleet';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { QueryStatus } from '../ui/QueryStatus';
 import { OpenRentalRows } from './OpenRentalRows';
 
 export function ServiceSheet({ locker, onClose }) {
   const { t } = useTranslation();
   // Fixed on opening, so that another operator's change cannot turn the button round.
   const [outOfService] = useState(!locker.withdrawn);
-  const details = useOperatorRecord('locker', locker.id);
-  const save = useOperatorAction(
-    (operator) => operator.setService(locker.id, outOfService),
-    onClose,
-  );
+  const details = useLocker(locker.id);
+  const save = useSetOutOfService(locker.id, { onSuccess: onClose });
 
   const change = outOfService ? 'withdraw' : 'reinstate';
   return (
@@ -25,11 +22,12 @@ export function ServiceSheet({ locker, onClose }) {
       label={t(`lockers.${change}.action`)}
       variant={outOfService ? 'danger' : 'main'}
       action={save}
+      onConfirm={() => save.mutate(outOfService)}
       onClose={onClose}>
       {details.data ? (
         <OpenRentalRows rentals={details.data.rentals} />
       ) : (
-        <NotLoaded query={details} />
+        <QueryStatus query={details} />
       )}
     </ConfirmSheet>
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLocateMe } from '../../hooks/useLocateMe';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Field } from '../Field';
-import { NotLocatedNotice } from '../NotLocatedNotice';
-import { Pair } from '../Pair';
+import { useLocateMe } from '../../queries/device';
+import { NotLocatedNotice } from '../permissions/NotLocatedNotice';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Field } from '../ui/Field';
+import { Grid } from '../ui/Grid';
 
 export function siteValues(site) {
   return {
@@ -30,10 +30,10 @@ export function SiteFields({ form }) {
   return (
     <Card>
       <Field control={control} name="name" label={t('site.name')} autoCapitalize="words" />
-      <Pair>
+      <Grid>
         <Field control={control} name="lat" label={t('site.lat')} keyboardType={keyboardType} />
         <Field control={control} name="lon" label={t('site.lon')} keyboardType={keyboardType} />
-      </Pair>
+      </Grid>
       <Button
         variant="outline"
         icon="crosshairs-gps"

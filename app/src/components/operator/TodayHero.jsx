@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '../../theme';
-import { Copy } from '../Copy';
-import { Hero } from '../Hero';
-import { RoundButton } from '../RoundButton';
-import { Row } from '../Row';
+import { Hero } from '../ui/Hero';
+import { RoundButton } from '../ui/RoundButton';
+import { Row } from '../ui/Row';
+import { Typography } from '../ui/Typography';
 
 export function TodayHero({ today }) {
   const { t, i18n } = useTranslation();
@@ -34,12 +34,12 @@ export function TodayHero({ today }) {
       <Row>
         {Object.entries(figures).map(([name, figure]) => (
           <View key={name} accessible style={styles.figure}>
-            <Copy variant="action" color={colors.white}>
+            <Typography variant="action" color={colors.textOnPrimary}>
               {figure ?? '–'}
-            </Copy>
-            <Copy variant="small" color={colors.mist}>
+            </Typography>
+            <Typography variant="small" color={colors.textOnPrimaryMuted}>
               {t(`operator.${name}`)}
-            </Copy>
+            </Typography>
           </View>
         ))}
       </Row>
@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     padding: space.md,
     borderRadius: radius.control,
-    backgroundColor: colors.navyRaised,
+    backgroundColor: colors.primaryRaised,
   },
 });

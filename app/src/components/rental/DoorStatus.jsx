@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { CancelButton } from '../bookings/CancelButton';
 import { ReportButton } from '../bookings/ReportButton';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { Pill } from '../Pill';
-import { Row } from '../Row';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
 
 /** What the door did after the first unlock, and the way on if it stayed shut. */
 export function DoorStatus({ booking, hasRetried }) {
@@ -24,7 +24,7 @@ export function DoorStatus({ booking, hasRetried }) {
     return (
       <Row>
         <Pill
-          tone="green"
+          tone="success"
           icon={doorClosed ? 'lock-outline' : 'lock-open-variant-outline'}
           label={status}
         />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { CallButton } from '../CallButton';
-import { Sheet } from '../Sheet';
+import { CallButton } from '../ui/CallButton';
+import { Sheet } from '../ui/Sheet';
 import { WayBack } from './WayBack';
 
 export function HelpSheet({ booking, onClose }) {

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { useBookingChange } from '../../hooks/useBookings';
-import { Button } from '../Button';
-import { FailureNotice } from '../FailureNotice';
+import { useCallReturnOff } from '../../queries/bookings';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/ErrorNotice';
 
 export function KeepPaddlingButton({ booking, onDone }) {
   const { t } = useTranslation();
-  const callOff = useBookingChange((bookings) => bookings.keepPaddling(booking.id), onDone);
+  const callOff = useCallReturnOff(booking.id, { onSuccess: onDone });
   return (
     <>
-      <FailureNotice error={callOff.error} />
+      <ErrorNotice error={callOff.error} />
       <Button
         variant="outline"
         icon="waves"

@@ -2,14 +2,14 @@ import { canClaimForKit } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useTimed } from '../../hooks/useTimed';
-import { Button } from '../Button';
+import { useClockValue } from '../../hooks/useClockValue';
+import { Button } from '../ui/Button';
 
 /** The way back to the kit check for a renter who missed it, while a claim is still possible. */
 export function KitCheckButton({ booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isInTime = useTimed((now) => canClaimForKit(booking, now));
+  const isInTime = useClockValue((now) => canClaimForKit(booking, now));
   if (booking.kitChecked || !isInTime) return null;
 
   return (

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Polyline, Rect } from 'react-native-svg';
 
-import { useRental } from '../../hooks/useServices';
+import { useRental } from '../../stores/services';
 import { colors } from '../../theme';
-import { Copy } from '../Copy';
+import { Typography } from '../ui/Typography';
 
 // The limit is a circle of 100 around the locker. Someone far beyond it is drawn just outside.
 const LIMIT = 100;
@@ -32,13 +32,18 @@ export function RangeDial({ booking, color, isUrgent }) {
   const margin = -side * 0.07;
   return (
     <View style={styles.dial}>
-      <Copy aria-hidden variant="tab" color={colors.white}>
+      <Typography aria-hidden variant="tab" color={colors.textOnPrimary}>
         N
-      </Copy>
+      </Typography>
       <View aria-hidden style={{ marginVertical: margin }}>
         <Svg width={side} height={side} viewBox={`${-EDGE} ${-EDGE} ${2 * EDGE} ${2 * EDGE}`}>
-          <Circle r={LIMIT} fill={colors.veil} stroke={colors.white} strokeWidth={2} />
-          <G fill="none" stroke={colors.white} strokeLinecap="round" opacity={0.65}>
+          <Circle
+            r={LIMIT}
+            fill={colors.overlayOnPrimary}
+            stroke={colors.textOnPrimary}
+            strokeWidth={2}
+          />
+          <G fill="none" stroke={colors.textOnPrimary} strokeLinecap="round" opacity={0.65}>
             <Circle r={LIMIT * WARNING_SHARE} strokeDasharray="3 5" />
             {fix && (
               <Polyline
@@ -48,22 +53,24 @@ export function RangeDial({ booking, color, isUrgent }) {
               />
             )}
           </G>
-          <Circle r={14} fill={colors.white} />
+          <Circle r={14} fill={colors.textOnPrimary} />
           <G fill="none" stroke={color} strokeWidth={1.4}>
             <Rect x={-4} y={-6.5} width={8} height={13} rx={1.5} />
             <Path d="M-2-3.5h4M-2-1h4M1 2v2" />
           </G>
           {fix && (
-            <G transform={`translate(${plot(fix)})`} fill={isUrgent ? colors.white : colors.orange}>
+            <G
+              transform={`translate(${plot(fix)})`}
+              fill={isUrgent ? colors.textOnPrimary : colors.accent}>
               <Circle r={14} opacity={0.3} />
-              <Circle r={7.5} stroke={colors.white} strokeWidth={2.5} />
+              <Circle r={7.5} stroke={colors.textOnPrimary} strokeWidth={2.5} />
             </G>
           )}
         </Svg>
       </View>
-      <Copy variant="pill" color={colors.white}>
+      <Typography variant="pill" color={colors.textOnPrimary}>
         {t('water.limit', { limitM: beach.maxDistanceM })}
-      </Copy>
+      </Typography>
     </View>
   );
 }

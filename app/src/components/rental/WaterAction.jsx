@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useRental, useServices } from '../../hooks/useServices';
-import { Button } from '../Button';
-import { CallButton } from '../CallButton';
-import { Row } from '../Row';
+import { useRental, useServices } from '../../stores/services';
+import { Button } from '../ui/Button';
+import { CallButton } from '../ui/CallButton';
+import { Row } from '../ui/Row';
 
 export function WaterAction({ booking, emergency }) {
   const { t } = useTranslation();
@@ -16,12 +16,12 @@ export function WaterAction({ booking, emergency }) {
 
   return (
     <Row>
-      {emergency && <CallButton fills variant="danger" number={booking.beach.emergencyPhone} />}
+      {emergency && <CallButton grow variant="danger" number={booking.beach.emergencyPhone} />}
       {emergency && !hasAnswered ? (
-        <Button fills label={t('water.headingBack')} onPress={tracker.headBack} />
+        <Button grow label={t('water.headingBack')} onPress={tracker.headBack} />
       ) : (
         <Button
-          fills
+          grow
           icon="keyboard-return"
           label={t('return.title')}
           onPress={() => navigation.navigate('Return', { bookingId: booking.id })}

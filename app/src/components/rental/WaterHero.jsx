@@ -1,17 +1,19 @@
+import { distanceText } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useRental } from '../../stores/services';
 import { colors, space } from '../../theme';
-import { Copy } from '../Copy';
-import { FlagPill } from '../FlagPill';
-import { Hero } from '../Hero';
-import { RoundButton } from '../RoundButton';
-import { Row } from '../Row';
-import { DistanceFigure } from './DistanceFigure';
+import { FlagPill } from '../beach/FlagPill';
+import { Hero } from '../ui/Hero';
+import { RoundButton } from '../ui/RoundButton';
+import { Row } from '../ui/Row';
+import { Typography } from '../ui/Typography';
 import { RangeDial } from './RangeDial';
-import { TimeFigure } from './TimeFigure';
 
 export function WaterHero({ booking, emergency, color }) {
   const { t } = useTranslation();
@@ -29,9 +31,12 @@ export function WaterHero({ booking, emergency, color }) {
             label={t('common.back')}
             onPress={navigation.goBack}
           />
-          <Copy role="heading" variant={emergency ? 'title' : 'action'} color={colors.white}>
+          <Typography
+            role="heading"
+            variant={emergency ? 'title' : 'action'}
+            color={colors.textOnPrimary}>
             {title}
-          </Copy>
+          </Typography>
         </View>
         {!emergency && <FlagPill flag={booking.beach.flag} />}
       </Row>
@@ -44,7 +49,52 @@ export function WaterHero({ booking, emergency, color }) {
   );
 }
 
+function DistanceFigure({ limitM }) {
+  const { t, i18n } = useTranslation();
+  const distanceM = useRental((rental) => rental.range.fix?.distanceM);
+  if (distanceM === undefined) return <HeroFigure figure="–" caption={t('water.finding')} />;
+
+  const caption =
+    distanceM > limitM ? t('water.past', { pastM: distanceM - limitM }) : t('water.fromLocker');
+  return <HeroFigure figure={distanceText(distanceM, i18n.language)} caption={caption} />;
+}
+
+function TimeFigure({ endAt }) {
+  const { t } = useTranslation();
+  const minutesLeft = useClockValue((now) =>
+    differenceInMinutes(endAt, now, { roundingMethod: 'ceil' }),
+  );
+  return (
+    <HeroFigure
+      atEnd
+      figure={t('time.minutes', { minutes: Math.abs(minutesLeft) })}
+      caption={t(minutesLeft > 0 ? 'water.left' : 'water.over', { endAt })}
+    />
+  );
+}
+
+function HeroFigure({ figure, caption, atEnd }) {
+  const align = atEnd && styles.atEnd;
+  return (
+    <View accessible style={styles.figure}>
+      <Typography
+        variant="figure"
+        color={colors.textOnPrimary}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={align}>
+        {figure}
+      </Typography>
+      <Typography variant="small" color={colors.textOnPrimary} style={align}>
+        {caption}
+      </Typography>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', gap: space.xs },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.md, maxWidth: '100%' },
+  figure: { flex: 1 },
+  atEnd: { textAlign: 'right' },
 });

@@ -1,20 +1,21 @@
+import { isAfter } from 'date-fns/isAfter';
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useRental } from '../../hooks/useServices';
-import { useTimed } from '../../hooks/useTimed';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useRental } from '../../stores/services';
 import { flagLooks } from '../../theme';
 import { zoneOf } from '../../tracking/emergency';
-import { Notice } from '../Notice';
-import { WeatherWarnings } from '../WeatherWarnings';
-import { GuardNotices } from './GuardNotices';
+import { WeatherWarnings } from '../beach/WeatherWarnings';
+import { Notice } from '../ui/Notice';
 import { KeepPaddlingButton } from './KeepPaddlingButton';
 import { KitCheckButton } from './KitCheckButton';
+import { TrackingNotices } from './TrackingNotices';
 
 export function WaterNotices({ booking }) {
   const { t } = useTranslation();
   const isNear = useRental((rental) => zoneOf(rental) === 'near');
-  const isOverdue = useTimed((now) => now > Date.parse(booking.endAt));
+  const isOverdue = useClockValue((now) => isAfter(now, booking.endAt));
   const isYellow = booking.beach.flag === 'yellow';
   useAnnouncement(isNear && t('water.near'));
   useAnnouncement(isYellow && t('water.comeIn.yellow'));
@@ -41,7 +42,7 @@ export function WaterNotices({ booking }) {
           <KeepPaddlingButton booking={booking} />
         </Notice>
       )}
-      <GuardNotices />
+      <TrackingNotices />
       <KitCheckButton booking={booking} />
       <WeatherWarnings beach={booking.beach} />
     </>

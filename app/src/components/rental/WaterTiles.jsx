@@ -2,23 +2,26 @@ import { reopenRefusal } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { useTimed } from '../../hooks/useTimed';
-import { tones } from '../../theme';
-import { Pair } from '../Pair';
+import { useClockValue } from '../../hooks/useClockValue';
+import { colors, radius, shadow, space, tones } from '../../theme';
+import { Grid } from '../ui/Grid';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { Typography } from '../ui/Typography';
 import { HelpSheet } from './HelpSheet';
-import { Tile } from './Tile';
 
 export function WaterTiles({ booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [needsHelp, setNeedsHelp] = useState(false);
-  const canReopen = useTimed((now) => !reopenRefusal(booking, now));
+  const canReopen = useClockValue((now) => !reopenRefusal(booking, now));
   const bookingId = booking.id;
 
   return (
     <>
-      <Pair>
+      <Grid>
         {canReopen && (
           <Tile
             icon="lock-open-variant-outline"
@@ -39,11 +42,36 @@ export function WaterTiles({ booking }) {
         <Tile
           icon="phone-alert-outline"
           label={t('help.title')}
-          color={tones.red.text}
+          color={tones.danger.text}
           onPress={() => setNeedsHelp(true)}
         />
-      </Pair>
+      </Grid>
       {needsHelp && <HelpSheet booking={booking} onClose={() => setNeedsHelp(false)} />}
     </>
   );
 }
+
+function Tile({ icon, label, color = colors.primary, onPress }) {
+  return (
+    <Touchable onPress={onPress} style={styles.tile}>
+      <Icon name={icon} size={26} color={color} />
+      <Typography variant="strong" color={color}>
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    ...shadow,
+    flexGrow: 1,
+    gap: space.xs,
+    paddingHorizontal: 14,
+    paddingVertical: space.lg,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+});

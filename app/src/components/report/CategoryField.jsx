@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CallButton } from '../CallButton';
-import { Chip } from '../Chip';
-import { FieldError } from '../FieldError';
-import { Notice } from '../Notice';
-import { Row } from '../Row';
+import { CallButton } from '../ui/CallButton';
+import { Chip } from '../ui/Chip';
+import { FieldError } from '../ui/FieldError';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
 
 export const CATEGORY_ICONS = {
   damage: 'hammer-wrench',
@@ -34,7 +34,7 @@ export function CategoryField({ control, categories, emergencyPhone }) {
       </Row>
       <FieldError error={fieldState.error} />
       {field.value === 'safety' && emergencyPhone && (
-        <Notice tone="red" body={t('report.notForEmergencies')}>
+        <Notice tone="danger" body={t('report.notForEmergencies')}>
           <CallButton number={emergencyPhone} />
         </Notice>
       )}

@@ -1,28 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { usePermissions } from '../../hooks/usePermissions';
-import { useServices } from '../../hooks/useServices';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { Row } from '../Row';
-import { SettingsButton } from '../SettingsButton';
+import { useChoosePhoto, usePermissions } from '../../queries/device';
+import { SettingsButton } from '../permissions/SettingsButton';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
 import { ReportPhoto } from './ReportPhoto';
 
 export function PhotoField({ control }) {
   const { t } = useTranslation();
-  const { device, serverData } = useServices();
   const { field } = useController({ control, name: 'photo' });
   const hasCamera = usePermissions()?.camera === 'granted';
 
-  const add = useMutation({
-    async mutationFn(source) {
-      if (source === 'library') return device.photos.pick();
-      await device.camera.ask();
-      await serverData.refetch('permissions');
-      return device.photos.take();
-    },
+  const add = useChoosePhoto({
     onSuccess: (photo) => field.onChange(photo),
   });
 
@@ -45,14 +36,14 @@ export function PhotoField({ control }) {
     <>
       <Row>
         <Button
-          fills
+          grow
           variant="outline"
           icon="camera-outline"
           label={t('report.takePhoto')}
           onPress={() => add.mutate('camera')}
         />
         <Button
-          fills
+          grow
           variant="outline"
           icon="image-outline"
           label={t('report.pickPhoto')}

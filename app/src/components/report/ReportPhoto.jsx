@@ -24,6 +24,6 @@ const styles = StyleSheet.create({
     width: '100%',
     aspectRatio: 4 / 3,
     borderRadius: radius.tile,
-    backgroundColor: tones.grey.tint,
+    backgroundColor: tones.neutral.tint,
   },
 });

@@ -2,7 +2,7 @@ import { characterCount, MAX_REPORT_LENGTH } from '@paddlehatch/rules';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '../Field';
+import { Field } from '../ui/Field';
 
 export function ReportTextField({ control }) {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePermissions } from '../../hooks/usePermissions';
-import { useServices } from '../../hooks/useServices';
+import { usePermissions } from '../../queries/device';
+import { useServices } from '../../stores/services';
 import { colors, radius, space } from '../../theme';
-import { Notice } from '../Notice';
-import { RoundButton } from '../RoundButton';
-import { SettingsButton } from '../SettingsButton';
+import { SettingsButton } from '../permissions/SettingsButton';
+import { Notice } from '../ui/Notice';
+import { RoundButton } from '../ui/RoundButton';
 
 export function ScanWindow({ onScan }) {
   const { t } = useTranslation();
@@ -44,14 +44,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.card,
-    backgroundColor: colors.navyDeep,
+    backgroundColor: colors.primaryDark,
   },
   target: {
     width: '64%',
     aspectRatio: 1,
     borderRadius: radius.card,
     borderWidth: 3,
-    borderColor: colors.white,
+    borderColor: colors.textOnPrimary,
     pointerEvents: 'none',
   },
   torch: { position: 'absolute', top: space.md, right: space.md },

@@ -1,28 +1,27 @@
 import { signInCodeInput } from '@paddlehatch/rules';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '../../components/Button';
-import { FailureNotice } from '../../components/FailureNotice';
-import { Field } from '../../components/Field';
-import { PageTitle } from '../../components/PageTitle';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/ui/Button';
+import { ErrorNotice } from '../../components/ui/ErrorNotice';
+import { Field } from '../../components/ui/Field';
+import { PageTitle } from '../../components/ui/PageTitle';
+import { Screen } from '../../components/ui/Screen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useServices } from '../../hooks/useServices';
+import { useSendSignInCode, useSignIn } from '../../queries/session';
+import { useServices } from '../../stores/services';
 
 const schema = z.object({ code: signInCodeInput });
 
 export function CodeScreen({ route }) {
   const { email } = route.params;
   const { t } = useTranslation();
-  const { api, session, shell } = useServices();
+  const { uiStore } = useServices();
   const form = useSchemaForm(schema, { code: '' });
-  const signIn = useMutation({ mutationFn: (code) => session.signIn(email, code) });
-  const resend = useMutation({
-    mutationFn: () => api.account.askForCode(email),
+  const signIn = useSignIn(email);
+  const resend = useSendSignInCode({
     onMutate: signIn.reset,
-    onSuccess: () => shell.showToast(t('signIn.resent')),
+    onSuccess: () => uiStore.showToast(t('signIn.resent')),
   });
   const submit = form.handleSubmit(({ code }) => signIn.mutate(code));
 
@@ -40,12 +39,12 @@ export function CodeScreen({ route }) {
         inputMode="numeric"
         onSubmitEditing={submit}
       />
-      <FailureNotice error={signIn.error ?? resend.error} />
+      <ErrorNotice error={signIn.error ?? resend.error} />
       <Button
         variant="quiet"
         label={t('signIn.resend')}
         busy={resend.isPending}
-        onPress={resend.mutate}
+        onPress={() => resend.mutate(email)}
       />
     </Screen>
   );

@@ -1,24 +1,23 @@
 import { moneyText, placeText, refundableCents } from '@paddlehatch/rules';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Copy } from '../../components/Copy';
-import { FactRow } from '../../components/FactRow';
-import { GuardedButton } from '../../components/GuardedButton';
-import { Screen } from '../../components/Screen';
-import { useBookingList } from '../../hooks/useBookings';
-import { useRental, useServices } from '../../hooks/useServices';
+import { Card } from '../../components/ui/Card';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { GuardedButton } from '../../components/ui/GuardedButton';
+import { ListItem } from '../../components/ui/ListItem';
+import { Screen } from '../../components/ui/Screen';
+import { Typography } from '../../components/ui/Typography';
+import { useBookingList } from '../../queries/bookings';
+import { useDeleteAccount } from '../../queries/session';
+import { useRental } from '../../stores/services';
 
 export function DeleteDataScreen() {
   const { t, i18n } = useTranslation();
-  const { session } = useServices();
   const isAfloat = useRental((rental) => Boolean(rental.booking));
   const reserved = useBookingList().data?.filter((booking) => booking.state === 'reserved') ?? [];
   const [isConfirming, setIsConfirming] = useState(false);
-  const remove = useMutation({ mutationFn: session.deleteAccount });
+  const remove = useDeleteAccount();
 
   const footer = (
     <GuardedButton
@@ -31,18 +30,18 @@ export function DeleteDataScreen() {
   return (
     <Screen title={t('deletion.title')} footer={footer}>
       <Card title={t('deletion.goes')}>
-        <Copy>{t('deletion.goesDetail')}</Copy>
+        <Typography>{t('deletion.goesDetail')}</Typography>
       </Card>
       <Card title={t('deletion.stays')}>
-        <Copy>{t('deletion.staysDetail')}</Copy>
+        <Typography>{t('deletion.staysDetail')}</Typography>
       </Card>
       <Card title={t('deletion.refunded')}>
-        <Copy>{t('deletion.refundedDetail')}</Copy>
+        <Typography>{t('deletion.refundedDetail')}</Typography>
         {reserved.map((booking) => (
-          <FactRow
+          <ListItem
             key={booking.id}
             icon="cash-refund"
-            tone="green"
+            tone="success"
             title={moneyText({ ...booking, amountCents: refundableCents(booking) }, i18n.language)}
             detail={placeText(booking)}
           />

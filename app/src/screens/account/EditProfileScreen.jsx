@@ -1,21 +1,20 @@
 import { phoneText, profileFields, withParty } from '@paddlehatch/rules';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '../../components/account/ProfileFields';
-import { FormScreen } from '../../components/FormScreen';
-import { useProfile } from '../../hooks/useProfile';
+import { FormScreen } from '../../components/ui/FormScreen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useServices } from '../../hooks/useServices';
+import { useEditProfile, useProfile } from '../../queries/profile';
+import { useServices } from '../../stores/services';
 
 export function EditProfileScreen() {
   const { t } = useTranslation();
-  const { api, device, serverData } = useServices();
+  const { device } = useServices();
   const { name, phone, adults, children } = useProfile().data;
 
   const schema = withParty(profileFields(device.system.preferences().region));
   const form = useSchemaForm(schema, { name, phone: phoneText(phone), adults, children });
-  const save = useMutation({ mutationFn: api.account.edit, onSuccess: serverData.keepProfile });
+  const save = useEditProfile();
 
   return (
     <FormScreen title={t('profile.details')} form={form} save={save}>

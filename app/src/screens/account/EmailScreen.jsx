@@ -1,24 +1,21 @@
 import { emailInput } from '@paddlehatch/rules';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '../../components/Button';
-import { FailureNotice } from '../../components/FailureNotice';
-import { Field } from '../../components/Field';
-import { PageTitle } from '../../components/PageTitle';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/ui/Button';
+import { ErrorNotice } from '../../components/ui/ErrorNotice';
+import { Field } from '../../components/ui/Field';
+import { PageTitle } from '../../components/ui/PageTitle';
+import { Screen } from '../../components/ui/Screen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useServices } from '../../hooks/useServices';
+import { useSendSignInCode } from '../../queries/session';
 
 const schema = z.object({ email: emailInput });
 
 export function EmailScreen({ navigation }) {
   const { t } = useTranslation();
-  const { api } = useServices();
   const form = useSchemaForm(schema, { email: '' });
-  const ask = useMutation({
-    mutationFn: api.account.askForCode,
+  const ask = useSendSignInCode({
     onSuccess: (_nothing, email) => navigation.navigate('Code', { email }),
   });
   const submit = form.handleSubmit(({ email }) => ask.mutate(email));
@@ -39,7 +36,7 @@ export function EmailScreen({ navigation }) {
         enterKeyHint="send"
         onSubmitEditing={submit}
       />
-      <FailureNotice error={ask.error} />
+      <ErrorNotice error={ask.error} />
     </Screen>
   );
 }

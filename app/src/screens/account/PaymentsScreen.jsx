@@ -1,23 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { CardList } from '../../components/CardList';
-import { Frame } from '../../components/Frame';
-import { PaymentCard } from '../../components/PaymentCard';
-import { Spotlight } from '../../components/Spotlight';
-import { usePages } from '../../hooks/usePages';
-import { useServices } from '../../hooks/useServices';
+import { PaymentCard } from '../../components/payments/PaymentCard';
+import { CardList } from '../../components/ui/CardList';
+import { ScreenLayout } from '../../components/ui/ScreenLayout';
+import { StatusView } from '../../components/ui/StatusView';
+import { usePaymentHistory } from '../../queries/payments';
 
 export function PaymentsScreen() {
   const { t } = useTranslation();
-  const { api } = useServices();
-  const query = usePages(['payments'], 'payments', (page) => api.account.payments({ page }));
+  const query = usePaymentHistory();
 
   return (
-    <Frame title={t('payments.title')}>
+    <ScreenLayout title={t('payments.title')}>
       <CardList
         query={query}
         empty={
-          <Spotlight
+          <StatusView
             icon="credit-card-outline"
             title={t('payments.empty')}
             body={t('payments.emptyDetail')}
@@ -32,6 +30,6 @@ export function PaymentsScreen() {
           />
         )}
       />
-    </Frame>
+    </ScreenLayout>
   );
 }

@@ -2,17 +2,20 @@ import { phoneText } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SignOutSheet } from '../../components/account/SignOutSheet';
-import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
-import { Divided } from '../../components/Divided';
-import { FactRow } from '../../components/FactRow';
-import { Hero } from '../../components/Hero';
-import { NotLoadedScreen } from '../../components/NotLoadedScreen';
-import { Screen } from '../../components/Screen';
-import { useProfile } from '../../hooks/useProfile';
+import { Card } from '../../components/ui/Card';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { DividedList } from '../../components/ui/DividedList';
+import { Hero } from '../../components/ui/Hero';
+import { ListItem } from '../../components/ui/ListItem';
+import { Notice } from '../../components/ui/Notice';
+import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
+import { Screen } from '../../components/ui/Screen';
+import { Typography } from '../../components/ui/Typography';
+import { useProfile } from '../../queries/profile';
+import { useSignOut } from '../../queries/session';
+import { useRental } from '../../stores/services';
 import { colors } from '../../theme';
-import { dotted, inPhoneZone, partyText } from '../../utils/texts';
+import { inPhoneZone, joinWithDots, partyText } from '../../utils/texts';
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
@@ -20,32 +23,32 @@ export function ProfileScreen({ navigation }) {
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   const profile = query.data;
-  if (!profile) return <NotLoadedScreen query={query} />;
+  if (!profile) return <QueryStatusScreen query={query} />;
 
   const hero = (
     <Hero eyebrow={t('tabs.Profile')} title={profile.name}>
-      <Copy color={colors.mist}>{profile.email}</Copy>
+      <Typography color={colors.textOnPrimaryMuted}>{profile.email}</Typography>
     </Hero>
   );
   return (
-    <Screen heroColor={colors.navy} hero={hero} onRefresh={query.refetch}>
+    <Screen heroColor={colors.primary} hero={hero} onRefresh={query.refetch}>
       <Card>
-        <Divided>
-          <FactRow
+        <DividedList>
+          <ListItem
             icon="account-edit-outline"
             title={t('profile.details')}
-            detail={dotted(phoneText(profile.phone), partyText(t, profile))}
+            detail={joinWithDots(phoneText(profile.phone), partyText(t, profile))}
             onPress={() => navigation.navigate('EditProfile')}
           />
-          <FactRow
+          <ListItem
             icon="credit-card-outline"
             title={t('payments.title')}
             detail={t('payments.detail')}
             onPress={() => navigation.navigate('Payments')}
           />
-          <FactRow
+          <ListItem
             icon="file-document-outline"
-            tone={profile.termsCurrent ? 'navy' : 'gold'}
+            tone={profile.termsCurrent ? 'info' : 'warning'}
             title={t('terms.title')}
             detail={
               profile.termsCurrent
@@ -54,24 +57,44 @@ export function ProfileScreen({ navigation }) {
             }
             onPress={() => navigation.navigate('Terms')}
           />
-        </Divided>
+        </DividedList>
       </Card>
       <Card>
-        <Divided>
-          <FactRow
+        <DividedList>
+          <ListItem
             icon="logout"
             title={t('profile.signOut')}
             onPress={() => setIsSigningOut(true)}
           />
-          <FactRow
+          <ListItem
             icon="trash-can-outline"
-            tone="red"
+            tone="danger"
             title={t('deletion.title')}
             onPress={() => navigation.navigate('DeleteData')}
           />
-        </Divided>
+        </DividedList>
       </Card>
       {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </Screen>
+  );
+}
+
+function SignOutSheet({ onClose }) {
+  const { t } = useTranslation();
+  const isAfloat = useRental((rental) => Boolean(rental.booking));
+  const signOut = useSignOut();
+
+  return (
+    <ConfirmSheet
+      title={t('signOut.title')}
+      body={t('signOut.body')}
+      label={t(isAfloat ? 'signOut.anyway' : 'signOut.confirm')}
+      variant={isAfloat ? 'danger' : 'main'}
+      action={signOut}
+      onClose={onClose}>
+      {isAfloat && (
+        <Notice tone="danger" title={t('signOut.boardOut')} body={t('signOut.boardOutWarning')} />
+      )}
+    </ConfirmSheet>
   );
 }

@@ -1,25 +1,25 @@
 import { profileFields, withParty } from '@paddlehatch/rules';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ProfileFields } from '../../components/account/ProfileFields';
-import { Button } from '../../components/Button';
-import { FailureNotice } from '../../components/FailureNotice';
-import { Hero } from '../../components/Hero';
-import { NotLoaded } from '../../components/NotLoaded';
-import { Screen } from '../../components/Screen';
-import { TickField } from '../../components/TickField';
-import { useProfile, useTerms } from '../../hooks/useProfile';
+import { Button } from '../../components/ui/Button';
+import { CheckboxField } from '../../components/ui/CheckboxField';
+import { ErrorNotice } from '../../components/ui/ErrorNotice';
+import { Hero } from '../../components/ui/Hero';
+import { QueryStatus } from '../../components/ui/QueryStatus';
+import { Screen } from '../../components/ui/Screen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useServices } from '../../hooks/useServices';
+import { useProfile, useRegister } from '../../queries/profile';
+import { useTerms } from '../../queries/terms';
+import { useServices } from '../../stores/services';
 import { colors } from '../../theme';
 
 const BLANK = { name: '', phone: '', adults: 1, children: 0, accepted: false };
 
 export function RegistrationScreen({ navigation }) {
   const { t } = useTranslation();
-  const { api, device, serverData, session } = useServices();
+  const { device, session } = useServices();
   const profile = useProfile();
   const terms = useTerms();
 
@@ -28,9 +28,7 @@ export function RegistrationScreen({ navigation }) {
     withParty({ ...fields, accepted: z.literal(true, 'terms_not_accepted') }),
     BLANK,
   );
-  const register = useMutation({
-    mutationFn: (details) => api.account.register({ ...details, termsVersion: terms.data.version }),
-    onSuccess: serverData.keepProfile,
+  const register = useRegister({
     onError({ code }) {
       if (code !== 'terms_outdated') return;
       form.setValue('accepted', false);
@@ -44,7 +42,7 @@ export function RegistrationScreen({ navigation }) {
   if (!profile.data || !terms.data) {
     return (
       <Screen>
-        <NotLoaded query={profile.data ? terms : profile} />
+        <QueryStatus query={profile.data ? terms : profile} />
         {leave}
       </Screen>
     );
@@ -52,18 +50,20 @@ export function RegistrationScreen({ navigation }) {
 
   const footer = (
     <>
-      <FailureNotice error={register.error} />
-      <TickField control={form.control} name="accepted" label={t('registration.accept')} />
+      <ErrorNotice error={register.error} />
+      <CheckboxField control={form.control} name="accepted" label={t('registration.accept')} />
       <Button
         label={t('registration.submit')}
         busy={register.isPending}
-        onPress={form.handleSubmit((details) => register.mutate(details))}
+        onPress={form.handleSubmit((details) =>
+          register.mutate({ ...details, termsVersion: terms.data.version }),
+        )}
       />
     </>
   );
   return (
     <Screen
-      heroColor={colors.navy}
+      heroColor={colors.primary}
       hero={<Hero eyebrow={t('registration.eyebrow')} title={t('registration.title')} />}
       footer={footer}>
       <ProfileFields form={form} />
@@ -71,7 +71,7 @@ export function RegistrationScreen({ navigation }) {
         variant="outline"
         icon="file-document-outline"
         label={t('terms.read')}
-        onPress={() => navigation.navigate('Terms')}
+        onPress={() => navigation.navigate('RegistrationTerms')}
       />
       {leave}
     </Screen>

@@ -1,34 +1,30 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Copy } from '../../components/Copy';
-import { FailureNotice } from '../../components/FailureNotice';
-import { Notice } from '../../components/Notice';
-import { NotLoadedScreen } from '../../components/NotLoadedScreen';
-import { Screen } from '../../components/Screen';
-import { useProfile, useTerms } from '../../hooks/useProfile';
-import { useServices } from '../../hooks/useServices';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { ErrorNotice } from '../../components/ui/ErrorNotice';
+import { Notice } from '../../components/ui/Notice';
+import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
+import { Screen } from '../../components/ui/Screen';
+import { Typography } from '../../components/ui/Typography';
+import { useAcceptTerms, useProfile } from '../../queries/profile';
+import { useTerms } from '../../queries/terms';
+import { useServices } from '../../stores/services';
 
 export function TermsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { api, device, serverData } = useServices();
+  const { device } = useServices();
   const { data: profile } = useProfile();
   const query = useTerms();
-  const accept = useMutation({
-    mutationFn: api.account.acceptTerms,
-    onSuccess: (accepted) => serverData.keepProfile(accepted).then(navigation.goBack),
-    onError: () => query.refetch(),
-  });
+  const accept = useAcceptTerms({ onSuccess: navigation.goBack, onError: () => query.refetch() });
 
   const terms = query.data;
-  if (!terms) return <NotLoadedScreen title={t('terms.title')} query={query} />;
+  if (!terms) return <QueryStatusScreen title={t('terms.title')} query={query} />;
 
   const isNew = profile?.registered && profile.termsVersion !== terms.version;
   const footer = isNew && (
     <>
-      <FailureNotice error={accept.error} />
+      <ErrorNotice error={accept.error} />
       <Button
         label={t('terms.accept')}
         busy={accept.isPending}
@@ -40,7 +36,7 @@ export function TermsScreen({ navigation }) {
     <Screen title={t('terms.title')} footer={footer}>
       {isNew && (
         <Notice
-          tone="navy"
+          tone="info"
           icon="information-outline"
           title={t('terms.changed')}
           body={t('terms.changedDetail')}
@@ -56,7 +52,7 @@ export function TermsScreen({ navigation }) {
       )}
       <Card title={t('terms.version', terms)}>
         {terms.text.split(/\n\s*\n/).map((paragraph, index) => (
-          <Copy key={index}>{paragraph}</Copy>
+          <Typography key={index}>{paragraph}</Typography>
         ))}
       </Card>
     </Screen>

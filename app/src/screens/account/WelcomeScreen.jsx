@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { BeachDrawing } from '../../components/drawings/BeachDrawing';
-import { FactRow } from '../../components/FactRow';
-import { Headline } from '../../components/Headline';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/ui/Button';
+import { Headline } from '../../components/ui/Headline';
+import { ListItem } from '../../components/ui/ListItem';
+import { Screen } from '../../components/ui/Screen';
 import { colors, radius, space } from '../../theme';
 
 const PROMISES = {
@@ -34,9 +34,9 @@ export function WelcomeScreen({ navigation }) {
   );
 
   return (
-    <Screen heroColor={colors.navy} hero={hero} footer={footer}>
+    <Screen heroColor={colors.primary} hero={hero} footer={footer}>
       {Object.entries(PROMISES).map(([name, icon]) => (
-        <FactRow
+        <ListItem
           key={name}
           icon={icon}
           title={t(`welcome.${name}.title`)}
@@ -48,13 +48,13 @@ export function WelcomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 20, backgroundColor: colors.navy },
+  hero: { flexGrow: 20, backgroundColor: colors.primary },
   titles: { flexGrow: 1, justifyContent: 'center', gap: space.sm, padding: space.side },
   lip: {
     height: space.lg,
     marginTop: -space.md,
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
-    backgroundColor: colors.page,
+    backgroundColor: colors.background,
   },
 });

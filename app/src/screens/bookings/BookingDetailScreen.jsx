@@ -1,31 +1,31 @@
 import { priceOf } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
+import { WeatherWarnings } from '../../components/beach/WeatherWarnings';
 import { BookingAction } from '../../components/bookings/BookingAction';
 import { BookingSceneCard } from '../../components/bookings/BookingSceneCard';
 import { ConditionsCard } from '../../components/bookings/ConditionsCard';
 import { ObstacleNotice } from '../../components/bookings/ObstacleNotice';
 import { ReportButton } from '../../components/bookings/ReportButton';
-import { CallButton } from '../../components/CallButton';
-import { FailureNotice } from '../../components/FailureNotice';
-import { Notice } from '../../components/Notice';
-import { NotLoadedScreen } from '../../components/NotLoadedScreen';
-import { PaymentCard } from '../../components/PaymentCard';
+import { PaymentCard } from '../../components/payments/PaymentCard';
 import { KitCheckButton } from '../../components/rental/KitCheckButton';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { WeatherWarnings } from '../../components/WeatherWarnings';
-import { useBooking } from '../../hooks/useBookings';
+import { CallButton } from '../../components/ui/CallButton';
+import { ErrorNotice } from '../../components/ui/ErrorNotice';
+import { Notice } from '../../components/ui/Notice';
+import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
+import { Row } from '../../components/ui/Row';
+import { Screen } from '../../components/ui/Screen';
+import { useBooking } from '../../queries/bookings';
 
-const ENDED_WELL = { tone: 'green', icon: 'check-circle' };
-const ENDED_OTHERWISE = { tone: 'navy', icon: 'information-outline' };
+const ENDED_WELL = { tone: 'success', icon: 'check-circle' };
+const ENDED_OTHERWISE = { tone: 'info', icon: 'information-outline' };
 
 export function BookingDetailScreen({ route }) {
   const { t } = useTranslation();
   const query = useBooking(route.params.bookingId);
 
   const booking = query.data;
-  if (!booking) return <NotLoadedScreen title={t('booking.title')} query={query} />;
+  if (!booking) return <QueryStatusScreen title={t('booking.title')} query={query} />;
 
   const { endReason } = booking;
   return (
@@ -34,7 +34,7 @@ export function BookingDetailScreen({ route }) {
       onRefresh={query.refetch}
       footer={<BookingAction booking={booking} />}>
       <BookingSceneCard booking={booking} />
-      <FailureNotice error={query.error} />
+      <ErrorNotice error={query.error} />
       {endReason && (
         <Notice
           {...(endReason === 'returned' ? ENDED_WELL : ENDED_OTHERWISE)}
@@ -50,12 +50,12 @@ export function BookingDetailScreen({ route }) {
         </>
       )}
       <Row>
-        <ReportButton booking={booking} fills />
+        <ReportButton booking={booking} grow />
         <CallButton
           variant="quiet"
           number={booking.beach.operatorPhone}
           label={t('help.callUs')}
-          fills
+          grow
         />
       </Row>
       <PaymentCard amount={priceOf(booking)} card={booking.card} refunds={booking.refunds} />

@@ -1,14 +1,24 @@
+import { hasEnded, placeText } from '@paddlehatch/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { BookingListCard } from '../../components/bookings/BookingListCard';
-import { Button } from '../../components/Button';
-import { CardList } from '../../components/CardList';
-import { Copy } from '../../components/Copy';
-import { Frame } from '../../components/Frame';
-import { Hero } from '../../components/Hero';
-import { Spotlight } from '../../components/Spotlight';
-import { useBookingList } from '../../hooks/useBookings';
+import { FlagPill } from '../../components/beach/FlagPill';
+import { BookingStatePill } from '../../components/bookings/BookingStatePill';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { CardList } from '../../components/ui/CardList';
+import { Hero } from '../../components/ui/Hero';
+import { Icon } from '../../components/ui/Icon';
+import { ListItem } from '../../components/ui/ListItem';
+import { Row } from '../../components/ui/Row';
+import { ScreenLayout } from '../../components/ui/ScreenLayout';
+import { StatusView } from '../../components/ui/StatusView';
+import { Touchable } from '../../components/ui/Touchable';
+import { Typography } from '../../components/ui/Typography';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useBookingList } from '../../queries/bookings';
 import { colors } from '../../theme';
+import { joinWithDots, partyText, slotText } from '../../utils/texts';
 
 const groupOf = (booking) =>
   booking && ({ active: 'active', reserved: 'upcoming' }[booking.state] ?? 'past');
@@ -18,7 +28,7 @@ export function BookingListScreen({ navigation }) {
   const query = useBookingList();
 
   const empty = (
-    <Spotlight
+    <StatusView
       icon="ticket-confirmation-outline"
       title={t('bookings.empty')}
       body={t('bookings.emptyDetail')}>
@@ -27,25 +37,47 @@ export function BookingListScreen({ navigation }) {
         label={t('bookings.find')}
         onPress={() => navigation.navigate('Map')}
       />
-    </Spotlight>
+    </StatusView>
   );
   const renderCard = (booking, index) => (
     <>
       {groupOf(booking) !== groupOf(query.data[index - 1]) && (
-        <Copy variant="heading">{t(`bookings.${groupOf(booking)}`)}</Copy>
+        <Typography variant="heading">{t(`bookings.${groupOf(booking)}`)}</Typography>
       )}
       <BookingListCard booking={booking} />
     </>
   );
 
   return (
-    <Frame heroColor={colors.navy}>
+    <ScreenLayout heroColor={colors.primary}>
       <CardList
         query={query}
         header={<Hero eyebrow="Paddlehatch" title={t('bookings.title')} />}
         empty={empty}
         renderCard={renderCard}
       />
-    </Frame>
+    </ScreenLayout>
+  );
+}
+
+function BookingListCard({ booking }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const slot = useClockValue((now) => slotText(t, booking, now));
+
+  return (
+    <Touchable onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}>
+      <Card>
+        <ListItem
+          title={placeText(booking)}
+          detail={joinWithDots(slot, partyText(t, booking))}
+          end={<Icon name="chevron-right" />}
+        />
+        <Row>
+          <BookingStatePill state={booking.state} />
+          {!hasEnded(booking) && <FlagPill flag={booking.beach.flag} />}
+        </Row>
+      </Card>
+    </Touchable>
   );
 }

@@ -5,23 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { CardSheet } from '../../components/checkout/CardSheet';
 import { OrderCard } from '../../components/checkout/OrderCard';
 import { StartNowWarning } from '../../components/checkout/StartNowWarning';
-import { JacketNotice } from '../../components/JacketNotice';
-import { Notice } from '../../components/Notice';
-import { PartyFields } from '../../components/PartyFields';
-import { Screen } from '../../components/Screen';
-import { TickField } from '../../components/TickField';
+import { JacketNotice } from '../../components/party/JacketNotice';
+import { PartyFields } from '../../components/party/PartyFields';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { CheckboxField } from '../../components/ui/CheckboxField';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
 import { useCheckout } from '../../hooks/useCheckout';
-import { useFleet } from '../../hooks/useFleet';
-import { useProfile } from '../../hooks/useProfile';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useServices } from '../../hooks/useServices';
-import { overBookings } from '../../navigation/destinations';
+import { useLockerMap } from '../../queries/lockers';
+import { useProfile } from '../../queries/profile';
+import { useServices } from '../../stores/services';
 import { cardForm } from '../../utils/cardEntry';
+import { overBookings } from '../../utils/routes';
 
 const partySchema = withParty({ weightConfirmed: z.literal(true, 'weight_unconfirmed') });
 
@@ -30,7 +30,7 @@ export function BookingConfirmScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { data: profile } = useProfile();
-  const locker = useFleet().query.data.lockers.find(({ id }) => id === lockerId);
+  const locker = useLockerMap().query.data.lockers.find(({ id }) => id === lockerId);
   const [isPaying, setIsPaying] = useState(false);
 
   const party = useSchemaForm(partySchema, {
@@ -67,7 +67,7 @@ export function BookingConfirmScreen({ navigation, route }) {
 
   const footer = profile.termsCurrent ? (
     <>
-      <TickField
+      <CheckboxField
         control={party.control}
         name="weightConfirmed"
         label={t('confirm.weight', { kg: MAX_LOAD_KG })}
@@ -80,7 +80,7 @@ export function BookingConfirmScreen({ navigation, route }) {
     </>
   ) : (
     <>
-      <Notice tone="navy" icon="file-document-outline" body={t('refusals.terms_outdated')} />
+      <Notice tone="info" icon="file-document-outline" body={t('refusals.terms_outdated')} />
       <Button label={t('terms.read')} onPress={() => navigation.navigate('Terms')} />
     </>
   );

@@ -1,25 +1,29 @@
 import { useTranslation } from 'react-i18next';
 
-import { LockerOffer } from '../../components/checkout/LockerOffer';
-import { NotLoadedScreen } from '../../components/NotLoadedScreen';
-import { Screen } from '../../components/Screen';
-import { Spotlight } from '../../components/Spotlight';
-import { useFleet } from '../../hooks/useFleet';
+import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
+import { Screen } from '../../components/ui/Screen';
+import { StatusView } from '../../components/ui/StatusView';
+import { useLockerMap } from '../../queries/lockers';
+import { LockerOfferView } from './LockerOfferView';
 
 export function LockerDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { query, isOffline } = useFleet();
+  const { query, isOffline } = useLockerMap();
   const locker = query.data?.lockers.find(({ code }) => code === route.params.code);
 
   if (locker)
     return (
-      <LockerOffer key={locker.id} locker={locker} offlineSince={isOffline && query.data.asOf} />
+      <LockerOfferView
+        key={locker.id}
+        locker={locker}
+        offlineSince={isOffline && query.data.asOf}
+      />
     );
   if (query.isFetching || query.isError)
-    return <NotLoadedScreen title={t('locker.title')} query={query} />;
+    return <QueryStatusScreen title={t('locker.title')} query={query} />;
   return (
     <Screen title={t('locker.title')} onRefresh={query.refetch}>
-      <Spotlight
+      <StatusView
         icon="map-marker-question-outline"
         title={t('locker.unknown')}
         body={t('locker.unknownDetail')}

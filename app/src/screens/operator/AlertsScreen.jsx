@@ -1,21 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { CardList } from '../../components/CardList';
-import { Frame } from '../../components/Frame';
 import { AlertNotice } from '../../components/operator/AlertNotice';
-import { Spotlight } from '../../components/Spotlight';
-import { useOperatorList } from '../../hooks/useOperator';
+import { CardList } from '../../components/ui/CardList';
+import { ScreenLayout } from '../../components/ui/ScreenLayout';
+import { StatusView } from '../../components/ui/StatusView';
+import { useOpenAlerts } from '../../queries/alerts';
 
 export function AlertsScreen() {
   const { t } = useTranslation();
-  const query = useOperatorList('alerts');
+  const query = useOpenAlerts();
   return (
-    <Frame title={t('operator.alerts')}>
+    <ScreenLayout title={t('operator.alerts')}>
       <CardList
         query={query}
-        empty={<Spotlight icon="bell-check-outline" tone="green" title={t('operator.noAlerts')} />}
+        empty={
+          <StatusView icon="bell-check-outline" tone="success" title={t('operator.noAlerts')} />
+        }
         renderCard={(alert) => <AlertNotice key={alert.id} alert={alert} />}
       />
-    </Frame>
+    </ScreenLayout>
   );
 }

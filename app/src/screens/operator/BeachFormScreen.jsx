@@ -8,15 +8,15 @@ import {
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Card } from '../../components/Card';
-import { Field } from '../../components/Field';
-import { FormScreen } from '../../components/FormScreen';
 import { SiteFields, siteValues } from '../../components/operator/SiteFields';
-import { Pair } from '../../components/Pair';
-import { useOperatorAction } from '../../hooks/useOperator';
-import { useProfile } from '../../hooks/useProfile';
+import { Card } from '../../components/ui/Card';
+import { Field } from '../../components/ui/Field';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { Grid } from '../../components/ui/Grid';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useServices } from '../../hooks/useServices';
+import { useSaveBeach } from '../../queries/beaches';
+import { useProfile } from '../../queries/profile';
+import { useServices } from '../../stores/services';
 
 const NEW_BEACH = {
   opensAt: '09:00',
@@ -53,9 +53,7 @@ export function BeachFormScreen({ route }) {
     schema,
     typedValues(beach ?? { ...NEW_BEACH, timeZone, currency, operatorPhone }),
   );
-  const save = useOperatorAction((operator, values) =>
-    beach ? operator.editBeach(beach.id, values) : operator.addBeach(values),
-  );
+  const save = useSaveBeach(beach?.id);
   const field = (name, input) => (
     <Field control={form.control} name={name} label={t(`beaches.fields.${name}`)} {...input} />
   );
@@ -64,15 +62,15 @@ export function BeachFormScreen({ route }) {
     <FormScreen title={t(beach ? 'beaches.edit' : 'beaches.add')} form={form} save={save}>
       <SiteFields form={form} />
       <Card title={t('beaches.hoursAndPrice')}>
-        <Pair>
+        <Grid>
           {field('opensAt', { keyboardType: 'numbers-and-punctuation' })}
           {field('closesAt', { keyboardType: 'numbers-and-punctuation' })}
-        </Pair>
+        </Grid>
         {field('timeZone', { autoCapitalize: 'none' })}
-        <Pair>
+        <Grid>
           {field('hourlyRateCents', { inputMode: 'decimal' })}
           {field('currency', { autoCapitalize: 'characters' })}
-        </Pair>
+        </Grid>
       </Card>
       <Card title={t('report.categories.safety')}>
         {field('maxDistanceM', { inputMode: 'numeric' })}

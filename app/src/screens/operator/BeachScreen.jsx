@@ -1,47 +1,48 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { CardList } from '../../components/CardList';
-import { Column } from '../../components/Column';
-import { Copy } from '../../components/Copy';
-import { Frame } from '../../components/Frame';
-import { Notice } from '../../components/Notice';
-import { NotLoadedScreen } from '../../components/NotLoadedScreen';
 import { FlagCard } from '../../components/operator/FlagCard';
 import { HistoryCard } from '../../components/operator/HistoryCard';
 import { RentalCard } from '../../components/operator/RentalCard';
-import { Row } from '../../components/Row';
-import { useOperatorList, useOperatorRecord } from '../../hooks/useOperator';
+import { Button } from '../../components/ui/Button';
+import { CardList } from '../../components/ui/CardList';
+import { Column } from '../../components/ui/Column';
+import { Notice } from '../../components/ui/Notice';
+import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
+import { Row } from '../../components/ui/Row';
+import { ScreenLayout } from '../../components/ui/ScreenLayout';
+import { Typography } from '../../components/ui/Typography';
+import { useBeach } from '../../queries/beaches';
+import { useRentals } from '../../queries/rentals';
 
 export function BeachScreen({ navigation, route }) {
   const { id } = route.params;
   const { t } = useTranslation();
-  const query = useOperatorRecord('beach', id);
-  const afloat = useOperatorList('rentals', { beachId: id });
+  const query = useBeach(id);
+  const afloat = useRentals({ beachId: id });
 
   const beach = query.data;
-  if (!beach) return <NotLoadedScreen title={t('beaches.beach')} query={query} />;
+  if (!beach) return <QueryStatusScreen title={t('beaches.beach')} query={query} />;
 
   const header = (
     <Column>
       <FlagCard beach={beach} />
-      <Copy variant="heading">
+      <Typography variant="heading">
         {t(beach.flag === 'red' ? 'beaches.recall' : 'water.title.calm')}
-      </Copy>
+      </Typography>
     </Column>
   );
   const footer = (
     <>
       <Row>
         <Button
-          fills
+          grow
           variant="outline"
           icon="plus"
           label={t('lockers.add')}
           onPress={() => navigation.navigate('LockerForm', { beachId: id })}
         />
         <Button
-          fills
+          grow
           variant="outline"
           icon="pencil-outline"
           label={t('beaches.edit')}
@@ -52,12 +53,12 @@ export function BeachScreen({ navigation, route }) {
     </>
   );
   return (
-    <Frame title={t('beaches.beach')}>
+    <ScreenLayout title={t('beaches.beach')}>
       <CardList
         query={afloat}
         header={header}
         footer={footer}
-        empty={<Notice tone="navy" icon="waves" body={t('rentals.empty')} />}
+        empty={<Notice tone="info" icon="waves" body={t('rentals.empty')} />}
         renderCard={(rental) => (
           <RentalCard
             rental={rental}
@@ -65,6 +66,6 @@ export function BeachScreen({ navigation, route }) {
           />
         )}
       />
-    </Frame>
+    </ScreenLayout>
   );
 }

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormScreen } from '../../components/FormScreen';
-import { Notice } from '../../components/Notice';
 import { RelayAddress } from '../../components/operator/RelayAddress';
 import { SiteFields, siteValues } from '../../components/operator/SiteFields';
-import { Sheet } from '../../components/Sheet';
-import { useOperatorAction } from '../../hooks/useOperator';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { Notice } from '../../components/ui/Notice';
+import { Sheet } from '../../components/ui/Sheet';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSaveLocker } from '../../queries/fleet';
 
 const schema = z.object(siteFields);
 
@@ -18,9 +18,7 @@ export function LockerFormScreen({ route }) {
   const { t } = useTranslation();
   const [hasSeenAddress, setHasSeenAddress] = useState(false);
   const form = useSchemaForm(schema, siteValues(locker));
-  const save = useOperatorAction((operator, site) =>
-    locker ? operator.editLocker(locker.id, site) : operator.addLocker({ ...site, beachId }),
-  );
+  const save = useSaveLocker({ id: locker?.id, beachId });
 
   const relayUrl = !hasSeenAddress && save.data?.relayUrl;
   const dismiss = () => setHasSeenAddress(true);
@@ -31,7 +29,7 @@ export function LockerFormScreen({ route }) {
       save={save}
       isDone={save.isSuccess && !relayUrl}>
       <SiteFields form={form} />
-      <Notice tone="navy" icon="information-outline" body={t('lockers.positionMatters')} />
+      <Notice tone="info" icon="information-outline" body={t('lockers.positionMatters')} />
       {relayUrl && (
         <Sheet title={t('lockers.relayAddress')} onClose={dismiss}>
           <RelayAddress relayUrl={relayUrl} onDone={dismiss} />

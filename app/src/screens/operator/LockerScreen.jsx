@@ -2,66 +2,65 @@ import { doorLink } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Divided } from '../../components/Divided';
-import { FactRow } from '../../components/FactRow';
-import { NotLoadedScreen } from '../../components/NotLoadedScreen';
 import { HistoryCard } from '../../components/operator/HistoryCard';
 import { LockerStatusCard } from '../../components/operator/LockerStatusCard';
 import { NewAddressSheet } from '../../components/operator/NewAddressSheet';
 import { OpenRentalRows } from '../../components/operator/OpenRentalRows';
-import { Screen } from '../../components/Screen';
-import { useOperatorAction, useOperatorRecord } from '../../hooks/useOperator';
-import { useServices } from '../../hooks/useServices';
+import { Card } from '../../components/ui/Card';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { DividedList } from '../../components/ui/DividedList';
+import { ListItem } from '../../components/ui/ListItem';
+import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
+import { Screen } from '../../components/ui/Screen';
+import { useLocker, useOpenRemotely } from '../../queries/fleet';
+import { useServices } from '../../stores/services';
 
 export function LockerScreen({ navigation, route }) {
   const { id } = route.params;
   const { t } = useTranslation();
-  const { device, serverUrl, shell } = useServices();
-  const query = useOperatorRecord('locker', id);
+  const { device, serverUrl, uiStore } = useServices();
+  const query = useLocker(id);
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
 
-  const open = useOperatorAction(
-    (operator) => operator.openLocker(id),
-    () => {
+  const open = useOpenRemotely(id, {
+    onSuccess() {
       closeSheet();
-      shell.showToast(t('lockers.opened'));
+      uiStore.showToast(t('lockers.opened'));
     },
-  );
+  });
 
   const locker = query.data;
-  if (!locker) return <NotLoadedScreen title={t('locker.title')} query={query} />;
+  if (!locker) return <QueryStatusScreen title={t('locker.title')} query={query} />;
 
   const labelUrl = `${doorLink(serverUrl, locker.code)}/label.pdf`;
   return (
     <Screen title={t('locker.title')} onRefresh={query.refetch}>
       <LockerStatusCard locker={locker} />
       <Card>
-        <Divided>
-          <FactRow
+        <DividedList>
+          <ListItem
             icon="lock-open-variant-outline"
             title={t('lockers.open')}
             onPress={() => setSheet('open')}
           />
-          <FactRow
+          <ListItem
             icon="qrcode"
             title={t('lockers.label')}
             detail={t('lockers.code', locker)}
             onPress={() => device.browser.open(labelUrl)}
           />
-          <FactRow
+          <ListItem
             icon="pencil-outline"
             title={t('lockers.edit')}
             onPress={() => navigation.navigate('LockerForm', { locker })}
           />
-          <FactRow
+          <ListItem
             icon="key-outline"
             title={t('lockers.replace')}
             onPress={() => setSheet('replace')}
           />
-        </Divided>
+        </DividedList>
       </Card>
       <Card title={t('tabs.Bookings')}>
         <OpenRentalRows

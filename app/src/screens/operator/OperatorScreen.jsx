@@ -1,11 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { CardList } from '../../components/CardList';
-import { Chip } from '../../components/Chip';
-import { Column } from '../../components/Column';
-import { Frame } from '../../components/Frame';
 import { AlertNotice } from '../../components/operator/AlertNotice';
 import { FlagCard } from '../../components/operator/FlagCard';
 import { LockerStatusCard } from '../../components/operator/LockerStatusCard';
@@ -13,9 +8,19 @@ import { OpenReportCard } from '../../components/operator/OpenReportCard';
 import { RentalCard } from '../../components/operator/RentalCard';
 import { SearchBox } from '../../components/operator/SearchBox';
 import { TodayHero } from '../../components/operator/TodayHero';
-import { Row } from '../../components/Row';
-import { Spotlight } from '../../components/Spotlight';
-import { useOperatorList, useOperatorRecord } from '../../hooks/useOperator';
+import { Button } from '../../components/ui/Button';
+import { CardList } from '../../components/ui/CardList';
+import { Chip } from '../../components/ui/Chip';
+import { Column } from '../../components/ui/Column';
+import { Row } from '../../components/ui/Row';
+import { ScreenLayout } from '../../components/ui/ScreenLayout';
+import { StatusView } from '../../components/ui/StatusView';
+import { useOpenAlerts } from '../../queries/alerts';
+import { useBeaches } from '../../queries/beaches';
+import { useFleet } from '../../queries/fleet';
+import { useRentals } from '../../queries/rentals';
+import { useOpenReports } from '../../queries/reports';
+import { useToday } from '../../queries/today';
 import { colors } from '../../theme';
 
 // The keys keep a recycled card from carrying an open sheet over to another entry.
@@ -46,9 +51,15 @@ export function OperatorScreen({ navigation }) {
   const { t } = useTranslation();
   const [list, setList] = useState('beaches');
   const [search, setSearch] = useState('');
-  const { data: today } = useOperatorRecord('today');
-  const mostUrgent = useOperatorList('alerts').data?.[0];
-  const query = useOperatorList(list, { search });
+  const { data: today } = useToday();
+  const mostUrgent = useOpenAlerts().data?.[0];
+  const queries = {
+    rentals: useRentals({}, { enabled: list === 'rentals' }),
+    beaches: useBeaches({ search }, { enabled: list === 'beaches' }),
+    lockers: useFleet({ search }, { enabled: list === 'lockers' }),
+    reports: useOpenReports({ enabled: list === 'reports' }),
+  };
+  const query = queries[list];
 
   function showList(name) {
     setList(name);
@@ -85,13 +96,17 @@ export function OperatorScreen({ navigation }) {
     </>
   );
   const empty = search ? (
-    <Spotlight icon="magnify" title={t('operator.noMatch')} />
+    <StatusView icon="magnify" title={t('operator.noMatch')} />
   ) : (
-    <Spotlight icon={LISTS[list].icon} title={t(`${list}.empty`)} body={t(`${list}.emptyDetail`)} />
+    <StatusView
+      icon={LISTS[list].icon}
+      title={t(`${list}.empty`)}
+      body={t(`${list}.emptyDetail`)}
+    />
   );
 
   return (
-    <Frame heroColor={colors.navy}>
+    <ScreenLayout heroColor={colors.primary}>
       <CardList
         query={query}
         header={header}
@@ -110,6 +125,6 @@ export function OperatorScreen({ navigation }) {
           LISTS[list].card(entry, (screen) => navigation.navigate(screen, { id: entry.id }))
         }
       />
-    </Frame>
+    </ScreenLayout>
   );
 }

@@ -2,29 +2,29 @@ import { coordinatesText, phoneText, priceOf, refundableCents } from '@paddlehat
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { FactRow } from '../../components/FactRow';
-import { NotLoadedScreen } from '../../components/NotLoadedScreen';
 import { HistoryCard } from '../../components/operator/HistoryCard';
 import { RefundDecision } from '../../components/operator/RefundDecision';
 import { RefundSheet } from '../../components/operator/RefundSheet';
 import { RentalCard } from '../../components/operator/RentalCard';
-import { PaymentCard } from '../../components/PaymentCard';
-import { Screen } from '../../components/Screen';
-import { useOperatorAction, useOperatorRecord } from '../../hooks/useOperator';
+import { PaymentCard } from '../../components/payments/PaymentCard';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { ListItem } from '../../components/ui/ListItem';
+import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
+import { Screen } from '../../components/ui/Screen';
+import { useCloseRental, useRentalRecord } from '../../queries/rentals';
 import { partyText } from '../../utils/texts';
 
 export function RentalScreen({ navigation, route }) {
   const { id } = route.params;
   const { t } = useTranslation();
-  const query = useOperatorRecord('rental', id);
+  const query = useRentalRecord(id);
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-  const close = useOperatorAction((operator) => operator.closeRental(id), closeSheet);
+  const close = useCloseRental(id, { onSuccess: closeSheet });
 
   const rental = query.data;
-  if (!rental) return <NotLoadedScreen title={t('rentals.rental')} query={query} />;
+  if (!rental) return <QueryStatusScreen title={t('rentals.rental')} query={query} />;
 
   const { renter, lastPosition, refunds } = rental;
   const toApprove = refunds.find((refund) => refund.status === 'awaiting_approval');
@@ -35,21 +35,21 @@ export function RentalScreen({ navigation, route }) {
     <Screen title={t('rentals.rental')} onRefresh={query.refetch} footer={footer}>
       <RentalCard rental={rental}>
         {renter.phone && (
-          <FactRow
+          <ListItem
             icon="card-account-phone-outline"
             title={phoneText(renter.phone)}
             detail={renter.email}
           />
         )}
-        <FactRow icon="account-multiple-outline" title={partyText(t, rental)} />
+        <ListItem icon="account-multiple-outline" title={partyText(t, rental)} />
         {lastPosition && (
-          <FactRow
+          <ListItem
             icon="crosshairs-gps"
             title={coordinatesText(lastPosition)}
             detail={t('rentals.lastPosition', lastPosition)}
           />
         )}
-        <FactRow
+        <ListItem
           icon="locker"
           title={rental.locker.name}
           detail={t(`lockers.states.${rental.locker.state}`)}

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList } from '../../components/CardList';
-import { Column } from '../../components/Column';
-import { Frame } from '../../components/Frame';
 import { RentalCard } from '../../components/operator/RentalCard';
 import { SearchBox } from '../../components/operator/SearchBox';
-import { Spotlight } from '../../components/Spotlight';
-import { useOperatorList } from '../../hooks/useOperator';
+import { CardList } from '../../components/ui/CardList';
+import { Column } from '../../components/ui/Column';
+import { ScreenLayout } from '../../components/ui/ScreenLayout';
+import { StatusView } from '../../components/ui/StatusView';
+import { useRentals } from '../../queries/rentals';
 
 export function RentalSearchScreen({ navigation }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const query = useOperatorList('rentals', { search });
+  const query = useRentals({ search });
 
   const header = (
     <Column>
@@ -20,12 +20,12 @@ export function RentalSearchScreen({ navigation }) {
     </Column>
   );
   return (
-    <Frame title={t('rentals.find')}>
+    <ScreenLayout title={t('rentals.find')}>
       <CardList
         query={query}
         header={header}
         empty={
-          <Spotlight
+          <StatusView
             icon="magnify"
             title={t(search ? 'operator.noMatch' : 'rentals.find')}
             body={t('rentals.searchHint')}
@@ -38,6 +38,6 @@ export function RentalSearchScreen({ navigation }) {
           />
         )}
       />
-    </Frame>
+    </ScreenLayout>
   );
 }

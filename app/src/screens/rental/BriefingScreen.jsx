@@ -1,18 +1,18 @@
 import { WARNING_SHARE } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Divided } from '../../components/Divided';
+import { WeatherWarnings } from '../../components/beach/WeatherWarnings';
 import { KitDrawing } from '../../components/drawings/KitDrawing';
-import { FactRow } from '../../components/FactRow';
-import { IconTile } from '../../components/IconTile';
-import { JacketNotice } from '../../components/JacketNotice';
-import { PageTitle } from '../../components/PageTitle';
-import { Screen } from '../../components/Screen';
-import { WeatherWarnings } from '../../components/WeatherWarnings';
-import { useBooking } from '../../hooks/useBookings';
-import { overBookings } from '../../navigation/destinations';
+import { JacketNotice } from '../../components/party/JacketNotice';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { DividedList } from '../../components/ui/DividedList';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListItem } from '../../components/ui/ListItem';
+import { PageTitle } from '../../components/ui/PageTitle';
+import { Screen } from '../../components/ui/Screen';
+import { useBooking } from '../../queries/bookings';
+import { overBookings } from '../../utils/routes';
 
 const PICTURES = {
   jacket: <KitDrawing item="lifeJacket" />,
@@ -41,16 +41,16 @@ export function BriefingScreen({ navigation, route }) {
       <WeatherWarnings beach={booking.beach} />
       <JacketNotice party={booking} />
       <Card>
-        <Divided>
+        <DividedList>
           {Object.entries(PICTURES).map(([name, picture]) => (
-            <FactRow
+            <ListItem
               key={name}
               picture={picture}
               title={t(`briefing.${name}.title`, distances)}
               detail={t(`briefing.${name}.detail`, distances)}
             />
           ))}
-        </Divided>
+        </DividedList>
       </Card>
     </Screen>
   );

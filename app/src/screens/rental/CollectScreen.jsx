@@ -2,18 +2,18 @@ import { isKitUnusable, KIT_ITEMS, kitWithout } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
 import { CancelButton } from '../../components/bookings/CancelButton';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Divided } from '../../components/Divided';
 import { KitDrawing } from '../../components/drawings/KitDrawing';
-import { FactRow } from '../../components/FactRow';
-import { FailureNotice } from '../../components/FailureNotice';
-import { Notice } from '../../components/Notice';
-import { PageTitle } from '../../components/PageTitle';
 import { DoorStatus } from '../../components/rental/DoorStatus';
-import { Screen } from '../../components/Screen';
-import { useBooking, useBookingChange } from '../../hooks/useBookings';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { DividedList } from '../../components/ui/DividedList';
+import { ErrorNotice } from '../../components/ui/ErrorNotice';
+import { ListItem } from '../../components/ui/ListItem';
+import { Notice } from '../../components/ui/Notice';
+import { PageTitle } from '../../components/ui/PageTitle';
+import { Screen } from '../../components/ui/Screen';
 import { useLeaveWhenEnded } from '../../hooks/useLeaveWhenEnded';
+import { useBooking, useConfirmKit } from '../../queries/bookings';
 
 export function CollectScreen({ navigation, route }) {
   const { bookingId, after } = route.params;
@@ -23,14 +23,11 @@ export function CollectScreen({ navigation, route }) {
 
   const { reportedItems } = booking;
   const goOn = () => navigation.navigate('Door', { bookingId, after: 'collecting' });
-  const confirm = useBookingChange(
-    (bookings) => bookings.confirmKit(bookingId, kitWithout(reportedItems)),
-    goOn,
-  );
+  const confirm = useConfirmKit(bookingId, { onSuccess: goOn });
 
   const footer = (
     <>
-      <FailureNotice error={confirm.error} />
+      <ErrorNotice error={confirm.error} />
       {confirm.isError && (
         <Button variant="outline" label={t('collect.goOnAnyway')} onPress={goOn} />
       )}
@@ -38,7 +35,7 @@ export function CollectScreen({ navigation, route }) {
         icon="check"
         label={t(reportedItems.length > 0 ? 'collect.restIsHere' : 'collect.allHere')}
         busy={confirm.isPending}
-        onPress={confirm.mutate}
+        onPress={() => confirm.mutate(kitWithout(reportedItems))}
       />
     </>
   );
@@ -47,14 +44,14 @@ export function CollectScreen({ navigation, route }) {
       <DoorStatus booking={booking} hasRetried={after === 'reopen'} />
       <PageTitle title={t('collect.title')} lead={t('collect.lead')} />
       {isKitUnusable(reportedItems) && (
-        <Notice tone="red" title={t('collect.unusable')} body={t('collect.unusableDetail')}>
+        <Notice tone="danger" title={t('collect.unusable')} body={t('collect.unusableDetail')}>
           <CancelButton booking={booking} />
         </Notice>
       )}
       <Card>
-        <Divided>
+        <DividedList>
           {KIT_ITEMS.map((item) => (
-            <FactRow
+            <ListItem
               key={item}
               picture={<KitDrawing item={item} />}
               title={t(`kit.${item}.name`)}
@@ -63,7 +60,7 @@ export function CollectScreen({ navigation, route }) {
               onPress={() => navigation.navigate('Report', { bookingId, item })}
             />
           ))}
-        </Divided>
+        </DividedList>
       </Card>
     </Screen>
   );

@@ -3,19 +3,19 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportButton } from '../../components/bookings/ReportButton';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { SceneCard } from '../../components/SceneCard';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { SceneCard } from '../../components/ui/SceneCard';
+import { Screen } from '../../components/ui/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useBooking } from '../../hooks/useBookings';
-import { useServices } from '../../hooks/useServices';
-import { overBookings } from '../../navigation/destinations';
+import { useBooking } from '../../queries/bookings';
+import { useServices } from '../../stores/services';
+import { overBookings } from '../../utils/routes';
 
 const SENSOR_LOOKS = {
-  unlocked: { tone: 'navy', icon: 'lock-open-variant-outline' },
-  open: { tone: 'gold', icon: 'door-open' },
-  shut: { tone: 'green', icon: 'lock-check-outline' },
+  unlocked: { tone: 'info', icon: 'lock-open-variant-outline' },
+  open: { tone: 'warning', icon: 'door-open' },
+  shut: { tone: 'success', icon: 'lock-check-outline' },
 };
 
 /** Follows the door's sensor after collecting the kit or reopening. It never holds anyone up. */

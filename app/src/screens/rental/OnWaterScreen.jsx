@@ -2,19 +2,19 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CallButton } from '../../components/CallButton';
-import { Card } from '../../components/Card';
-import { FactRow } from '../../components/FactRow';
 import { WaterAction } from '../../components/rental/WaterAction';
 import { WaterHero } from '../../components/rental/WaterHero';
 import { WaterNotices } from '../../components/rental/WaterNotices';
 import { WaterTiles } from '../../components/rental/WaterTiles';
 import { WayBack } from '../../components/rental/WayBack';
-import { Screen } from '../../components/Screen';
-import { useRental } from '../../hooks/useServices';
-import { overBookings } from '../../navigation/destinations';
+import { CallButton } from '../../components/ui/CallButton';
+import { Card } from '../../components/ui/Card';
+import { ListItem } from '../../components/ui/ListItem';
+import { Screen } from '../../components/ui/Screen';
+import { useRental } from '../../stores/services';
 import { colors, flagLooks } from '../../theme';
 import { emergencyOf } from '../../tracking/emergency';
+import { overBookings } from '../../utils/routes';
 
 /** Shows only what the tracker has saved, so all of it works without a connection. */
 export function OnWaterScreen({ navigation }) {
@@ -31,7 +31,7 @@ export function OnWaterScreen({ navigation }) {
   }, [booking, endedId, isFocused, navigation]);
   if (!booking) return null;
 
-  const color = emergency ? colors.alarm : colors.navy;
+  const color = emergency ? colors.emergency : colors.primary;
   return (
     <Screen
       heroColor={color}
@@ -40,14 +40,14 @@ export function OnWaterScreen({ navigation }) {
       {emergency && (
         <Card>
           {emergency === 'recalled' && (
-            <FactRow
+            <ListItem
               icon={flagLooks.red.icon}
-              tone="red"
+              tone="danger"
               title={t('flags.red')}
               detail={t('water.comeIn.red')}
             />
           )}
-          <WayBack locker={booking.locker} tone="red" />
+          <WayBack locker={booking.locker} tone="danger" />
           <CallButton number={booking.beach.operatorPhone} label={t('help.callUs')} />
         </Card>
       )}

@@ -1,19 +1,24 @@
-import { MAX_DOOR_FAILURES, placeText } from '@paddlehatch/rules';
+import { DOOR_WAIT_MS, MAX_DOOR_FAILURES, placeText, SECOND } from '@paddlehatch/rules';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ReportButton } from '../../components/bookings/ReportButton';
-import { Button } from '../../components/Button';
-import { FailureNotice } from '../../components/FailureNotice';
-import { Notice } from '../../components/Notice';
-import { DoorWaitCard } from '../../components/rental/DoorWaitCard';
 import { KeepPaddlingButton } from '../../components/rental/KeepPaddlingButton';
-import { SceneCard } from '../../components/SceneCard';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { ErrorNotice } from '../../components/ui/ErrorNotice';
+import { ListItem } from '../../components/ui/ListItem';
+import { Notice } from '../../components/ui/Notice';
+import { SceneCard } from '../../components/ui/SceneCard';
+import { Screen } from '../../components/ui/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useBooking } from '../../hooks/useBookings';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useLeaveWhenEnded } from '../../hooks/useLeaveWhenEnded';
-import { useTimed } from '../../hooks/useTimed';
-import { overBookings } from '../../navigation/destinations';
+import { useBooking } from '../../queries/bookings';
+import { colors, radius, tones } from '../../theme';
+import { overBookings } from '../../utils/routes';
 
 export function ReturnDoorScreen({ navigation, route }) {
   const { bookingId, request } = route.params;
@@ -22,7 +27,7 @@ export function ReturnDoorScreen({ navigation, route }) {
   useLeaveWhenEnded(booking);
 
   const deadlineAt = booking.returning?.deadlineAt;
-  const isWaiting = useTimed((now) => now < Date.parse(deadlineAt));
+  const isWaiting = useClockValue((now) => isBefore(now, deadlineAt));
   useAnnouncement(!booking.closedAt && t(isWaiting ? 'return.waiting' : 'return.notClosed'));
 
   const footer = (
@@ -49,7 +54,7 @@ export function ReturnDoorScreen({ navigation, route }) {
         <DoorWaitCard deadlineAt={deadlineAt} />
       ) : (
         <Notice
-          tone="red"
+          tone="danger"
           icon="door-open"
           title={t('return.notClosed')}
           body={t('return.notClosedDetail', { tries: MAX_DOOR_FAILURES })}
@@ -60,8 +65,28 @@ export function ReturnDoorScreen({ navigation, route }) {
         title={t('return.stow')}
         detail={t('return.belongings')}
       />
-      <FailureNotice error={error} />
+      <ErrorNotice error={error} />
       <ReportButton booking={booking} category="locker_fault" />
     </Screen>
   );
 }
+
+function DoorWaitCard({ deadlineAt }) {
+  const { t } = useTranslation();
+  const secondsLeft = useClockValue((now) => differenceInSeconds(deadlineAt, now));
+  const percentGone = Math.round(100 - (100 * secondsLeft * SECOND) / DOOR_WAIT_MS);
+
+  return (
+    <Card>
+      <ListItem icon="door-open" title={t('return.waiting')} detail={t('return.waitingDetail')} />
+      <View aria-hidden style={styles.track}>
+        <View style={[styles.gone, { width: `${percentGone}%` }]} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { overflow: 'hidden', borderRadius: radius.round, backgroundColor: tones.info.tint },
+  gone: { height: 8, backgroundColor: colors.primary },
+});

@@ -3,21 +3,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Divided } from '../../components/Divided';
 import { KitDrawing } from '../../components/drawings/KitDrawing';
-import { FactRow } from '../../components/FactRow';
-import { GuardedButton } from '../../components/GuardedButton';
-import { Notice } from '../../components/Notice';
-import { PageTitle } from '../../components/PageTitle';
 import { ReportTextField } from '../../components/report/ReportTextField';
-import { Screen } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
-import { Tick } from '../../components/Tick';
-import { useBooking } from '../../hooks/useBookings';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Checkbox } from '../../components/ui/Checkbox';
+import { DividedList } from '../../components/ui/DividedList';
+import { GuardedButton } from '../../components/ui/GuardedButton';
+import { ListItem } from '../../components/ui/ListItem';
+import { Notice } from '../../components/ui/Notice';
+import { PageTitle } from '../../components/ui/PageTitle';
+import { Screen } from '../../components/ui/Screen';
+import { Sheet } from '../../components/ui/Sheet';
 import { useLeaveWhenEnded } from '../../hooks/useLeaveWhenEnded';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useBooking } from '../../queries/bookings';
 
 const reportSchema = z.object({ text: reportFields.text });
 
@@ -53,22 +53,22 @@ export function ReturnScreen({ navigation, route }) {
     <Screen title={t('return.title')} footer={footer}>
       <PageTitle title={t('return.question')} lead={t('return.lead')} />
       <Card>
-        <Divided>
+        <DividedList>
           {KIT_ITEMS.map((item) => (
-            <FactRow
+            <ListItem
               key={item}
               role="checkbox"
               aria-checked={items[item]}
               picture={<KitDrawing item={item} size={48} />}
               title={t(`kit.${item}.name`)}
-              end={<Tick checked={items[item]} />}
+              end={<Checkbox checked={items[item]} />}
               onPress={() => setItems({ ...items, [item]: !items[item] })}
             />
           ))}
-        </Divided>
+        </DividedList>
       </Card>
       {isComplete ? (
-        <Notice tone="navy" icon="bag-personal-outline" body={t('return.belongings')} />
+        <Notice tone="info" icon="bag-personal-outline" body={t('return.belongings')} />
       ) : (
         <Button
           variant="quiet"

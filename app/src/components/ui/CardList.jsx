@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import { ActivityIndicator } from 'react-native';
+
+import { useScrollProps } from '../../hooks/useScrollProps';
+import { colors } from '../../theme';
+import { Column } from './Column';
+import { ErrorNotice } from './ErrorNotice';
+import { QueryStatus } from './QueryStatus';
+
+/** A query's entries as a list that pages, refreshes, and shows when it is empty or has failed. */
+export function CardList({ query, entries, header, footer, empty, renderCard }) {
+  const scrollProps = useScrollProps({ onRefresh: query.refetch });
+  const isOutdated = Boolean(query.data && query.error) && !entries;
+
+  return (
+    <FlashList
+      {...scrollProps}
+      data={entries ?? query.data ?? []}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item, index }) => <Column>{renderCard(item, index)}</Column>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      ListHeaderComponent={
+        <>
+          {header}
+          {isOutdated && (
+            <Column>
+              <ErrorNotice error={query.error} />
+            </Column>
+          )}
+        </>
+      }
+      ListEmptyComponent={<Column>{query.data ? empty : <QueryStatus query={query} />}</Column>}
+      ListFooterComponent={
+        <Column>
+          {query.isFetchingNextPage ? <ActivityIndicator color={colors.primary} /> : footer}
+        </Column>
+      }
+    />
+  );
+}

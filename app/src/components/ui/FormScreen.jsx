@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { DiscardGuard } from './DiscardGuard';
+import { ErrorNotice } from './ErrorNotice';
+import { Screen } from './Screen';
+
+/** A screen that hands its `form` to the mutation `save`, and goes back when it is done. */
+export function FormScreen({ title, label, form, save, onSubmit = save.mutate, isDone, children }) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <ErrorNotice error={save.error} />
+      <Button
+        label={label ?? t('common.save')}
+        busy={save.isPending}
+        onPress={form.handleSubmit((values) => onSubmit(values))}
+      />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      {children}
+      <DiscardGuard control={form.control} isSaved={isDone ?? save.isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, space } from '../../theme';
+import { Typography } from './Typography';
+
+export function PageTitle({ title, lead }) {
+  return (
+    <View style={styles.titles}>
+      <Typography variant="title">{title}</Typography>
+      {lead && <Typography color={colors.textMuted}>{lead}</Typography>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { gap: space.xs },
+});

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, space } from '../../theme';
+import { BeachDrawing } from '../drawings/BeachDrawing';
+import { Headline } from './Headline';
+import { Typography } from './Typography';
+
+export function SceneCard({ eyebrow, title, detail, door }) {
+  return (
+    <View style={styles.card}>
+      <View style={styles.words}>
+        <Headline eyebrow={eyebrow} title={title} />
+        <Typography variant="small" color={colors.textOnPrimaryMuted}>
+          {detail}
+        </Typography>
+      </View>
+      <BeachDrawing door={door} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.primary },
+  words: { gap: space.xs, paddingHorizontal: space.xl, paddingTop: space.xl },
+});

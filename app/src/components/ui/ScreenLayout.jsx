@@ -1,0 +1,66 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, space } from '../../theme';
+import { RoundButton } from './RoundButton';
+import { Typography } from './Typography';
+
+/**
+ * Keeps a screen clear of the notch, the home bar and the keyboard. A `title` brings the back
+ * button, and `heroColor` carries a dark hero up under the status bar.
+ */
+export function ScreenLayout({ title, heroColor, footer, children }) {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.frame}>
+      {isFocused && <StatusBar style={heroColor ? 'light' : 'dark'} />}
+      <View style={{ height: insets.top, backgroundColor: heroColor }} />
+      {title && <TopBar title={title} />}
+      {children}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+function TopBar({ title }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.bar}>
+      <RoundButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
+      <Typography role="heading" variant="action" numberOfLines={2}>
+        {title}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.background },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.side,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.side,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
+});

@@ -1,0 +1,16 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useServices } from '../stores/services';
+
+/** A string, number or boolean that depends on the time. It redraws only when that changes. */
+export function useClockValue(valueAt) {
+  const { clock, timeouts } = useServices();
+  const subscribe = useCallback(
+    (onTick) => {
+      const timer = setInterval(onTick, timeouts.tickMs);
+      return () => clearInterval(timer);
+    },
+    [timeouts],
+  );
+  return useSyncExternalStore(subscribe, () => valueAt(clock.now()));
+}

@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+
+import { useBooking, useBookingList } from '../queries/bookings';
+import { startLiveUpdates } from '../queries/liveUpdates';
+import { useProfile } from '../queries/profile';
+import { useRental, useServices } from '../stores/services';
+
+/** What goes on behind every screen while someone is signed in. */
+export function useSessionSync() {
+  const services = useServices();
+  const { session, tracker } = services;
+
+  useEffect(() => startLiveUpdates(services), [services]);
+
+  const { data: profile, dataUpdatedAt } = useProfile();
+  useEffect(() => {
+    if (dataUpdatedAt) session.renewIfDue(profile.role);
+  }, [session, profile, dataUpdatedAt]);
+
+  // The door can start a rental, and an operator can end one, whichever screen is showing.
+  const { data: bookings } = useBookingList();
+  useEffect(() => bookings?.forEach(tracker.follow), [bookings, tracker]);
+  useBooking(useRental((rental) => rental.booking?.id));
+}

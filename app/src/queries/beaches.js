@@ -1,0 +1,29 @@
+import { useServices } from '../stores/services';
+import { useOperatorMutation, useOperatorPages, useOperatorQuery } from './operator';
+
+export function useBeaches(filter, options) {
+  return useOperatorPages({
+    ...options,
+    field: 'beaches',
+    filter,
+    load: useServices().api.operator.beaches,
+  });
+}
+
+export function useBeach(id) {
+  const { api } = useServices();
+  return useOperatorQuery({ key: ['beach', id], queryFn: () => api.operator.beach(id) });
+}
+
+/** Adds a beach if there is no `id`. */
+export function useSaveBeach(id) {
+  const { api } = useServices();
+  return useOperatorMutation((beach) =>
+    id ? api.operator.editBeach(id, beach) : api.operator.addBeach(beach),
+  );
+}
+
+export function useSetFlag(id, options) {
+  const { api } = useServices();
+  return useOperatorMutation((conditions) => api.operator.setFlag(id, conditions), options);
+}

@@ -1,0 +1,93 @@
+import { alertText, canFetchBelongings } from '@paddlehatch/rules';
+
+import { listenLive } from '../api/live';
+import { links } from '../utils/routes';
+import { bookingKeys, listedBookings } from './bookings';
+import { lockerKeys, patchMap } from './lockers';
+import { operatorKeys } from './operator';
+import { paymentKeys } from './payments';
+
+function eventHandlers({ device, clock, i18n, queryCache, tracker }) {
+  const queryClient = queryCache.client;
+  const refetch = (queryKey) => queryClient.invalidateQueries({ queryKey });
+
+  function refetchBookingsIf(isAffected) {
+    if (listedBookings(queryClient).some(isAffected)) refetch(bookingKeys.all);
+  }
+
+  return {
+    booking() {
+      refetch(bookingKeys.all);
+      refetch(paymentKeys.all);
+    },
+
+    // Every phone hears these two, so the map is patched in place rather than fetched again.
+    beach(beach) {
+      tracker.handleBeachUpdate(beach);
+      patchMap(queryClient, 'beaches', [beach]);
+      refetchBookingsIf((booking) => booking.beach.id === beach.id);
+      refetch(lockerKeys.slotsOnBeach(beach.id));
+    },
+
+    lockers(lockers) {
+      patchMap(queryClient, 'lockers', lockers);
+      refetchBookingsIf((booking) => {
+        // An active booking gets events of its own.
+        const followsLocker =
+          booking.state === 'reserved' || canFetchBelongings(booking, clock.now());
+        return followsLocker && lockers.some(({ id }) => id === booking.lockerId);
+      });
+      for (const locker of lockers) refetch(lockerKeys.slotsAt(locker));
+    },
+
+    operations: () => refetch(operatorKeys.all),
+
+    alert(alert) {
+      const { title, place } = alertText(i18n.t, alert);
+      const urgency = alert.urgent ? 'alarm' : 'reminder';
+      device.notifications.show({
+        id: alert.id,
+        title,
+        body: place,
+        urgency,
+        link: links.alert(alert),
+      });
+      refetch(operatorKeys.all);
+    },
+  };
+}
+
+/** Keeps what is shown up to date by live events. Returns `stop`. */
+export function startLiveUpdates(services) {
+  const { device, serverUrl, tokens, queryCache, uiStore, tracker } = services;
+
+  // An event can be missed, so everything is fetched again after any gap.
+  function catchUp() {
+    queryCache.client.invalidateQueries();
+    tracker.catchUp();
+  }
+
+  const stopListening = listenLive({
+    serverUrl,
+    tokens,
+    handlers: eventHandlers(services),
+    onUp() {
+      uiStore.setHasLiveEvents(true);
+      catchUp();
+    },
+    onDown: () => uiStore.setHasLiveEvents(false),
+  });
+  const stopWatchingScreen = device.screen.watch((isOn) => {
+    if (isOn) tracker.catchUp();
+  });
+  const stopWatchingNetwork = device.network.watch(`${serverUrl}/api/health`, (isOnline) => {
+    if (isOnline && !uiStore.store.getState().isOnline) catchUp();
+    uiStore.setOnline(isOnline);
+  });
+
+  return () => {
+    stopListening();
+    stopWatchingScreen();
+    stopWatchingNetwork();
+  };
+}

@@ -1,0 +1,36 @@
+// What the operator's resources share: any change can show in any of them, so they refetch together.
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { usePages } from './usePages';
+import { usePollInterval } from './usePollInterval';
+
+export const operatorKeys = { all: ['operator'] };
+
+export function useOperatorQuery({ key, queryFn }) {
+  return useQuery({
+    queryKey: [...operatorKeys.all, ...key],
+    queryFn,
+    refetchInterval: usePollInterval(),
+  });
+}
+
+export function useOperatorPages({ field, filter, load, ...options }) {
+  return usePages({
+    ...options,
+    queryKey: [...operatorKeys.all, field, filter],
+    field,
+    loadPage: (page) => load({ ...filter, page }),
+    refetchInterval: usePollInterval(),
+  });
+}
+
+export function useOperatorMutation(mutationFn, { onSuccess } = {}) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess(result) {
+      queryClient.invalidateQueries({ queryKey: operatorKeys.all });
+      onSuccess?.(result);
+    },
+  });
+}

@@ -1,0 +1,32 @@
+// Bookings as an operator works with them.
+import { useServices } from '../stores/services';
+import { useOperatorMutation, useOperatorPages, useOperatorQuery } from './operator';
+
+export function useRentals(filter, options) {
+  return useOperatorPages({
+    ...options,
+    field: 'rentals',
+    filter,
+    load: useServices().api.operator.rentals,
+  });
+}
+
+export function useRentalRecord(id) {
+  const { api } = useServices();
+  return useOperatorQuery({ key: ['rental', id], queryFn: () => api.operator.rental(id) });
+}
+
+export function useCloseRental(id, options) {
+  const { api } = useServices();
+  return useOperatorMutation(() => api.operator.closeRental(id), options);
+}
+
+export function useGrantRefund(id, options) {
+  const { api } = useServices();
+  return useOperatorMutation((refund) => api.operator.refund(id, refund), options);
+}
+
+export function useDecideRefund(refundId) {
+  const { api } = useServices();
+  return useOperatorMutation((approved) => api.operator.decideRefund(refundId, approved));
+}

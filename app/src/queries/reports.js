@@ -1,0 +1,30 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '../stores/services';
+import { bookingKeys } from './bookings';
+import { useOperatorMutation, useOperatorPages } from './operator';
+
+export function useSendReport({ onSuccess }) {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (report) => api.bookings.report(report),
+    onSuccess() {
+      queryClient.invalidateQueries({ queryKey: bookingKeys.all });
+      onSuccess();
+    },
+  });
+}
+
+export function useOpenReports(options) {
+  return useOperatorPages({
+    ...options,
+    field: 'reports',
+    load: useServices().api.operator.reports,
+  });
+}
+
+export function useResolveReport(id) {
+  const { api } = useServices();
+  return useOperatorMutation(() => api.operator.resolveReport(id));
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { CancelButton } from '../../components/bookings/CancelButton';
+import { ReportButton } from '../../components/bookings/ReportButton';
+import { SwitchButton } from '../../components/bookings/SwitchButton';
+import { Button } from '../../components/ui/Button';
+import { CallButton } from '../../components/ui/CallButton';
+import { Screen } from '../../components/ui/Screen';
+import { StatusView } from '../../components/ui/StatusView';
+
+// What the renter can put right alone. Anything else is ours, and comes with the ways on.
+const ICONS = { too_far: 'walk', no_fix: 'crosshairs-question', no_connection: 'wifi-off' };
+
+export function UnlockFailedView({ title, booking, error, onRetry }) {
+  const { t } = useTranslation();
+  const isOurs = !ICONS[error.code];
+  const reassurance = booking.state === 'reserved' ? 'booking.neverPay' : 'unlock.operatorAlerted';
+
+  return (
+    <Screen
+      title={title}
+      footer={<Button icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />}>
+      <StatusView
+        icon={ICONS[error.code] ?? 'lock-alert-outline'}
+        tone={isOurs ? 'danger' : 'warning'}
+        title={error.message}
+        body={error.code === 'locker_not_responding' && t(reassurance)}>
+        {isOurs && (
+          <>
+            <SwitchButton booking={booking} />
+            <CancelButton booking={booking} />
+          </>
+        )}
+        <CallButton number={booking.beach.operatorPhone} label={t('help.callUs')} />
+        {isOurs && <ReportButton booking={booking} category="locker_fault" />}
+      </StatusView>
+    </Screen>
+  );
+}

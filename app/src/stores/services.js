@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+
+export const ServicesContext = createContext(null);
+
+/** What `startApp` built: the device, the API, the tracker and the stores. */
+export function useServices() {
+  return use(ServicesContext);
+}
+
+export function useSession(select) {
+  return useStore(useServices().session.store, select);
+}
+
+export function useUiState(select) {
+  return useStore(useServices().uiStore.store, select);
+}
+
+export function useRental(select) {
+  return useStore(useServices().tracker.store, select);
+}
