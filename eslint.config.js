@@ -3,6 +3,34 @@ const expo = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
 const globals = require('globals');
 
+// From the top down. A folder imports only from the folders after it.
+const SERVER_LAYERS = [
+  'routes',
+  'middleware',
+  'controllers',
+  'jobs',
+  'workflows',
+  'domain',
+  'views',
+  'services',
+  'models',
+  'utils',
+];
+const APP_LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'queries',
+  'stores',
+  'tracking',
+  'api',
+  'device',
+  'utils',
+  'theme',
+  'config',
+];
+
 const notInHermes = 'Node and Chromium have this, but the phone’s engine does not.';
 const toolingImports = {
   group: ['**/dev/**', '**/test/**', '@paddlehatch/dev*'],
@@ -14,6 +42,40 @@ const hardwareImports = {
     '|async-storage|netinfo|react-native-maps',
   message: 'Only app/src/device/ touches the hardware.',
 };
+
+const queryImports = { regex: '^@tanstack/', message: 'Only app/src/queries/ calls TanStack.' };
+const stateWrites = {
+  regex: 'models/bookingStates',
+  message: 'Only domain/booking/lifecycle.js writes a booking’s state.',
+};
+
+function forbid(files, patterns) {
+  return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+function upwardImports(layers, layer) {
+  const above = layers.slice(0, layers.indexOf(layer));
+  return {
+    regex: `^(\\.\\./)+(${above.join('|')})(/|$)`,
+    message: `${layer}/ imports only from the folders below it. See docs/architecture.md.`,
+  };
+}
+
+function serverPatterns(layer) {
+  const patterns = [toolingImports, upwardImports(SERVER_LAYERS, layer)];
+  if (layer === 'controllers')
+    patterns.push({ regex: '^\\./', message: 'No controller imports another.' });
+  if (layer === 'domain')
+    patterns.push({ regex: '/services/', message: 'A transaction never waits for the outside.' });
+  return patterns;
+}
+
+function appPatterns(layer) {
+  const patterns = [toolingImports, upwardImports(APP_LAYERS, layer)];
+  if (layer !== 'device') patterns.push(hardwareImports);
+  if (layer !== 'queries') patterns.push(queryImports);
+  return patterns;
+}
 
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/']),
@@ -29,7 +91,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', 'server/**', 'dev/**', 'bench/**', 'app/*.config.js', 'app/test/**'],
+    files: ['*.js', 'server/**', 'dev/**', 'bench/**', 'app/*.config.js', '**/test/**'],
     languageOptions: { globals: globals.node },
   },
   {
@@ -43,14 +105,40 @@ module.exports = defineConfig([
       ],
     },
   },
-  {
-    files: ['{app,server}/index.js', '{app,server,rules}/src/**', 'server/scripts/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [toolingImports, hardwareImports] }] },
-  },
-  {
-    files: ['app/src/device/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [toolingImports] }] },
-  },
+  forbid(
+    ['{app,server}/index.js', '{app,server}/src/**', 'server/scripts/**'],
+    [toolingImports, hardwareImports, queryImports],
+  ),
+  ...SERVER_LAYERS.map((layer) =>
+    forbid([`server/src/${layer}/**`], [...serverPatterns(layer), stateWrites]),
+  ),
+  forbid(['server/src/domain/booking/lifecycle.js'], serverPatterns('domain')),
+  ...APP_LAYERS.map((layer) => forbid([`app/src/${layer}/**`], appPatterns(layer))),
+  forbid(
+    ['app/src/components/ui/**'],
+    [
+      ...appPatterns('components'),
+      { regex: '^\\.\\./\\w', message: 'components/ui/ knows nothing of any feature.' },
+    ],
+  ),
+  forbid(
+    ['rules/src/**'],
+    [
+      {
+        regex: '^@paddlehatch/|/(app|server|dev|test)/',
+        message: 'The rules depend on neither side.',
+      },
+    ],
+  ),
+  forbid(
+    ['dev/**', 'bench/**'],
+    [
+      {
+        regex: '/test/(?!support/FakePaymentGateway)|/bench/',
+        message: 'Tests and the benchmark import dev/, never the other way round.',
+      },
+    ],
+  ),
   {
     files: ['**/test/**', 'dev/jest/**'],
     extends: [jestPlugin.configs['flat/recommended']],

@@ -3,6 +3,7 @@ import { startApp } from '@paddlehatch/app/src/startApp';
 
 import { followPanel } from './followPanel';
 import ports from './ports.json';
+import { followLink } from './previewLinks';
 import { StandInPhone } from './StandInPhone';
 
 const BANNER_SHOWN_FOR = 5000;
@@ -12,7 +13,7 @@ function showBanner(notification) {
   const banner = document.getElementById('notification');
   banner.querySelector('b').textContent = notification.title;
   banner.querySelector('span').textContent = notification.body;
-  banner.onclick = () => phone.tapNotification(notification);
+  banner.onclick = () => followLink(notification.link);
   banner.hidden = false;
   clearTimeout(banner.timer);
   banner.timer = setTimeout(() => (banner.hidden = true), BANNER_SHOWN_FOR);
@@ -52,4 +53,4 @@ followPanel(window.location.hostname, ({ position, doorLink, isOnline, ahead }) 
 startApp({ device: phone.device, serverUrl: `http://${window.location.hostname}:${ports.api}` });
 
 // For the screenshots and for the browser's console.
-window.phone = phone;
+Object.assign(window, { phone, followLink });

@@ -39,6 +39,8 @@ export function createTranslator(strings, locale = DEFAULT_LOCALE) {
     lng: locale,
     fallbackLng: 'en',
     initAsync: false,
+    saveMissing: true,
+    missingKeyHandler: (_languages, _namespace, key) => console.warn(`Missing string: ${key}`),
     // These are plain text. Whatever writes HTML escapes the finished sentence.
     interpolation: { escapeValue: false },
   });

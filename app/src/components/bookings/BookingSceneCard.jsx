@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClockValue } from '../../hooks/useClockValue';
 import { joinWithDots, partyText, slotText, spanText } from '../../utils/texts';
-import { SceneCard } from '../ui/SceneCard';
+import { SceneCard } from '../drawings/SceneCard';
 
 function headline(t, booking, now) {
   const countdown = (name, until) =>

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportButton } from '../../components/bookings/ReportButton';
+import { SceneCard } from '../../components/drawings/SceneCard';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { SceneCard } from '../../components/ui/SceneCard';
 import { Screen } from '../../components/ui/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBooking } from '../../queries/bookings';

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ReportButton } from '../../components/bookings/ReportButton';
+import { SceneCard } from '../../components/drawings/SceneCard';
 import { KeepPaddlingButton } from '../../components/rental/KeepPaddlingButton';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { ListItem } from '../../components/ui/ListItem';
 import { Notice } from '../../components/ui/Notice';
-import { SceneCard } from '../../components/ui/SceneCard';
 import { Screen } from '../../components/ui/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClockValue } from '../../hooks/useClockValue';

@@ -17,12 +17,12 @@ import { recordBookingEvent } from '../events.js';
 import { lockerFreeAt } from '../slots.js';
 
 /** Each way for a paid booking to move on: the states that it may leave, and the one it enters. */
-const TRANSITIONS = {
+export const TRANSITIONS = {
   checked_in: { from: ['reserved'], to: 'active' },
 };
 
 /** Each way for it to end, by the reason that is stored with it. */
-const ENDINGS = {
+export const ENDINGS = {
   early: { from: ['reserved'], to: 'cancelled' },
   deletion: { from: ['reserved'], to: 'cancelled' },
   flag: { from: ['reserved'], to: 'refunded_cancel' },

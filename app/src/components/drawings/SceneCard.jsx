@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '../../theme';
 import { BeachDrawing } from '../drawings/BeachDrawing';
-import { Headline } from './Headline';
-import { Typography } from './Typography';
+import { Headline } from '../ui/Headline';
+import { Typography } from '../ui/Typography';
 
 export function SceneCard({ eyebrow, title, detail, door }) {
   return (
