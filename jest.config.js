@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Far from every sample beach, so that a time printed in the machine's zone fails a test.
 process.env.TZ = 'America/Los_Angeles';
 // Expo's own fetch needs a native module.
@@ -50,8 +52,8 @@ const withDatabase = {
 
 module.exports = {
   testTimeout: 60_000,
-  // The tests spend much of their time waiting for PostgreSQL, so no core is kept free.
-  maxWorkers: '100%',
+  // The tests spend about half of their time waiting for PostgreSQL and sockets.
+  maxWorkers: Math.min(Math.ceil(availableParallelism() * 1.5), 6),
   projects: [
     { displayName: 'rules', testMatch: ['<rootDir>/rules/test/*.test.js'], ...onNode },
     { displayName: 'project', testMatch: ['<rootDir>/{app/test/build,test}/*.test.js'], ...onNode },

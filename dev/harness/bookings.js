@@ -57,6 +57,8 @@ export function withBookingCalls(booking, { renter, locker }) {
     reopen: (body) => postAtLocker('reopen', body),
     upload: (...positions) => post('positions', { positions }),
     cancel: () => post('cancel'),
+    switchTo: (other) => post('switch', { lockerId: other.id }),
+    callReturnOff: (body) => renter.delete(`${path}/return`, body),
     report: (body) =>
       renter.post('/reports', { requestId: randomUUID(), bookingId: booking.id, ...body }),
     async bringBack() {

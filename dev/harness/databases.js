@@ -67,3 +67,18 @@ export async function recreateMigratedDatabase(name) {
   await runScript('migrate', [], databaseUrl);
   return databaseUrl;
 }
+
+/** Cuts every connection to the database, and refuses new ones while `work` runs. */
+export async function withDatabaseDown(databaseUrl, work) {
+  const { database } = new pg.Client(databaseUrl);
+  await administer(`ALTER DATABASE ${database} ALLOW_CONNECTIONS false`);
+  await administer(
+    'SELECT pg_terminate_backend(pid, 1000) FROM pg_stat_activity WHERE datname = $1',
+    [database],
+  );
+  try {
+    await work();
+  } finally {
+    await administer(`ALTER DATABASE ${database} ALLOW_CONNECTIONS true`);
+  }
+}

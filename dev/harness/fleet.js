@@ -14,7 +14,7 @@ export const BEACH = {
   operatorPhone: '+34600111222',
 };
 
-const SHORT_UNLOCK_MS = 200;
+const SHORT_ANSWER_MS = 200;
 
 export async function addBeach(world, details = {}, conditions = { flag: 'green' }) {
   const { id } = await world.operator.post('/beaches', { ...BEACH, ...details });
@@ -82,7 +82,7 @@ export function withLockerCalls(world, locker, relay) {
     /** The relay ignores unlocks from now on, so the server need not wait long for them. */
     goSilent() {
       relay.behaviour = 'silent';
-      world.timeouts.unlockMs = SHORT_UNLOCK_MS;
+      world.timeouts.relayAnswerMs = SHORT_ANSWER_MS;
     },
     setOutOfService: (outOfService) =>
       world.operator.put(`/lockers/${locker.id}/service`, { outOfService }),

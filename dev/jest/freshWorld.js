@@ -11,7 +11,12 @@ import { createStillClock } from '../standIns/clocks.js';
 /** 10:00 in Madrid. */
 const SUMMER_MORNING = '2027-07-10T08:00:00Z';
 
-export const TEST_TIMEOUTS = { gatherChangesMs: 10, listenAgainMs: 20 };
+export const TEST_TIMEOUTS = {
+  doorOpensMs: 50,
+  doorSettlesMs: 5,
+  gatherChangesMs: 10,
+  listenAgainMs: 20,
+};
 
 /** The teardown drops every database whose name starts like this one. */
 export function testDatabaseName() {

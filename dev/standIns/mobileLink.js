@@ -15,13 +15,14 @@ const ANY_ORIGIN = {
  * `beforeRequest` and `beforeReply` may wait to stall a call, or throw to lose it.
  */
 export async function startMobileLink({ serverPort, port = 0, host = '127.0.0.1' }) {
-  const link = { isUp: true, socketsUp: true, beforeRequest() {}, beforeReply() {} };
+  const link = { isUp: true, socketsUp: true, requests: [], beforeRequest() {}, beforeReply() {} };
   const tunnels = new Set();
 
   async function forward(request, response) {
     if (!link.isUp) throw new Error('The link is cut');
     if (request.method === 'OPTIONS') return response.writeHead(204, ANY_ORIGIN).end();
 
+    link.requests.push(`${request.method} ${request.url}`);
     await link.beforeRequest(request);
     const { method, url: path, headers } = request;
     const target = { host: '127.0.0.1', port: serverPort, method, path, headers, agent: false };

@@ -1,7 +1,7 @@
 import { WebSocket } from 'ws';
 
-const REDIAL_AFTER = 200;
-const LAG = 3000;
+const REDIAL_AFTER_MS = 100;
+
 const DEVICE = 'shelly1minig4-aabbccddeeff';
 
 const SAFE_CONFIG = {
@@ -13,7 +13,7 @@ const SAFE_CONFIG = {
 /** What the locker does with an unlock. */
 const BEHAVIOURS = {
   working: { answers: true, opens: true },
-  lagging: { answers: true, opens: true, after: LAG },
+  lagging: { answers: true, opens: true, lags: true },
   jammed: { answers: true, opens: false },
   unacknowledged: { answers: false, opens: true },
   silent: { answers: false, opens: false },
@@ -22,6 +22,7 @@ const BEHAVIOURS = {
 /** A locker whose relay dials the server and speaks Shelly's protocol. Its door is sprung. */
 export class SimulatedLocker {
   behaviour = 'working';
+  lagMs = 3000;
   doorClosed = true;
   pluggedIn = false;
   unlocks = 0;
@@ -52,6 +53,10 @@ export class SimulatedLocker {
     this.#moveDoor(true);
   }
 
+  loseContact() {
+    this.#moveDoor(null);
+  }
+
   configure(component, settings) {
     Object.assign(this.#config[component], settings);
     this.#notify('NotifyStatus', { sys: { cfg_rev: ++this.#revision } });
@@ -64,7 +69,7 @@ export class SimulatedLocker {
     // A failure also closes the socket, and the relay simply dials again.
     this.socket.on('error', () => {});
     this.socket.on('close', () => {
-      this.#redialTimer = setTimeout(() => this.#dial(), REDIAL_AFTER);
+      this.#redialTimer = setTimeout(() => this.#dial(), REDIAL_AFTER_MS);
     });
   }
 
@@ -79,13 +84,13 @@ export class SimulatedLocker {
   }
 
   #pulse(reply) {
-    const { answers, opens, after } = BEHAVIOURS[this.behaviour];
+    const { answers, opens, lags } = BEHAVIOURS[this.behaviour];
     const release = () => {
       if (answers) this.#send(reply);
       if (opens) this.openDoor();
     };
     this.unlocks += 1;
-    if (after) setTimeout(release, after);
+    if (lags) setTimeout(release, this.lagMs);
     else release();
   }
 

@@ -7,6 +7,7 @@ import { inOffsetOf, isAtOrAfter } from './time.js';
 
 const CHECK_IN_LEAD_MINUTES = 10;
 export const CHECK_IN_GRACE_MINUTES = 30;
+export const DOOR_STILL_SHUT_MINUTES = 2;
 const BELONGINGS_GRACE_MINUTES = 5;
 
 export function hasEnded({ state }) {
@@ -60,4 +61,9 @@ export function reopenRefusal(booking, now) {
   if (canFetchBelongings(booking, now)) return null;
   const isTimeUp = isAfter(now, booking.endAt);
   return activeRefusal(booking) ?? (isTimeUp ? { code: 'time_is_up' } : null);
+}
+
+/** The door was seen to open for this booking's newest unlock, and has not been seen to shut. */
+export function isDoorOpenFor({ unlock }) {
+  return Boolean(unlock?.openedAt) && !unlock.shutAt;
 }

@@ -1,3 +1,5 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
 export const RENTAL_HOURS = [1, 2, 3];
 
 // From ISO 4217, which gateways count in. Intl's own figures differ from one engine to the next.
@@ -21,6 +23,14 @@ export function priceOf({ priceCents, currency }) {
 export function proratedRefund({ startAt, endAt, priceCents }, stoppedAt) {
   const unused = (Date.parse(endAt) - stoppedAt) / (Date.parse(endAt) - Date.parse(startAt));
   return Math.round(priceCents * Math.min(1, Math.max(0, unused)));
+}
+
+/** The share of the price for the whole minutes spent waiting for the last renter's board. */
+export function waitingRefundCents({ startAt, endAt, boardBackAt, priceCents }) {
+  if (!boardBackAt) return 0;
+  return Math.round(
+    (priceCents * differenceInMinutes(boardBackAt, startAt)) / differenceInMinutes(endAt, startAt),
+  );
 }
 
 /** What was paid and is not yet refunded, or waiting to be. */

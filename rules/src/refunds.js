@@ -1,11 +1,28 @@
-const NEVER_REFUNDED = ['no_show', 'returned', 'operator'];
+import { addMinutes } from 'date-fns/addMinutes';
+import { isAfter } from 'date-fns/isAfter';
+
+import { hasKitClaim } from './kit.js';
+
+// For longer than this, a door that never opened is more likely a contact that is stuck.
+const STUCK_DOOR_BELIEVED_MINUTES = 10;
+
+export function isStuckDoorInDoubt(booking, now) {
+  return (
+    booking.state === 'active' &&
+    isAfter(now, addMinutes(booking.checkedInAt, STUCK_DOOR_BELIEVED_MINUTES))
+  );
+}
 
 /** Whether a booking that ends for this reason is refunded: 'no', 'at_once' or 'if_approved'. */
-export function refundOnEnding({ booking, reason }) {
-  if (NEVER_REFUNDED.includes(reason)) return 'no';
-  if (reason === 'door_not_closed') {
+export function refundOnEnding({ booking, reason, now }) {
+  if (reason === 'no_show' || reason === 'operator') return 'no';
+
+  if (reason === 'returned' || reason === 'door_not_closed') {
     // Either the renter never got the board or the contact is dead. An operator can tell which.
-    return booking.doorOpenedAt ? 'no' : 'if_approved';
+    if (!booking.doorOpenedAt) return 'if_approved';
+    // The kit is handed back when the door is opened for it.
+    return hasKitClaim(booking, booking.unlock.sentAt) ? 'if_approved' : 'no';
   }
-  return booking.mayHaveReachedKit ? 'if_approved' : 'at_once';
+
+  return booking.mayHaveReachedKit || isStuckDoorInDoubt(booking, now) ? 'if_approved' : 'at_once';
 }

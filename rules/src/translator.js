@@ -58,7 +58,7 @@ export function alertText(t, { kind, details, beachName, lockerName }) {
   return {
     title: t(`alerts.${kind}.title`),
     place: [beachName, lockerName].filter(Boolean).join(' · '),
-    advice: t(`alerts.${kind}.advice`, { replace: details }),
+    advice: t(`alerts.${kind}.advice`, { replace: details, context: details.cause }),
     lastPosition: details.position && t('alerts.lastPosition', { replace: details }),
   };
 }

@@ -49,7 +49,8 @@
  * @property {'available' | 'in_use' | 'out_of_service'} state
  * @property {boolean} online
  * @property {?boolean} doorClosed Null when the relay cannot tell
- * @property {?string} lastSeenAt
+ * @property {?string} lastSeenAt Null until its relay first connects
+ * @property {?string} unansweredAt When an unlock last went unanswered, unless it has opened since
  */
 
 /**
@@ -60,6 +61,17 @@
  */
 
 /**
+ * @typedef {object} Unlock
+ * @property {string} id
+ * @property {'check_in' | 'reopen' | 'return'} purpose
+ * @property {string} sentAt
+ * @property {?string} answeredAt
+ * @property {?string} openedAt
+ * @property {?string} shutAt
+ * @property {boolean} waitedOut The server has waited for the door for as long as it ever does
+ */
+
+/**
  * Its times are ISO 8601, with the beach's offset.
  *
  * @typedef {object} Booking
@@ -67,6 +79,8 @@
  * @property {string} userId
  * @property {string} lockerId
  * @property {'reserved' | 'active' | 'returned' | 'cancelled' | 'no_show' | 'refunded_cancel'} state
+ * @property {?('opening' | 'collecting' | 'out' | 'returning')} phase Null unless it is active
+ * @property {number} revision Rises with each change, so that an overtaken reply can be told
  * @property {string} startAt
  * @property {string} endAt
  * @property {number} adults
@@ -79,8 +93,10 @@
  * @property {{id: string, amountCents: number, reason: string, status: string}[]} refunds
  * @property {?string} refundId The newest refund that was not turned down
  * @property {?string} checkedInAt
- * @property {?string} lastUnlockAt
- * @property {?string} doorOpenedAt
+ * @property {?Unlock} unlock The newest at its present locker
+ * @property {?string} doorOpenedAt When that locker's door was first seen, or said, to be open
+ * @property {?string} boardBackAt When the last renter's board came back, if that was late
+ * @property {boolean} hasUsedSwitch It has left a locker whose lock had answered
  * @property {?string} closedAt
  * @property {?string} endReason
  * @property {boolean} turnedAway The flag or the locker kept the renter from starting
@@ -88,6 +104,8 @@
  * @property {boolean} mayHaveReachedKit
  * @property {boolean} kitChecked
  * @property {string[]} reportedItems
+ * @property {{id: string, items: string[], missing: string[], safeToUse: ?boolean, text: string}[]} kitReports
+ * @property {?string} kitUnusableSince
  * @property {?{failures: number, deadlineAt: ?string}} returning
  * @property {?('not_reached' | 'delivered' | 'acknowledged')} recall
  * @property {boolean} firstRental

@@ -15,7 +15,7 @@ const reserved = (flag = 'green', state = 'available') => ({
   ...slot,
   state: 'reserved',
   beach: { flag },
-  locker: { state },
+  locker: { state, online: true },
 });
 
 const minutes = fc.oneof(

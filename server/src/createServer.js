@@ -76,6 +76,7 @@ export function createServer({
   /** Gives the port, which is a free one when asked for 0. */
   async function listen(port, host) {
     await listener.listen();
+    await jobs.recordHeartbeat();
     await once(httpServer.listen(port, host), 'listening');
     return httpServer.address().port;
   }

@@ -1,7 +1,11 @@
 /** How long the server waits in real time. Tests hand in shorter ones. */
 export const DEFAULT_TIMEOUTS = {
-  // For a relay to answer an unlock, and for the door to open after it.
-  unlockMs: 5000,
+  // For a relay to answer.
+  relayAnswerMs: 5000,
+  // At most, for the door to open after an unlock.
+  doorOpensMs: 5000,
+  // For a shut door to stay shut, so that a bouncing contact ends nothing.
+  doorSettlesMs: 1000,
   // For more changes to send to phones in one live event.
   gatherChangesMs: 250,
   // Before listening to the database again after losing it.

@@ -45,6 +45,25 @@ test('the code does not serve a phone that knows it is far away', async () => {
   expect(await refusalOf(request)).toBe('too_far');
 });
 
+test.each([
+  [40_000, 101],
+  [800, 500],
+])(
+  'the code does not serve from %i m with a fix that is accurate to %i m',
+  async (metres, accuracyM) => {
+    const position = { ...world.locker.positionAt(metres), accuracyM };
+    expect(await refusalOf(booking.reopen({ position, lockerCode: world.locker.code }))).toBe(
+      'too_far',
+    );
+  },
+);
+
+test('the code serves when the fix’s error could bring the phone near', async () => {
+  const position = { ...world.locker.positionAt(600), accuracyM: 500 };
+  await booking.reopen({ position, lockerCode: world.locker.code });
+  expect(world.locker.relay.unlocks).toBe(2);
+});
+
 test('after the end, only returning opens the door', async () => {
   await world.advanceTimeAndRunJobs(HOUR + MINUTE);
   expect(await refusalOf(booking.reopen())).toBe('time_is_up');

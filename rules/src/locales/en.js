@@ -37,7 +37,7 @@ export const en = {
       'You are {{distanceM, distance}} away. Come within {{radiusM, distance}} of the locker.',
     no_fix: 'We can’t tell where you are. Step into the open and try again.',
     code_needed: 'We can’t tell where you are. Scan or type the code on the door.',
-    wrong_locker: 'That is another locker’s code. Yours is {{locker}}.',
+    wrong_locker: 'That is not the code on {{locker}}.',
     not_a_locker_code: 'That is not a Paddlehatch code. Use the one on the door of {{locker}}.',
     not_checked_in: 'This booking has not started yet.',
     booking_ended: 'This booking has ended.',
@@ -79,6 +79,11 @@ export const en = {
     limit_invalid: 'Enter whole metres, from 50 to 5000.',
     emergency_phone_invalid: 'Enter the number to dial, like 112.',
     wind_invalid: 'Enter knots, from 0 to 150.',
+    locker_unreliable: 'This locker did not answer the last time.',
+    locker_not_ready: 'This locker is still being set up.',
+    switched_already: 'You have already switched once. You can cancel for a refund.',
+    items_not_chosen: 'Mark what is missing or damaged.',
+    safety_not_answered: 'Say whether it is safe to use.',
   },
   alerts: {
     lastPosition:
@@ -106,6 +111,8 @@ export const en = {
     door_fault: {
       title: 'Door fault',
       advice: 'The door would not open or close. The locker is out of service.',
+      advice_door_never_opened:
+        'The door was never seen open during the return, so the board may still be outside. Call the renter.',
     },
     door_open: {
       title: 'Door left open',
@@ -139,6 +146,19 @@ export const en = {
     stale_flag: {
       title: 'Green flag over 12 hours old',
       advice: 'Check the conditions and set the flag again.',
+    },
+    door_still_shut: {
+      title: 'Door still shut',
+      advice:
+        'The lock answered, but the door has not been seen open. It is jammed, or its contact is.',
+    },
+    door_opened_unasked: {
+      title: 'Door opened unexpectedly',
+      advice: 'No rental or operator accounts for it. Check that the kit is inside.',
+    },
+    unsafe_kit: {
+      title: 'Unsafe kit',
+      advice: 'A renter says that the kit is not safe to use. Check it before it goes out again.',
     },
   },
 };

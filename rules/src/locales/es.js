@@ -37,7 +37,7 @@ export const es = {
       'Estás a {{distanceM, distance}}. Acércate a menos de {{radiusM, distance}} de la taquilla.',
     no_fix: 'No sabemos dónde estás. Sal a cielo abierto e inténtalo de nuevo.',
     code_needed: 'No sabemos dónde estás. Escanea o escribe el código de la puerta.',
-    wrong_locker: 'Ese código es de otra taquilla. La tuya es {{locker}}.',
+    wrong_locker: 'Ese no es el código de {{locker}}.',
     not_a_locker_code: 'Ese código no es de Paddlehatch. Usa el de la puerta de {{locker}}.',
     not_checked_in: 'Esta reserva aún no ha empezado.',
     booking_ended: 'Esta reserva ha terminado.',
@@ -79,6 +79,11 @@ export const es = {
     limit_invalid: 'Escribe metros enteros, entre 50 y 5000.',
     emergency_phone_invalid: 'Escribe el número que hay que marcar, como 112.',
     wind_invalid: 'Escribe nudos, entre 0 y 150.',
+    locker_unreliable: 'Esta taquilla no respondió la última vez.',
+    locker_not_ready: 'Esta taquilla aún se está instalando.',
+    switched_already: 'Ya has cambiado una vez. Puedes cancelar con reembolso.',
+    items_not_chosen: 'Marca lo que falta o está dañado.',
+    safety_not_answered: 'Indica si se puede usar con seguridad.',
   },
   alerts: {
     lastPosition:
@@ -106,6 +111,8 @@ export const es = {
     door_fault: {
       title: 'Fallo de la puerta',
       advice: 'La puerta no abría o no cerraba. La taquilla está fuera de servicio.',
+      advice_door_never_opened:
+        'No se vio abrirse la puerta en la devolución, así que la tabla puede seguir fuera. Llama al cliente.',
     },
     door_open: {
       title: 'Puerta abierta',
@@ -140,6 +147,19 @@ export const es = {
     stale_flag: {
       title: 'Bandera verde de hace más de 12 horas',
       advice: 'Comprueba las condiciones y vuelve a poner la bandera.',
+    },
+    door_still_shut: {
+      title: 'La puerta sigue cerrada',
+      advice:
+        'La cerradura respondió, pero no se ha visto abrirse la puerta. Está atascada, o lo está su sensor.',
+    },
+    door_opened_unasked: {
+      title: 'Puerta abierta sin permiso',
+      advice: 'No corresponde a ningún alquiler ni operador. Comprueba que el equipo sigue dentro.',
+    },
+    unsafe_kit: {
+      title: 'Equipo inseguro',
+      advice: 'Un cliente dice que el equipo no es seguro. Revísalo antes de que vuelva a salir.',
     },
   },
 };

@@ -1,22 +1,15 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { cancelByRenter } from '../domain/booking/ending.js';
 import {
   beginCheckIn,
   beginReopening,
   isOurFault,
+  recordDoorSaidOpen,
   recordKitCheck,
   recordTurnedAway,
-  startRental,
 } from '../domain/booking/opening.js';
 import { recordRecallStatus } from '../domain/booking/recall.js';
-import {
-  beginReturn,
-  callReturnOff,
-  failAttemptIfExpired,
-  startWaitingForDoor,
-} from '../domain/booking/returning.js';
-import { findAlternatives, moveToAnotherLocker } from '../domain/booking/switching.js';
+import { beginReturn, callReturnOff, failAttemptIfExpired } from '../domain/booking/returning.js';
+import { findAlternatives, switchToLocker } from '../domain/booking/switching.js';
 import { loadOwnBooking, withOwnBooking } from '../domain/booking/withBooking.js';
 import { recordPositions } from '../domain/positions.js';
 import { listBookingIdsOfUsers } from '../models/bookingLists.js';
@@ -27,7 +20,7 @@ import { orNotFound } from '../utils/Refusal.js';
 import { bookingView } from '../views/booking.js';
 import { uploadReplyView } from '../views/position.js';
 import { payForOrder, replyForPayment } from '../workflows/charging.js';
-import { releaseLock, unlockForRenter, unlockTimeLeft } from '../workflows/unlocking.js';
+import { afterUnlockSettles, sendUnlock, unlockForRenter } from '../workflows/unlocking.js';
 
 /** The booking in the path, and the renter whose it has to be. */
 const ownBooking = (req) => ({ bookingId: req.input.id, userId: req.user.id });
@@ -51,19 +44,25 @@ export async function showBooking(req, res) {
 }
 
 export async function checkIn(req, res) {
-  const change = (work) => withOwnBooking(req.context, ownBooking(req), work);
+  const { context } = req;
   try {
-    const locker = await change((scope) => beginCheckIn(scope, req.input));
-    if (locker) {
-      await releaseLock(req.context, locker, req.input.id);
-      await change((scope) =>
-        startRental(scope, { doorSeenOpen: scope.locker.doorClosed === false }),
+    const command = await withOwnBooking(context, ownBooking(req), (scope) =>
+      beginCheckIn(scope, req.input),
+    );
+    if (command) await sendUnlock(context, command);
+  } catch (error) {
+    if (isOurFault(error.code)) {
+      await withOwnBooking(context, ownBooking(req), (scope) =>
+        recordTurnedAway(scope, error.code),
       );
     }
-  } catch (error) {
-    if (isOurFault(error.code)) await change((scope) => recordTurnedAway(scope, error.code));
     throw error;
   }
+  await showBooking(req, res);
+}
+
+export async function sayDoorIsOpen(req, res) {
+  await withOwnBooking(req.context, ownBooking(req), recordDoorSaidOpen);
   await showBooking(req, res);
 }
 
@@ -75,10 +74,10 @@ export async function confirmKit(req, res) {
 }
 
 export async function reopen(req, res) {
-  const locker = await withOwnBooking(req.context, ownBooking(req), (scope) =>
+  const command = await withOwnBooking(req.context, ownBooking(req), (scope) =>
     beginReopening(scope, req.input),
   );
-  await unlockForRenter(req.context, { bookingId: req.input.id, locker });
+  await unlockForRenter(req.context, command);
   await showBooking(req, res);
 }
 
@@ -102,31 +101,25 @@ export async function answerRecall(req, res) {
 
 /** Opens the door for the kit. It is the door closing that ends the booking. */
 export async function startReturn(req, res) {
-  const change = (work) => withOwnBooking(req.context, ownBooking(req), work);
-  await change(failAttemptIfExpired);
-  const begun = await change((scope) => beginReturn(scope, req.input));
-  if (begun) {
-    try {
-      await unlockForRenter(req.context, { bookingId: req.input.id, locker: begun.locker });
-    } catch (error) {
-      // A relay that comes back and reports its door shut must not end a return that never began.
-      if (!begun.booking.returning) await change(callReturnOff);
-      throw error;
-    }
-    await change(startWaitingForDoor);
-  }
+  const { context } = req;
+  await afterUnlockSettles(context, () =>
+    withOwnBooking(context, ownBooking(req), failAttemptIfExpired),
+  );
+  const command = await withOwnBooking(context, ownBooking(req), (scope) =>
+    beginReturn(scope, req.input),
+  );
+  if (command) await unlockForRenter(context, command);
   await showBooking(req, res);
 }
 
 export async function stopReturn(req, res) {
-  await withOwnBooking(req.context, ownBooking(req), callReturnOff);
+  await withOwnBooking(req.context, ownBooking(req), (scope) => callReturnOff(scope, req.input));
   await showBooking(req, res);
 }
 
 export async function cancelForRefund(req, res) {
-  // Whether the door stayed shut is not known while the lock may still be released.
-  await sleep(unlockTimeLeft(req.context, await loadOwnBooking(req.context.db, ownBooking(req))));
-  await withOwnBooking(req.context, ownBooking(req), cancelByRenter);
+  const { context } = req;
+  await afterUnlockSettles(context, () => withOwnBooking(context, ownBooking(req), cancelByRenter));
   await showBooking(req, res);
 }
 
@@ -139,6 +132,8 @@ export async function listAlternatives(req, res) {
 export async function switchLocker(req, res) {
   const { db, clock } = req.context;
   const { lockerId } = req.input;
-  await db.transaction((tx) => moveToAnotherLocker(tx, { ...ownBooking(req), lockerId, clock }));
+  await afterUnlockSettles(req.context, () =>
+    db.transaction((tx) => switchToLocker(tx, { ...ownBooking(req), lockerId, clock })),
+  );
   await showBooking(req, res);
 }

@@ -1,6 +1,7 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
+import { prepareUnlock } from '../domain/booking/unlocks.js';
 import { recordLockerEvent } from '../domain/events.js';
 import { reinstateLocker, withdrawLocker } from '../domain/locker/service.js';
 import {
@@ -21,7 +22,7 @@ import { orNotFound } from '../utils/Refusal.js';
 import { operatorBookingView } from '../views/booking.js';
 import { eventViews } from '../views/event.js';
 import { operatorLockerView } from '../views/locker.js';
-import { releaseLock } from '../workflows/unlocking.js';
+import { sendUnlock } from '../workflows/unlocking.js';
 
 const compress = promisify(gzip);
 
@@ -91,11 +92,11 @@ export async function setService(req, res) {
 }
 
 export async function openRemotely(req, res) {
-  const locker = await withLocker(req.context, lockerAction(req), async (scope) => {
+  const command = await withLocker(req.context, lockerAction(req), async (scope) => {
     if (scope.locker.onlineSince) await recordLockerEvent(scope, 'opened_remotely');
-    return scope.locker;
+    return prepareUnlock(scope, 'operator');
   });
-  await releaseLock(req.context, locker);
+  await sendUnlock(req.context, command);
   res.status(204).end();
 }
 

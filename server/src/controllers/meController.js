@@ -6,6 +6,7 @@ import { localeOf } from '../utils/locale.js';
 import { pageBounds, paged } from '../utils/paging.js';
 import { Refusal } from '../utils/Refusal.js';
 import { paymentView } from '../views/payment.js';
+import { afterUnlockSettles } from '../workflows/unlocking.js';
 
 /** The app asks for this at each start, which keeps mail in the phone's language. */
 export async function showProfile(req, res) {
@@ -24,7 +25,9 @@ export async function editProfile(req, res) {
 
 export async function deleteAccount(req, res) {
   const { db, clock } = req.context;
-  await db.transaction((tx) => closeAccount(tx, { userId: req.user.id, clock }));
+  await afterUnlockSettles(req.context, () =>
+    db.transaction((tx) => closeAccount(tx, { userId: req.user.id, clock })),
+  );
   res.status(204).end();
 }
 

@@ -9,6 +9,7 @@ import { pageBounds, paged } from '../utils/paging.js';
 import { orNotFound } from '../utils/Refusal.js';
 import { operatorBookingView } from '../views/booking.js';
 import { eventViews } from '../views/event.js';
+import { afterUnlockSettles } from '../workflows/unlocking.js';
 
 /** The booking in the path, and the operator who acts on it. */
 const bookingAction = (req) => ({ bookingId: req.input.id, actorId: req.user.id });
@@ -32,7 +33,9 @@ export async function showRental(req, res) {
 }
 
 export async function closeRental(req, res) {
-  await withBooking(req.context, bookingAction(req), closeByOperator);
+  await afterUnlockSettles(req.context, () =>
+    withBooking(req.context, bookingAction(req), closeByOperator),
+  );
   await showRental(req, res);
 }
 

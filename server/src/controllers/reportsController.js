@@ -9,7 +9,7 @@ import {
 } from '../models/reports.js';
 import { cleanPhoto } from '../services/photos.js';
 import { pageBounds, paged } from '../utils/paging.js';
-import { orNotFound, Refusal, requireOwner } from '../utils/Refusal.js';
+import { orNotFound, requireOwner } from '../utils/Refusal.js';
 import { operatorReportView, reportView } from '../views/report.js';
 
 export async function sendReport(req, res) {
@@ -23,9 +23,7 @@ export async function sendReport(req, res) {
   if (bookingId) await withOwnBooking(context, { bookingId, userId }, file);
   else await withLocker(context, { lockerId, actorId: userId }, file);
 
-  const filed = await findReport(context.db, requestId);
-  if (filed.userId !== userId) throw new Refusal('request_id_used');
-  res.json(reportView(filed));
+  res.json(reportView(await findReport(context.db, requestId)));
 }
 
 export async function showPhoto(req, res) {

@@ -1,7 +1,7 @@
 // A booking's refunds never exceed its price, because they are only added under its locker's lock.
 import { randomUUID } from 'node:crypto';
 
-import { refundableCents } from '@paddlehatch/rules';
+import { refundableCents, waitingRefundCents } from '@paddlehatch/rules';
 
 import { insertRefund, markRefundDecided } from '../models/refunds.js';
 import { Refusal } from '../utils/Refusal.js';
@@ -37,6 +37,12 @@ export async function refundTheRest(scope, { reason, needsApproval }) {
   const amountCents = refundableCents(scope.booking);
   if (amountCents === 0) return;
   await addRefund(scope, { id: randomUUID(), amountCents, reason, needsApproval });
+}
+
+export async function refundTimeWaited(scope) {
+  const amountCents = Math.min(waitingRefundCents(scope.booking), refundableCents(scope.booking));
+  if (amountCents > 0)
+    await addRefund(scope, { id: randomUUID(), amountCents, reason: 'board_late' });
 }
 
 export async function refundByOperator(scope, { requestId, amountCents }) {

@@ -1,44 +1,97 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
-import { isKitUnusable } from '@paddlehatch/rules';
+import { isKitUnusable, KIT_ITEMS } from '@paddlehatch/rules';
 
-import { findReport, insertPhoto, insertReport, markReportResolved } from '../models/reports.js';
-import { orNotFound } from '../utils/Refusal.js';
+import {
+  findReport,
+  findReportByCause,
+  markReportResolved,
+  savePhoto,
+  saveReport,
+} from '../models/reports.js';
+import { orNotFound, Refusal } from '../utils/Refusal.js';
 import { raiseAlertAbout } from './alerts/raising.js';
 import { recordAndPublish, recordBookingEvent, recordLockerEvent } from './events.js';
 import { withdrawFaultyLocker } from './locker/service.js';
 
-const ALERT_FOR_CATEGORY = { safety: 'safety_report', missing_item: 'missing_item_report' };
+/** What a report says, with all that its sender may leave out filled in. */
+function contentOf({ category, items = [], missing, safeToUse, text = '' }) {
+  const missingItems = missing ?? (category === 'missing_item' ? items : []);
+  return {
+    category,
+    text,
+    items: KIT_ITEMS.filter((item) => items.includes(item) || missingItems.includes(item)),
+    missing: KIT_ITEMS.filter((item) => missingItems.includes(item)),
+    safeToUse: safeToUse ?? null,
+  };
+}
 
-/** Files a report about the scope's locker, and about its booking if it has one. */
-export async function fileReport(scope, { jpeg, alertKind, ...report }) {
+function alertKindFor(content) {
+  if (content.category === 'safety') return 'safety_report';
+  if (content.category === 'missing_item') return 'missing_item_report';
+  return isKitUnusable(content) ? 'unsafe_kit' : null;
+}
+
+/**
+ * Files a report about the scope's locker, and about its booking if it has one. Whatever is sent
+ * again under the same id replaces it.
+ */
+export async function fileReport(scope, { id, userId, cause, jpeg, ...fields }) {
   const { tx, booking, locker, now } = scope;
-  const { id: reportId, category } = report;
-  const isNew = await insertReport(tx, {
-    ...report,
-    bookingId: booking?.id,
-    lockerId: locker.id,
-    now,
-  });
-  if (!isNew) return;
+  const bookingId = booking?.id ?? null;
+  const content = contentOf(fields);
 
-  if (jpeg) await insertPhoto(tx, { reportId, jpeg });
-  if (booking) await recordBookingEvent(scope, 'reported', { category });
-  else await recordLockerEvent(scope, 'reported', { category });
+  const earlier = await findReport(tx, id);
+  if (earlier && (earlier.userId !== userId || earlier.bookingId !== bookingId))
+    throw new Refusal('request_id_used');
 
-  const kind = alertKind ?? ALERT_FOR_CATEGORY[category];
+  if (!earlier || !isDeepStrictEqual(contentOf(earlier), content)) {
+    const unusableSince = isKitUnusable(content) ? (earlier?.unusableSince ?? now) : null;
+    await saveReport(tx, {
+      ...content,
+      id,
+      userId,
+      cause,
+      bookingId,
+      lockerId: locker.id,
+      unusableSince,
+      now,
+    });
+    await actOnReport(scope, { reportId: id, content });
+  }
+  if (jpeg) await savePhoto(tx, { reportId: id, jpeg });
+}
+
+async function actOnReport(scope, { reportId, content }) {
+  const details = { category: content.category, reportId };
+  if (scope.booking) await recordBookingEvent(scope, 'reported', details);
+  else await recordLockerEvent(scope, 'reported', details);
+
+  const kind = alertKindFor(content);
   if (kind) await raiseAlertAbout(scope, { kind, dedupeKey: reportId, reportId });
-  if (booking?.state === 'active' && isKitUnusable(report.items)) await withdrawFaultyLocker(scope);
+  if (scope.booking?.state === 'active' && isKitUnusable(content))
+    await withdrawFaultyLocker(scope);
 }
 
-/** A report that we file in the renter's name. */
-export function fileReportForRenter(scope, report) {
-  const defaults = { id: randomUUID(), userId: scope.booking.userId, items: [], text: '' };
-  return fileReport(scope, { ...defaults, ...report });
-}
-
+/** Files the fault in the renter's name, once for each cause at each locker. */
 export async function fileDoorFault(scope, cause) {
-  await fileReportForRenter(scope, { cause, category: 'locker_fault', alertKind: 'door_fault' });
+  const { tx, booking, locker } = scope;
+  if (await findReportByCause(tx, { bookingId: booking.id, lockerId: locker.id, cause })) return;
+
+  const reportId = randomUUID();
+  await fileReport(scope, {
+    id: reportId,
+    userId: booking.userId,
+    cause,
+    category: 'locker_fault',
+  });
+  await raiseAlertAbout(scope, {
+    kind: 'door_fault',
+    dedupeKey: reportId,
+    reportId,
+    details: { cause },
+  });
   await withdrawFaultyLocker(scope);
 }
 

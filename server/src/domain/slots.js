@@ -1,5 +1,5 @@
 // Whether a slot can be had. `taken` is always a list of open bookings, as `listTakenSlots` gives.
-import { MINUTE, rentNowRefusal } from '@paddlehatch/rules';
+import { lockerClosedRefusal, MINUTE, rentNowRefusal } from '@paddlehatch/rules';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 
 import { listTakenSlots } from '../models/bookings.js';
@@ -7,7 +7,7 @@ import { findLocker } from '../models/lockers.js';
 import { orNotFound } from '../utils/Refusal.js';
 import { beachView } from '../views/beach.js';
 import { lockerView } from '../views/locker.js';
-import { fitsOpeningHours } from './timetable.js';
+import { closingTime, fitsOpeningHours } from './timetable.js';
 
 // The gap that is kept between two renters of one locker.
 export const TURNAROUND_MS = 15 * MINUTE;
@@ -30,6 +30,16 @@ function isRenterBusy(slot, { userId, taken }) {
   return taken.some((other) => other.userId === userId && overlaps(slot, other, 0));
 }
 
+/** The latest end, in milliseconds, that a slot from `start` could have for this renter here. */
+export function freeUntil(start, { beach, locker, userId, taken }) {
+  const limits = [closingTime(beach, start)];
+  for (const other of taken.filter(({ startAt }) => startAt.getTime() >= start)) {
+    if (other.lockerId === locker.id) limits.push(other.startAt.getTime() - TURNAROUND_MS);
+    if (other.userId === userId) limits.push(other.startAt.getTime());
+  }
+  return Math.min(...limits);
+}
+
 /** What `slotRefusal` needs to know of a locker and a renter. */
 export async function loadOffer(db, { lockerId, userId }) {
   const row = orNotFound(await findLocker(db, lockerId));
@@ -40,9 +50,13 @@ export async function loadOffer(db, { lockerId, userId }) {
 /** For a slot of the timetable, or for one that starts now. Listing and booking both ask this. */
 export function slotRefusal(slot, offer) {
   const { beach, locker } = offer;
-  if (locker.state === 'out_of_service') return { code: 'locker_out_of_service' };
+  const closed = lockerClosedRefusal(locker);
+  if (closed) return closed;
   if (isRenterBusy(slot, offer)) return { code: 'own_overlap' };
   if (isLockerTaken(slot, offer)) return { code: 'slot_taken' };
   if (!slot.isNow) return null;
-  return rentNowRefusal({ beach: { ...beach, openNow: fitsOpeningHours(beach, slot) }, locker });
+  return rentNowRefusal(
+    { beach: { ...beach, openNow: fitsOpeningHours(beach, slot) }, locker },
+    slot.start,
+  );
 }

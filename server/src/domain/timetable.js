@@ -25,12 +25,23 @@ export function slotStartingNow({ beach, hours, now }) {
   return { ...slotFrom(now.getTime(), { hours, timeZone: beach.timeZone }), isNow: true };
 }
 
-export function fitsOpeningHours({ opensAt, closesAt, timeZone }, slot) {
-  if (opensAt === '00:00' && closesAt === '24:00') return true;
-  const firstMoment = beachTime(slot.start, timeZone);
-  const lastMoment = beachTime(slot.end - 1, timeZone);
+function isAlwaysOpen({ opensAt, closesAt }) {
+  return opensAt === '00:00' && closesAt === '24:00';
+}
+
+export function fitsOpeningHours(beach, slot) {
+  if (isAlwaysOpen(beach)) return true;
+  const firstMoment = beachTime(slot.start, beach.timeZone);
+  const lastMoment = beachTime(slot.end - 1, beach.timeZone);
   const date = calendarDateOf(firstMoment);
-  return firstMoment >= `${date}T${opensAt}` && lastMoment < `${date}T${closesAt}`;
+  return firstMoment >= `${date}T${beach.opensAt}` && lastMoment < `${date}T${beach.closesAt}`;
+}
+
+/** When the beach closes on the day of this `time`, in milliseconds. */
+export function closingTime(beach, time) {
+  if (isAlwaysOpen(beach)) return Infinity;
+  const [hours, minutes] = beach.closesAt.split(':').map(Number);
+  return new TZDate(time, beach.timeZone).setHours(hours, minutes, 0, 0);
 }
 
 /** The grid of a beach's week, as `[{date, slots}]`, before any booking is taken off. */

@@ -13,7 +13,7 @@ export async function loadToday(db, now) {
   const { beaches, lockers } = await loadMap(db, now);
   const beachesById = new Map(beaches.map((beach) => [beach.id, beach]));
   const free = lockers.filter(
-    (locker) => !rentNowRefusal({ locker, beach: beachesById.get(locker.beachId) }),
+    (locker) => !rentNowRefusal({ locker, beach: beachesById.get(locker.beachId) }, now),
   );
 
   const timeZones = [...new Set(beaches.map((beach) => beach.timeZone))];

@@ -1,23 +1,14 @@
 import { CHECK_IN_GRACE_MINUTES } from '@paddlehatch/rules';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { closeAsMissed } from '../domain/booking/ending.js';
-import { withBooking } from '../domain/booking/withBooking.js';
+import { closeIfMissed } from '../domain/booking/ending.js';
 import { listReservationIdsStartedBefore } from '../models/bookingLists.js';
-import { unlockTimeLeft } from '../workflows/unlocking.js';
-import { forEachRow } from './forEachRow.js';
+import { findLastHeartbeat } from '../models/outages.js';
+import { forEachBooking } from './forEachRow.js';
 
 export async function closeMissedBookings(context) {
-  const { db, clock } = context;
-  const bookingIds = await listReservationIdsStartedBefore(
-    db,
-    subMinutes(clock.now(), CHECK_IN_GRACE_MINUTES),
-  );
-
-  await forEachRow(context, bookingIds, (bookingId) =>
-    withBooking(context, { bookingId }, async (scope) => {
-      if (scope.booking.state !== 'reserved' || unlockTimeLeft(context, scope.booking) > 0) return;
-      await closeAsMissed(scope);
-    }),
-  );
+  // By the heartbeat and not the clock, so that an outage is on record before it is judged.
+  const windowStart = subMinutes(await findLastHeartbeat(context.db), CHECK_IN_GRACE_MINUTES);
+  const bookingIds = await listReservationIdsStartedBefore(context.db, windowStart);
+  await forEachBooking(context, bookingIds, closeIfMissed);
 }

@@ -1,3 +1,6 @@
+import { withBooking } from '../domain/booking/withBooking.js';
+import { afterUnlockSettles } from '../workflows/unlocking.js';
+
 /** Does the work for each row in turn. One that fails is logged, and never stops the rest. */
 export async function forEachRow({ logger }, rows, work) {
   for (const row of rows) {
@@ -7,4 +10,11 @@ export async function forEachRow({ logger }, rows, work) {
       logger.error({ err }, 'job failed for one row');
     }
   }
+}
+
+/** Runs `work(scope)` on each of these bookings, in a transaction of its own. */
+export function forEachBooking(context, bookingIds, work) {
+  return forEachRow(context, bookingIds, (bookingId) =>
+    afterUnlockSettles(context, () => withBooking(context, { bookingId }, work)),
+  );
 }

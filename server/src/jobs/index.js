@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { MINUTE, SECOND } from '@paddlehatch/rules';
@@ -5,18 +6,23 @@ import { MINUTE, SECOND } from '@paddlehatch/rules';
 import { clearFinishedAlerts } from './clearFinishedAlerts.js';
 import { closeMissedBookings } from './closeMissedBookings.js';
 import { failExpiredReturns } from './failExpiredReturns.js';
+import { createHeartbeat } from './heartbeat.js';
 import { payDueRefunds } from './payDueRefunds.js';
 import { purgeOldData } from './purgeOldData.js';
 import { raiseDueAlerts } from './raiseDueAlerts.js';
 import { recoverOverduePayments } from './recoverOverduePayments.js';
 import { sendDueMail } from './sendDueMail.js';
+import { tellOfLateBoards } from './tellOfLateBoards.js';
 import { trackRelays } from './trackRelays.js';
+import { withdrawUnopenedLockers } from './withdrawUnopenedLockers.js';
 
 // Each job finds its work in the database by the time, so any process may run it at any moment.
 const JOBS = [
   { run: trackRelays, everyMs: 30 * SECOND },
   { run: failExpiredReturns, everyMs: SECOND },
   { run: closeMissedBookings, everyMs: 5 * SECOND },
+  { run: tellOfLateBoards, everyMs: 5 * SECOND },
+  { run: withdrawUnopenedLockers, everyMs: 5 * SECOND },
   { run: recoverOverduePayments, everyMs: 5 * SECOND },
   { run: payDueRefunds, everyMs: SECOND },
   { run: raiseDueAlerts, everyMs: 5 * SECOND },
@@ -27,6 +33,9 @@ const JOBS = [
 
 export function createJobs(context) {
   const stopping = new AbortController();
+  const recordHeartbeat = createHeartbeat();
+  const jobs = [{ run: recordHeartbeat, everyMs: SECOND }, ...JOBS];
+  setMaxListeners(jobs.length, stopping.signal);
   let loops = [];
 
   // A loop for each, so that a stalled gateway or mail server holds up no safety alert.
@@ -39,11 +48,12 @@ export function createJobs(context) {
   }
 
   return {
+    recordHeartbeat: () => recordHeartbeat(context),
     start() {
-      loops = JOBS.map(repeat);
+      loops = jobs.map(repeat);
     },
     async runOnce() {
-      for (const { run } of JOBS) await run(context);
+      for (const { run } of jobs) await run(context);
     },
     async stop() {
       stopping.abort();

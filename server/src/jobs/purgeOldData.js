@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
 import { eraseAlertPositionsOf, purgeAlertPositions } from '../models/alerts.js';
+import { purgeOutages } from '../models/outages.js';
 import { eraseSamplesOf, purgeSamples } from '../models/positionSamples.js';
 import { eraseReportsOf } from '../models/reports.js';
 import { purgeSessions } from '../models/sessions.js';
@@ -24,6 +25,7 @@ export async function purgeOldData({ db, clock }) {
 
   await purgeSamples(db, subDays(now, POSITIONS_KEPT_DAYS));
   await purgeAlertPositions(db, subDays(now, POSITIONS_KEPT_DAYS));
+  await purgeOutages(db, subDays(now, 1));
   await purgeSignInCodes(db, now);
   await purgeSessions(db, now);
 }

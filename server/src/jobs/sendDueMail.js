@@ -2,7 +2,14 @@ import { loadAlert } from '../domain/alerts/handling.js';
 import { loadBooking } from '../domain/booking/withBooking.js';
 import { claimDueMails, deleteMail } from '../models/mails.js';
 import { findRefund } from '../models/refunds.js';
-import { alertMail, lockerClosedMail, receiptMail, refundMail } from '../views/mails.js';
+import {
+  alertMail,
+  boardBackMail,
+  boardLateMail,
+  lockerClosedMail,
+  receiptMail,
+  refundMail,
+} from '../views/mails.js';
 
 const MAILS_AT_ONCE = 10;
 
@@ -10,6 +17,16 @@ const MAIL_KINDS = {
   receipt: { load: loadBooking, write: receiptMail },
   refund: { load: findRefund, write: refundMail },
   alert: { load: loadAlert, write: alertMail },
+  board_late: {
+    load: loadBooking,
+    write: boardLateMail,
+    isOutdated: ({ state, locker }) => state !== 'reserved' || locker.state !== 'in_use',
+  },
+  board_back: {
+    load: loadBooking,
+    write: boardBackMail,
+    isOutdated: ({ state, locker }) => state !== 'reserved' || locker.state !== 'available',
+  },
   locker_closed: {
     load: loadBooking,
     write: lockerClosedMail,

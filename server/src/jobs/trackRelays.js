@@ -1,6 +1,7 @@
 import { subSeconds } from 'date-fns/subSeconds';
 
 import { recordAndPublish } from '../domain/events.js';
+import { doubtUnwatchedUnlocks } from '../domain/locker/door.js';
 import { markRelaysSeen, markUnseenRelaysOffline } from '../models/lockerRelays.js';
 
 const OFFLINE_AFTER_SECONDS = 90;
@@ -16,6 +17,7 @@ export async function trackRelays({ db, clock, relays }) {
 
   const unseen = await markUnseenRelaysOffline(db, subSeconds(now, OFFLINE_AFTER_SECONDS));
   for (const locker of unseen) {
+    await doubtUnwatchedUnlocks(db, { lockerId: locker.id, watchedUntil: locker.lastSeenAt });
     await recordAndPublish(db, { kind: 'offline', lockerId: locker.id, now });
   }
 }

@@ -29,6 +29,14 @@ export const en = {
       title: 'Your locker is out of service',
       body: 'We are sorry. Open your booking in the app to switch to another locker, or to cancel for a full refund.',
     },
+    boardLate: {
+      title: 'Your board is late',
+      body: 'The last renter has not brought it back yet. We will write when it is back, and refund the time that you lose. In the app you can also switch to another locker, or cancel for a full refund.',
+    },
+    boardBack: {
+      title: 'Your board is back',
+      body: 'Open the locker by {{closesAt, clock}}, and we refund the time that you have lost. If you no longer want it, you get everything back.',
+    },
   },
   pages: {
     openApp: 'Open Paddlehatch',

@@ -29,6 +29,14 @@ export const es = {
       title: 'Tu taquilla está fuera de servicio',
       body: 'Lo sentimos. Abre tu reserva en la app para cambiar de taquilla o cancelar con reembolso completo.',
     },
+    boardLate: {
+      title: 'Tu tabla se retrasa',
+      body: 'La persona anterior aún no la ha devuelto. Te avisaremos cuando vuelva y te reembolsaremos el tiempo perdido. En la app también puedes cambiar de taquilla o cancelar con reembolso completo.',
+    },
+    boardBack: {
+      title: 'Tu tabla ya está de vuelta',
+      body: 'Abre la taquilla antes de las {{closesAt, clock}} y te reembolsaremos el tiempo perdido. Si ya no la quieres, te lo devolvemos todo.',
+    },
   },
   pages: {
     openApp: 'Abrir Paddlehatch',

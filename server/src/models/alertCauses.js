@@ -34,6 +34,16 @@ export function listDoorsOpenSince(db, { withoutRental, duringRental }) {
   );
 }
 
+export function listDoorsStillShutSince(db, time) {
+  return db.rows(
+    `SELECT booking.id AS booking_id, booking.locker_id, locker.beach_id,
+       booking.checked_in_at AS since
+     FROM bookings booking JOIN lockers locker ON locker.id = booking.locker_id
+     WHERE booking.state = 'active' AND booking.phase = 'opening' AND booking.checked_in_at <= $1`,
+    [time],
+  );
+}
+
 export function listLockersOfflineSince(db, time) {
   return db.rows(
     `SELECT id AS locker_id, beach_id, last_seen_at AS since FROM lockers

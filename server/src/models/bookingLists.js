@@ -48,13 +48,33 @@ export async function listReservationIdsStartedBefore(db, time) {
   return idsOf(rows);
 }
 
-/** The booking whose renter is at this door: the active one, or one whose unlock was sent. */
-export async function findBookingIdAtDoor(db, lockerId) {
-  const row = await db.row(
-    `SELECT id FROM bookings
-     WHERE locker_id = $1 AND closed_at IS NULL AND last_unlock_at IS NOT NULL
-     ORDER BY state <> 'active', last_unlock_at DESC`,
-    [lockerId],
+/** Reservations that have started while their board is still out, and have not been told so. */
+export async function listUntoldWaitingBookingIds(db, now) {
+  const rows = await db.rows(
+    `SELECT waiting.id FROM bookings waiting
+     JOIN bookings late ON late.locker_id = waiting.locker_id AND late.state = 'active'
+     WHERE waiting.closed_at IS NULL AND waiting.state = 'reserved'
+       AND waiting.start_at <= $1 AND waiting.board_late_at IS NULL`,
+    [now],
   );
+  return idsOf(rows);
+}
+
+/** Rentals that have reached their end without the door opening, and have no fault filed. */
+export async function listUnreportedStuckBookingIds(db, now) {
+  const rows = await db.rows(
+    `SELECT id FROM bookings booking
+     WHERE state = 'active' AND phase = 'opening' AND end_at <= $1
+       AND NOT EXISTS (SELECT FROM reports WHERE booking_id = booking.id
+                       AND locker_id = booking.locker_id AND cause = 'door_stuck')`,
+    [now],
+  );
+  return idsOf(rows);
+}
+
+export async function findActiveBookingId(db, lockerId) {
+  const row = await db.row(`SELECT id FROM bookings WHERE locker_id = $1 AND state = 'active'`, [
+    lockerId,
+  ]);
   return row?.id;
 }

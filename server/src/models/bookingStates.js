@@ -1,5 +1,6 @@
-// The writes of a booking's state. Only domain/booking/lifecycle.js calls them.
-// Each update returns undefined if the booking was not in the state that it leaves.
+// The writes of a booking's state and phase. Only domain/booking/lifecycle.js calls them.
+// `from` lists stages: the phase of an active booking, or else its state. Each update returns
+// undefined if the booking was in none of them.
 
 export function insertHold(
   tx,
@@ -30,19 +31,30 @@ export function markReserved(tx, { bookingId, earliestStart }) {
   );
 }
 
-export function markCheckedIn(tx, { bookingId, from, now }) {
+export function markActive(tx, { bookingId, from, to, now }) {
   return tx.row(
-    `UPDATE bookings SET state = 'active', checked_in_at = $3
-     WHERE id = $1 AND state = ANY ($2)
+    `UPDATE bookings SET state = 'active', phase = $3, checked_in_at = coalesce(checked_in_at, $4)
+     WHERE id = $1 AND coalesce(phase, state) = ANY ($2)
      RETURNING id`,
-    [bookingId, from, now],
+    [bookingId, from, to, now],
+  );
+}
+
+export function markSwitched(tx, { bookingId, from, lockerId, startAt, endAt, freeAt }) {
+  return tx.row(
+    `UPDATE bookings SET state = 'reserved', phase = NULL, checked_in_at = NULL,
+       locker_id = $3, start_at = $4, end_at = $5, free_at = $6,
+       locker_failed = false, board_late_at = NULL, board_back_at = NULL
+     WHERE id = $1 AND coalesce(phase, state) = ANY ($2)
+     RETURNING id`,
+    [bookingId, from, lockerId, startAt, endAt, freeAt],
   );
 }
 
 export function markEnded(tx, { bookingId, from, to, reason, now }) {
   return tx.row(
-    `UPDATE bookings SET state = $3, end_reason = $4, closed_at = $5
-     WHERE id = $1 AND state = ANY ($2)
+    `UPDATE bookings SET state = $3, phase = NULL, end_reason = $4, closed_at = $5
+     WHERE id = $1 AND coalesce(phase, state) = ANY ($2)
      RETURNING id`,
     [bookingId, from, to, reason, now],
   );

@@ -7,7 +7,12 @@ const SELECT_BOOKINGS = `
           WHERE payment_id = payment.id ORDER BY created_at) AS refunds,
     ARRAY(SELECT to_jsonb(attempt) FROM return_attempts attempt
           WHERE booking_id = booking.id) AS return_attempts,
-    ARRAY(SELECT unnest(items) FROM reports WHERE booking_id = booking.id) AS reported_items,
+    ARRAY(SELECT to_jsonb(unlock) FROM unlocks unlock
+          WHERE booking_id = booking.id ORDER BY id) AS unlocks,
+    ARRAY(SELECT to_jsonb(report) FROM reports report
+          WHERE booking_id = booking.id AND locker_id = locker.id AND items <> '{}'
+          ORDER BY created_at) AS kit_reports,
+    (SELECT count(*)::int FROM events WHERE booking_id = booking.id) AS revision,
     (SELECT to_jsonb(sample) FROM position_samples sample
      WHERE booking_id = booking.id ORDER BY at DESC LIMIT 1) AS last_position,
     EXISTS (SELECT FROM item_checks WHERE booking_id = booking.id) AS kit_checked,
@@ -56,8 +61,10 @@ export function listTakenSlotsStartingBefore(db, time) {
 /** Whether another renter has had, or is getting, this locker at any time since then. */
 export async function wasLockerUsedByAnother(db, { lockerId, bookingId, since }) {
   const other = await db.row(
-    `SELECT id FROM bookings WHERE locker_id = $1 AND id <> $2 AND last_unlock_at IS NOT NULL
-       AND (closed_at IS NULL OR closed_at > $3) LIMIT 1`,
+    `SELECT other.id FROM bookings other
+     JOIN unlocks unlock ON unlock.booking_id = other.id AND unlock.locker_id = other.locker_id
+     WHERE other.locker_id = $1 AND other.id <> $2
+       AND (other.closed_at IS NULL OR other.closed_at > $3) LIMIT 1`,
     [lockerId, bookingId, since],
   );
   return Boolean(other);

@@ -9,3 +9,7 @@ export async function saveItemCheck(tx, { bookingId, stage, items, now }) {
     [bookingId, stage, now, ...KIT_ITEMS.map((item) => items[item])],
   );
 }
+
+export async function deleteItemChecks(tx, bookingId) {
+  await tx.rows('DELETE FROM item_checks WHERE booking_id = $1', [bookingId]);
+}

@@ -33,9 +33,15 @@ export function markRelayDisconnected(db, { lockerId, connectionId, now }) {
 
 export async function updateDoor(db, { lockerId, doorClosed, now }) {
   await db.rows(
-    'UPDATE lockers SET door_closed = $2, door_moved_at = $3, last_seen_at = $3 WHERE id = $1',
+    `UPDATE lockers SET door_closed = $2, door_moved_at = $3, last_seen_at = $3,
+       unanswered_at = CASE WHEN $2 IS FALSE THEN NULL ELSE unanswered_at END
+     WHERE id = $1`,
     [lockerId, doorClosed, now],
   );
+}
+
+export async function markLockerUnanswered(db, { lockerId, now }) {
+  await db.rows('UPDATE lockers SET unanswered_at = $2 WHERE id = $1', [lockerId, now]);
 }
 
 // These two skip locked rows: waiting for many lockers at once could deadlock with a renter.
@@ -60,7 +66,7 @@ export function markUnseenRelaysOffline(db, unseenSince) {
        FOR NO KEY UPDATE SKIP LOCKED
      )
      UPDATE lockers locker SET online_since = NULL FROM unseen WHERE locker.id = unseen.id
-     RETURNING locker.id`,
+     RETURNING locker.id, locker.last_seen_at`,
     [unseenSince],
   );
 }

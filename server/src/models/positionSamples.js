@@ -4,6 +4,7 @@ export function findTrackedBooking(db, { bookingId, userId }) {
     `SELECT booking.id, booking.locker_id, booking.state, booking.end_at, booking.checked_in_at,
        booking.closed_at, locker.beach_id, locker.lat, locker.lon, beach.flag, beach.flag_since,
        beach.flag_updated_at, beach.max_distance_m, beach.time_zone,
+       (SELECT count(*)::int FROM events WHERE booking_id = booking.id) AS revision,
        (SELECT to_jsonb(sample) FROM position_samples sample
         WHERE booking_id = booking.id ORDER BY at DESC LIMIT 1) AS last_position
      FROM bookings booking

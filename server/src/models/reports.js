@@ -1,18 +1,67 @@
-/** Returns undefined if the report was filed before. */
-export function insertReport(
+/** Adds the report, or replaces what it says. A resolved one is opened again. */
+export async function saveReport(
   tx,
-  { id, bookingId, lockerId, userId, category, items, text, cause, now },
+  {
+    id,
+    bookingId,
+    lockerId,
+    userId,
+    cause,
+    category,
+    items,
+    missing,
+    safeToUse,
+    text,
+    unusableSince,
+    now,
+  },
 ) {
-  return tx.row(
-    `INSERT INTO reports (id, booking_id, locker_id, user_id, category, items, text, cause,
-       created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT DO NOTHING RETURNING id`,
-    [id, bookingId, lockerId, userId, category, items, text, cause, now],
+  await tx.rows(
+    `INSERT INTO reports (id, booking_id, locker_id, user_id, cause, created_at,
+       category, items, missing, safe_to_use, text, unusable_since)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+     ON CONFLICT (id) DO UPDATE SET status = 'open',
+       category = $7, items = $8, missing = $9, safe_to_use = $10, text = $11, unusable_since = $12`,
+    [
+      id,
+      bookingId,
+      lockerId,
+      userId,
+      cause,
+      now,
+      category,
+      items,
+      missing,
+      safeToUse,
+      text,
+      unusableSince,
+    ],
   );
 }
 
-export async function insertPhoto(tx, { reportId, jpeg }) {
-  await tx.rows('INSERT INTO report_photos (report_id, jpeg) VALUES ($1, $2)', [reportId, jpeg]);
+export function findReportByCause(db, { bookingId, lockerId, cause }) {
+  return db.row('SELECT * FROM reports WHERE booking_id = $1 AND locker_id = $2 AND cause = $3', [
+    bookingId,
+    lockerId,
+    cause,
+  ]);
+}
+
+/** For a report of items that have all turned up. */
+export async function markReportRetracted(tx, reportId) {
+  await tx.rows(
+    `UPDATE reports SET status = 'resolved', items = '{}', missing = '{}', unusable_since = NULL
+     WHERE id = $1`,
+    [reportId],
+  );
+}
+
+export async function savePhoto(tx, { reportId, jpeg }) {
+  await tx.rows(
+    `INSERT INTO report_photos (report_id, jpeg) VALUES ($1, $2)
+     ON CONFLICT (report_id) DO UPDATE SET jpeg = $2`,
+    [reportId, jpeg],
+  );
 }
 
 export function findReport(db, reportId) {

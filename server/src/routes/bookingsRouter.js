@@ -19,6 +19,7 @@ import {
   listAlternatives,
   listBookings,
   reopen,
+  sayDoorIsOpen,
   showBooking,
   startReturn,
   stopReturn,
@@ -49,6 +50,7 @@ const returnSchema = unlockSchema.extend({
   items,
   report: z.object({ text: reportFields.text }).nullish(),
 });
+const stopReturnSchema = idSchema.extend({ neverOpened: z.boolean().optional() });
 const positionsSchema = idSchema.extend({
   positions: z.array(positionInput).max(MAX_POSITIONS_PER_UPLOAD, 'too_many_positions'),
 });
@@ -61,12 +63,13 @@ bookingsRouter.get('/', requireUser, validate(pageSchema), listBookings);
 bookingsRouter.post('/', requireUser, validate(orderSchema), bookAndPay);
 bookingsRouter.get('/:id', requireUser, validate(idSchema), showBooking);
 bookingsRouter.post('/:id/check-in', requireUser, validate(unlockSchema), checkIn);
+bookingsRouter.post('/:id/door-open', requireUser, validate(idSchema), sayDoorIsOpen);
 bookingsRouter.post('/:id/kit-check', requireUser, validate(kitCheckSchema), confirmKit);
 bookingsRouter.post('/:id/reopen', requireUser, validate(unlockSchema), reopen);
 bookingsRouter.post('/:id/positions', requireUser, validate(positionsSchema), uploadPositions);
 bookingsRouter.post('/:id/recall', requireUser, validate(recallSchema), answerRecall);
 bookingsRouter.post('/:id/return', requireUser, validate(returnSchema), startReturn);
-bookingsRouter.delete('/:id/return', requireUser, validate(idSchema), stopReturn);
+bookingsRouter.delete('/:id/return', requireUser, validate(stopReturnSchema), stopReturn);
 bookingsRouter.post('/:id/cancel', requireUser, validate(idSchema), cancelForRefund);
 bookingsRouter.get('/:id/alternatives', requireUser, validate(idSchema), listAlternatives);
 bookingsRouter.post('/:id/switch', requireUser, validate(switchSchema), switchLocker);

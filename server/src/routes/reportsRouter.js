@@ -16,13 +16,17 @@ import { idInput, idSchema, pageSchema } from './schemas.js';
 const MAX_PHOTO_LENGTH = 4_000_000;
 const ROOM_FOR_PHOTO = { maxBodyBytes: 4_200_000 };
 
+const itemNames = z.array(z.enum(KIT_ITEMS)).max(KIT_ITEMS.length);
+
 const reportSchema = z
   .object({
     ...reportFields,
     requestId: idInput,
     bookingId: idInput.nullish(),
     lockerId: idInput.nullish(),
-    items: z.array(z.enum(KIT_ITEMS)).max(KIT_ITEMS.length).default([]),
+    items: itemNames.default([]),
+    missing: itemNames.optional(),
+    safeToUse: z.boolean().nullish(),
     photo: z.string().max(MAX_PHOTO_LENGTH, 'photo_too_large').nullish(),
   })
   .refine((report) => report.bookingId || report.lockerId, { path: ['bookingId'] });

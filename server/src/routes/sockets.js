@@ -22,7 +22,7 @@ async function admitRelay(context, upgrade, secret) {
   const relay = { ...identity, connectionId: randomUUID() };
   context.relays.accept(upgrade, relay.connectionId, {
     onSettings: (unsafeSettings) => handleRelaySettings(context, relay, unsafeSettings),
-    onDoor: (doorClosed) => handleDoorState(context, relay, doorClosed),
+    onDoor: (state) => handleDoorState(context, relay, state),
     onGone: () => handleRelayGone(context, relay),
   });
 }

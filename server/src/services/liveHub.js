@@ -63,6 +63,7 @@ export function createLiveHub({ clock, logger }) {
 
   return {
     accept,
+    isConnected: (userId) => listenersByUser.has(userId),
     sendToAll: (target, payload) => send(listenersByUser.values(), target, payload),
 
     sendTo(userIds, target, payload) {

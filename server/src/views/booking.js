@@ -1,5 +1,4 @@
 import { isAtOrAfter } from '@paddlehatch/rules';
-import { isAfter } from 'date-fns/isAfter';
 
 import { beachTime } from '../utils/beachTime.js';
 import { beachView } from './beach.js';
@@ -15,11 +14,17 @@ import { renterView } from './user.js';
  */
 export function bookingView(row) {
   const local = (time) => beachTime(time, row.beach.timeZone);
+  const unlocksHere = row.unlocks.filter((unlock) => unlock.lockerId === row.lockerId);
+  const firstOpened = unlocksHere.find(wasOpen);
+  const firstUnusable = row.kitReports.find((report) => report.unusableSince);
+
   return {
     id: row.id,
+    revision: row.revision,
     userId: row.userId,
     lockerId: row.lockerId,
     state: row.state,
+    phase: row.phase,
     startAt: local(row.startAt),
     endAt: local(row.endAt),
     adults: row.adults,
@@ -34,15 +39,27 @@ export function bookingView(row) {
     refundId: row.refunds.findLast((refund) => refund.status !== 'rejected')?.id ?? null,
 
     checkedInAt: local(row.checkedInAt),
-    lastUnlockAt: local(row.lastUnlockAt),
-    doorOpenedAt: local(row.doorOpenedAt),
+    unlock: unlockView(unlocksHere.at(-1), row.beach.timeZone),
+    doorOpenedAt: local(firstOpened?.saidOpenAt ?? firstOpened?.openedAt),
+    boardBackAt: local(row.boardBackAt),
     closedAt: local(row.closedAt),
     endReason: row.endReason,
     turnedAway: row.turnedAway,
     lockerFailed: row.lockerFailed,
-    mayHaveReachedKit: mayHaveReachedKit(row),
+    mayHaveReachedKit: row.unlocks.some((unlock) => wasOpen(unlock) || unlock.inDoubt),
+    hasUsedSwitch: row.unlocks.some(
+      (unlock) => unlock.lockerId !== row.lockerId && (unlock.answeredAt || wasOpen(unlock)),
+    ),
     kitChecked: row.kitChecked,
-    reportedItems: row.reportedItems,
+    reportedItems: row.kitReports.flatMap((report) => report.items),
+    kitReports: row.kitReports.map(({ id, items, missing, safeToUse, text }) => ({
+      id,
+      items,
+      missing,
+      safeToUse,
+      text,
+    })),
+    kitUnusableSince: local(firstUnusable?.unusableSince),
     returning: returnProgress(row),
     recall: recallStatus(row),
     firstRental: !row.hasRentedBefore,
@@ -61,16 +78,25 @@ export function operatorBookingView(row) {
   };
 }
 
-function mayHaveReachedKit({ doorOpenedAt, leftDoorUnwatched, kitChecked, firstUnlockAt, locker }) {
-  if (doorOpenedAt || leftDoorUnwatched || kitChecked) return true;
-  if (!firstUnlockAt) return false;
-  // The door is known to have stayed shut only if the relay has watched it since the first unlock.
-  const wasWatched = locker.onlineSince && !isAfter(locker.onlineSince, firstUnlockAt);
-  return !(wasWatched && locker.doorClosed);
+function wasOpen(unlock) {
+  return Boolean(unlock.openedAt ?? unlock.saidOpenAt);
 }
 
-function returnProgress({ state, returnStartedAt, returnAttempts, beach }) {
-  if (state !== 'active' || !returnStartedAt) return null;
+function unlockView(unlock, timeZone) {
+  if (!unlock) return null;
+  return {
+    id: String(unlock.id),
+    purpose: unlock.purpose,
+    sentAt: beachTime(unlock.sentAt, timeZone),
+    answeredAt: beachTime(unlock.answeredAt, timeZone),
+    openedAt: beachTime(unlock.openedAt, timeZone),
+    shutAt: beachTime(unlock.shutAt, timeZone),
+    waitedOut: unlock.waitedOut,
+  };
+}
+
+function returnProgress({ phase, returnAttempts, beach }) {
+  if (phase !== 'returning') return null;
   const running = returnAttempts.find((attempt) => !attempt.failed);
   return {
     failures: returnAttempts.filter((attempt) => attempt.failed).length,

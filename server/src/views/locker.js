@@ -19,6 +19,7 @@ export function lockerView(row) {
     online: row.onlineSince !== null,
     doorClosed: row.doorClosed,
     lastSeenAt: row.lastSeenAt,
+    unansweredAt: row.unansweredAt,
   };
 }
 

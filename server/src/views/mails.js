@@ -57,6 +57,18 @@ export const lockerClosedMail = mail((t, booking) => ({
   facts: whereAndWhen(t, booking),
 }));
 
+export const boardLateMail = mail((t, booking) => ({
+  title: t('mail.boardLate.title'),
+  paragraphs: [t('mail.boardLate.body')],
+  facts: whereAndWhen(t, booking),
+}));
+
+export const boardBackMail = mail((t, booking) => ({
+  title: t('mail.boardBack.title'),
+  paragraphs: [t('mail.boardBack.body', checkInWindow(booking))],
+  facts: whereAndWhen(t, booking),
+}));
+
 export const alertMail = mail((t, alert) => {
   const { title, place, advice, lastPosition } = alertText(t, alert);
   const facts = [

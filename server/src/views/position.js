@@ -10,6 +10,7 @@ export function positionView(sample, timeZone) {
 export function uploadReplyView(row, lastPosition) {
   return {
     state: row.state,
+    revision: row.revision,
     flag: row.flag,
     flagSince: beachTime(row.flagSince, row.timeZone),
     flagUpdatedAt: beachTime(row.flagUpdatedAt, row.timeZone),

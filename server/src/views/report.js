@@ -9,6 +9,8 @@ export function reportView(row) {
     userId: row.userId,
     category: row.category,
     items: row.items,
+    missing: row.missing,
+    safeToUse: row.safeToUse,
     text: row.text,
     cause: row.cause,
     status: row.status,

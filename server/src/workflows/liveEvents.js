@@ -1,8 +1,10 @@
 import { loadAlert } from '../domain/alerts/handling.js';
 import { toMapBeach, toMapLockers } from '../domain/map.js';
 import { findBeach } from '../models/beaches.js';
+import { findBookings } from '../models/bookings.js';
 import { findLockers } from '../models/lockers.js';
 import { listOperatorIds } from '../models/users.js';
+import { bookingView } from '../views/booking.js';
 
 /**
  * Turns the server processes' messages into live events. Renters hear of the map and of their own
@@ -10,6 +12,7 @@ import { listOperatorIds } from '../models/users.js';
  */
 export function startLiveEvents({ db, clock, hub, cache, listener, logger, timeouts }) {
   const changedLockerIds = new Set();
+  const changedBookingIds = new Set();
   let gatherTimer = null;
 
   // The role is read for each send, so a demoted operator hears nothing more.
@@ -19,9 +22,15 @@ export function startLiveEvents({ db, clock, hub, cache, listener, logger, timeo
 
   async function sendGatheredChanges() {
     const lockerIds = [...changedLockerIds];
+    const bookingIds = [...changedBookingIds];
     changedLockerIds.clear();
+    changedBookingIds.clear();
     gatherTimer = null;
     try {
+      if (bookingIds.length > 0) {
+        for (const row of await findBookings(db, bookingIds))
+          hub.sendTo([row.userId], 'booking', bookingView(row));
+      }
       if (lockerIds.length > 0) {
         const rows = await findLockers(db, lockerIds);
         hub.sendToAll('lockers', await toMapLockers(db, { rows, now: clock.now() }));
@@ -35,9 +44,9 @@ export function startLiveEvents({ db, clock, hub, cache, listener, logger, timeo
   listener.on('changed', async ({ beachId, lockerId, bookingId, userId }) => {
     cache.clear();
     if (lockerId) changedLockerIds.add(lockerId);
+    if (bookingId && hub.isConnected(userId)) changedBookingIds.add(bookingId);
     gatherTimer ??= setTimeout(sendGatheredChanges, timeouts.gatherChangesMs);
 
-    if (userId) hub.sendTo([userId], 'booking', { id: bookingId });
     if (beachId) hub.sendToAll('beach', toMapBeach(await findBeach(db, beachId), clock.now()));
   });
 

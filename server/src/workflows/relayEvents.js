@@ -1,20 +1,17 @@
 // What follows from the things that relays tell us.
 // A `relay` is `{lockerId, secretHash, connectionId}`.
 import { raiseAlertAbout } from '../domain/alerts/raising.js';
-import { endBooking } from '../domain/booking/ending.js';
-import { startRental } from '../domain/booking/opening.js';
-import { lockBooking } from '../domain/booking/withBooking.js';
-import { recordAndPublish, recordBookingEvent, recordLockerEvent } from '../domain/events.js';
+import { recordLockerEvent } from '../domain/events.js';
+import { doubtUnwatchedUnlocks, recordDoorState } from '../domain/locker/door.js';
 import { hashRelaySecret } from '../domain/locker/setup.js';
 import { withLocker } from '../domain/locker/withLocker.js';
-import { findBookingIdAtDoor } from '../models/bookingLists.js';
 import {
   findLockerBySecret,
   markRelayConnected,
   markRelayDisconnected,
-  updateDoor,
 } from '../models/lockerRelays.js';
 import { queueLockerClosedMails } from '../models/mails.js';
+import { insertOutage } from '../models/outages.js';
 import { Refusal } from '../utils/Refusal.js';
 
 export async function identifyRelay({ db }, secret) {
@@ -30,6 +27,7 @@ export function handleRelaySettings(context, relay, unsafeSettings) {
     const isCurrent = await markRelayConnected(tx, { ...relay, unsafeSettings, now });
     if (!isCurrent) throw new Refusal('signed_out');
     await recordLockerEvent(scope, 'online');
+    if (locker.lastSeenAt && locker.connectionId !== relay.connectionId) await recordAbsence(scope);
 
     const hasBecomeUnsafe = unsafeSettings.length > 0 && locker.unsafeSettings.length === 0;
     if (!hasBecomeUnsafe) return;
@@ -41,31 +39,25 @@ export function handleRelaySettings(context, relay, unsafeSettings) {
   });
 }
 
-/** `doorClosed` is null when the relay cannot tell. */
-export function handleDoorState(context, relay, doorClosed) {
-  return withLocker(context, relay, async (lockerScope) => {
-    const { tx, locker, now } = lockerScope;
-    if (locker.connectionId !== relay.connectionId) throw new Refusal('signed_out');
-    if (locker.doorClosed === doorClosed) return;
+async function recordAbsence({ tx, locker, now }) {
+  const { id: lockerId, lastSeenAt } = locker;
+  await doubtUnwatchedUnlocks(tx, { lockerId, watchedUntil: lastSeenAt });
+  if (!locker.onlineSince)
+    await insertOutage(tx, { lockerId, startedAt: lastSeenAt, endedAt: now });
+}
 
-    await updateDoor(tx, { lockerId: locker.id, doorClosed, now });
-    const hasOpened = doorClosed === false;
-    const hasClosed = doorClosed === true && locker.doorClosed === false;
-    if (!hasOpened && !hasClosed) return;
-
-    const kind = hasOpened ? 'door_opened' : 'door_closed';
-    const bookingId = await findBookingIdAtDoor(tx, locker.id);
-    if (!bookingId) return recordLockerEvent(lockerScope, kind);
-
-    const scope = await lockBooking(tx, { bookingId, clock: context.clock });
-    await recordBookingEvent(scope, kind);
-    await startRental(scope, { doorSeenOpen: true });
-    if (hasClosed && scope.booking.returning) await endBooking(scope, 'returned');
+export function handleDoorState(context, relay, state) {
+  return withLocker(context, relay, async (scope) => {
+    if (scope.locker.connectionId !== relay.connectionId) throw new Refusal('signed_out');
+    await recordDoorState(scope, state);
   });
 }
 
-export async function handleRelayGone({ db, clock }, relay) {
-  const now = clock.now();
-  const wasCurrent = await markRelayDisconnected(db, { ...relay, now });
-  if (wasCurrent) await recordAndPublish(db, { kind: 'offline', lockerId: relay.lockerId, now });
+export function handleRelayGone(context, relay) {
+  return withLocker(context, relay, async (scope) => {
+    const { tx, now } = scope;
+    if (!(await markRelayDisconnected(tx, { ...relay, now }))) return;
+    await doubtUnwatchedUnlocks(tx, { lockerId: relay.lockerId, watchedUntil: now });
+    await recordLockerEvent(scope, 'offline');
+  });
 }

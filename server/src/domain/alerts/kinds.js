@@ -1,9 +1,10 @@
-import { FLAG_STALE_AFTER_HOURS, isAtOrAfter } from '@paddlehatch/rules';
+import { DOOR_STILL_SHUT_MINUTES, FLAG_STALE_AFTER_HOURS, isAtOrAfter } from '@paddlehatch/rules';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import {
   listDoorsOpenSince,
+  listDoorsStillShutSince,
   listGreenFlagsSetBefore,
   listLockersOfflineSince,
   listRentalsDueBackBy,
@@ -49,6 +50,14 @@ export const ALERT_KINDS = {
     isOver: ({ alert, booking }) =>
       booking.checkedInAt !== null && booking.lockerId === alert.lockerId,
   },
+  door_still_shut: {
+    urgent: false,
+    findDue: (db, now) => listDoorsStillShutSince(db, subMinutes(now, DOOR_STILL_SHUT_MINUTES)),
+    dedupeKey: ({ bookingId, since }) => episode(bookingId, since),
+    isOver: ({ booking }) => booking.phase !== 'opening',
+  },
+  // The door shutting does not show that the kit is still inside, so only an operator clears it.
+  door_opened_unasked: { urgent: false, isOver: () => false },
   door_fault: { urgent: false, isOver: isReportResolved },
   door_open: {
     urgent: false,
@@ -65,6 +74,7 @@ export const ALERT_KINDS = {
     urgent: false,
     isOver: ({ refund }) => refund.status !== 'awaiting_approval',
   },
+  unsafe_kit: { urgent: false, isOver: isReportResolved },
   refund_failing: {
     urgent: false,
     findDue: (db, now) => listStuckRefunds(db, { failures: 3, owedSince: subHours(now, 24) }),

@@ -1,28 +1,47 @@
-import { activeRefusal, cancelGround, isAtOrAfter, refundOnEnding } from '@paddlehatch/rules';
-import { isAfter } from 'date-fns/isAfter';
+import { activeRefusal, cancelGround, checkInRefusal, refundOnEnding } from '@paddlehatch/rules';
 
-import { wasLockerUsedByAnother } from '../../models/bookings.js';
 import { deleteReturnAttempts } from '../../models/returnAttempts.js';
 import { Refusal, throwIfRefused } from '../../utils/Refusal.js';
 import { withdrawFaultyLocker } from '../locker/service.js';
 import { refundTheRest } from '../refunds.js';
 import { fileDoorFault } from '../reports.js';
 import { moveToEnded } from './lifecycle.js';
-
-const DOOR_FAULTS = ['door_stuck', 'door_not_closed'];
+import { couldNotHaveStarted, tellThatBoardIsBack } from './lostTime.js';
 
 /** Ends the booking, with all that follows for its money and its locker. */
 export async function endBooking(scope, reason) {
-  const { tx, booking } = scope;
+  const { booking, now } = scope;
   await moveToEnded(scope, reason);
+
+  const refund = refundOnEnding({ booking, reason, now });
+  if (refund !== 'no') {
+    await refundTheRest(scope, {
+      reason: refundReason(booking, reason),
+      needsApproval: refund === 'if_approved',
+    });
+  }
+
+  if (reason === 'door_stuck') await fileDoorFault(scope, 'door_stuck');
+  if (reason === 'door_not_closed') {
+    await fileDoorFault(scope, booking.unlock.openedAt ? 'door_not_closed' : 'door_never_opened');
+  }
+  await leaveLocker(scope);
+}
+
+function refundReason(booking, endReason) {
+  if (booking.state !== 'active') return endReason;
+  return booking.kitUnusableSince ? 'kit' : 'door_stuck';
+}
+
+/** What follows for the locker when a booking ends there, or moves away from it. */
+export async function leaveLocker(scope) {
+  const { tx, booking } = scope;
   if (booking.returning) await deleteReturnAttempts(tx, booking.id);
+  if (booking.state === 'active') await tellThatBoardIsBack(scope);
 
-  const refund = refundOnEnding({ booking, reason });
-  if (refund !== 'no')
-    await refundTheRest(scope, { reason, needsApproval: refund === 'if_approved' });
-
-  if (DOOR_FAULTS.includes(reason)) await fileDoorFault(scope, reason);
-  await withdrawIfOpenedUnseen(scope);
+  const mayHaveOpenedUnseen =
+    booking.state === 'reserved' && booking.unlock && booking.mayHaveReachedKit;
+  if (mayHaveOpenedUnseen) await withdrawFaultyLocker(scope);
 }
 
 /** A second tap on a booking that is already cancelled changes nothing. */
@@ -41,23 +60,10 @@ export async function closeByOperator(scope) {
   await endBooking(scope, 'operator');
 }
 
-/** For a reservation whose check-in window has closed. */
-export async function closeAsMissed(scope) {
+/** Ends a reservation whose check-in window has closed. */
+export async function closeIfMissed(scope) {
+  const { booking, now } = scope;
+  if (checkInRefusal(booking, now)?.code !== 'too_late') return;
   const reason = (await couldNotHaveStarted(scope)) ? 'could_not_start' : 'no_show';
   await endBooking(scope, reason);
-}
-
-async function couldNotHaveStarted({ tx, booking }) {
-  const { id: bookingId, lockerId, beach, locker, startAt } = booking;
-  if (booking.turnedAway) return true;
-  if (beach.flag !== 'green' || isAfter(beach.flagSince, startAt)) return true;
-  if (locker.state === 'out_of_service') return true;
-  if (!locker.online && !isAtOrAfter(locker.lastSeenAt, startAt)) return true;
-  return await wasLockerUsedByAnother(tx, { lockerId, bookingId, since: startAt });
-}
-
-/** For a renter who leaves without checking in, after an unlock that nobody watched. */
-export async function withdrawIfOpenedUnseen(scope) {
-  const { state, lastUnlockAt, mayHaveReachedKit } = scope.booking;
-  if (state === 'reserved' && lastUnlockAt && mayHaveReachedKit) await withdrawFaultyLocker(scope);
 }

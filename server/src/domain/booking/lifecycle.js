@@ -1,4 +1,4 @@
-// The only writer of a booking's state, whether a tap, the door, a job or an operator asks.
+// The only writer of a booking's state and phase, whether a tap, the door, a job or an operator asks.
 
 import assert from 'node:assert';
 
@@ -8,17 +8,30 @@ import {
   deleteHold,
   deleteHoldsOfUser,
   insertHold,
-  markCheckedIn,
+  markActive,
   markEnded,
   markReserved,
+  markSwitched,
 } from '../../models/bookingStates.js';
 import { publishMessage } from '../../models/messages.js';
 import { recordBookingEvent } from '../events.js';
 import { lockerFreeAt } from '../slots.js';
+import { requireNoUnlockInFlight } from './unlocks.js';
 
-/** Each way for a paid booking to move on: the states that it may leave, and the one it enters. */
-export const TRANSITIONS = {
-  checked_in: { from: ['reserved'], to: 'active' },
+const ANY_PHASE = ['opening', 'collecting', 'out', 'returning'];
+
+/**
+ * Each way for a paid booking to move on: the stages that it may leave, and the one that it
+ * enters. A stage is the phase of an active booking, or else its state.
+ */
+const TRANSITIONS = {
+  checkIn: { from: ['reserved'], to: 'opening' },
+  reachKit: { from: ['opening'], to: 'collecting' },
+  goOut: { from: ['collecting'], to: 'out' },
+  beginReturn: { from: ANY_PHASE, to: 'returning' },
+  callOff: { from: ['returning'], to: 'out' },
+  callOffUnopened: { from: ['returning'], to: 'opening' },
+  switchLocker: { from: ['reserved', ...ANY_PHASE], to: 'reserved' },
 };
 
 /** Each way for it to end, by the reason that is stored with it. */
@@ -29,11 +42,11 @@ export const ENDINGS = {
   locker: { from: ['reserved'], to: 'refunded_cancel' },
   could_not_start: { from: ['reserved'], to: 'refunded_cancel' },
   no_show: { from: ['reserved'], to: 'no_show' },
-  door_stuck: { from: ['active'], to: 'refunded_cancel' },
-  kit: { from: ['active'], to: 'refunded_cancel' },
-  returned: { from: ['active'], to: 'returned' },
-  door_not_closed: { from: ['active'], to: 'returned' },
-  operator: { from: ['active'], to: 'returned' },
+  door_stuck: { from: ['opening', 'returning'], to: 'refunded_cancel' },
+  kit: { from: ANY_PHASE, to: 'refunded_cancel' },
+  returned: { from: ['returning'], to: 'returned' },
+  door_not_closed: { from: ['returning'], to: 'returned' },
+  operator: { from: ANY_PHASE, to: 'returned' },
 };
 
 // Later than this after the start, too little of the check-in window is left to be fair.
@@ -61,16 +74,26 @@ export async function releaseHoldsOfUser(tx, userId) {
   await deleteHoldsOfUser(tx, userId);
 }
 
-export async function moveToActive(scope) {
-  const { tx, booking, now } = scope;
-  const moved = await markCheckedIn(tx, { ...TRANSITIONS.checked_in, bookingId: booking.id, now });
-  assert(moved, `A ${booking.state} booking cannot be checked in`);
-  await recordBookingEvent(scope, 'checked_in');
+export async function moveToPhase({ tx, booking, now }, transition) {
+  const moved = await markActive(tx, { ...TRANSITIONS[transition], bookingId: booking.id, now });
+  assert(moved, `The booking is in no stage for ${transition}`);
+}
+
+export async function moveToLocker(scope, { lockerId, startAt, endAt }) {
+  requireNoUnlockInFlight(scope);
+  const slot = { lockerId, startAt, endAt, freeAt: lockerFreeAt(endAt) };
+  const moved = await markSwitched(scope.tx, {
+    ...TRANSITIONS.switchLocker,
+    ...slot,
+    bookingId: scope.booking.id,
+  });
+  assert(moved, 'The booking is in no stage for a switch');
 }
 
 export async function moveToEnded(scope, reason) {
   const { tx, booking, now } = scope;
+  requireNoUnlockInFlight(scope);
   const moved = await markEnded(tx, { ...ENDINGS[reason], bookingId: booking.id, reason, now });
-  assert(moved, `A ${booking.state} booking cannot end as ${reason}`);
+  assert(moved, `The booking is in no stage to end as ${reason}`);
   await recordBookingEvent(scope, 'ended', { reason });
 }

@@ -1,51 +1,87 @@
-import { activeRefusal, DOOR_WAIT_MS, MAX_DOOR_FAILURES, missingItems } from '@paddlehatch/rules';
+import { randomUUID } from 'node:crypto';
+
+import {
+  activeRefusal,
+  DOOR_WAIT_MS,
+  isDoorOpenFor,
+  MAX_DOOR_FAILURES,
+  missingItems,
+} from '@paddlehatch/rules';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { isBefore } from 'date-fns/isBefore';
 
-import { markReturnCalledOff, markReturnStarted } from '../../models/bookingMarks.js';
 import { saveItemCheck } from '../../models/itemChecks.js';
+import { findReportByCause, markReportRetracted } from '../../models/reports.js';
 import {
   deleteReturnAttempts,
   failReturnAttempt,
   insertReturnAttempt,
 } from '../../models/returnAttempts.js';
+import { markUnlockOpened } from '../../models/unlocks.js';
 import { Refusal, throwIfRefused } from '../../utils/Refusal.js';
+import { raiseUnlessOpen } from '../alerts/raising.js';
 import { recordBookingEvent } from '../events.js';
-import { fileReportForRenter } from '../reports.js';
+import { fileReport } from '../reports.js';
 import { endBooking } from './ending.js';
-import { authorizeUnlock } from './opening.js';
+import { moveToPhase } from './lifecycle.js';
+import { authorizeUnlock, prepareUnlock } from './unlocks.js';
 
-/** Returns the scope whose locker is to be opened, or null if the booking is already returned. */
+/** Returns the command to send, or null if the booking is already returned. */
 export async function beginReturn(scope, { items, report, ...proof }) {
   const { tx, booking, now } = scope;
   if (booking.state === 'returned') return null;
 
   throwIfRefused(activeRefusal(booking));
-  const presence = await authorizeUnlock(scope, proof);
+  const presence = authorizeUnlock(scope, proof);
   await accountForKit(scope, { items, report });
-  await markReturnStarted(tx, { bookingId: booking.id, now });
   await recordBookingEvent(scope, 'return_started', presence);
-  return scope;
+  const command = await prepareUnlock(scope, 'return');
+
+  // Once the door is open for the return, a try counts whether or not the locker answers.
+  const isDoorOpen = booking.phase === 'returning' && isDoorOpenFor(booking);
+  if (isDoorOpen) {
+    if (command.unlockId) await markUnlockOpened(tx, { unlockId: command.unlockId, now });
+    await waitForDoor(scope);
+  }
+  return { ...command, isDoorOpen };
 }
 
+/** A return has one report at most, which each try replaces. */
 async function accountForKit(scope, { items, report }) {
-  const { tx, booking, now } = scope;
+  const { tx, booking, locker, now } = scope;
   await saveItemCheck(tx, { bookingId: booking.id, stage: 'return', items, now });
 
-  const missing = missingItems(items);
-  if (missing.length === 0) return;
-  if (!report) throw new Refusal('items_unaccounted');
-  await fileReportForRenter(scope, {
+  const earlier = await findReportByCause(tx, {
+    bookingId: booking.id,
+    lockerId: locker.id,
+    cause: 'return',
+  });
+  const otherReports = booking.kitReports.filter(({ id }) => id !== earlier?.id);
+  const missing = missingItems(items).filter(
+    (item) => !otherReports.some((other) => other.items.includes(item)),
+  );
+
+  if (missing.length === 0) {
+    if (earlier) await markReportRetracted(tx, earlier.id);
+    return;
+  }
+  if (!report && !missing.every((item) => earlier?.items.includes(item)))
+    throw new Refusal('items_unaccounted');
+  await fileReport(scope, {
+    id: earlier?.id ?? randomUUID(),
+    userId: booking.userId,
     cause: 'return',
     category: 'missing_item',
     items: missing,
-    text: report.text,
+    text: (report ?? earlier).text,
   });
 }
 
-export async function startWaitingForDoor(scope) {
+/** Starts a try, unless one is running. */
+export async function waitForDoor(scope) {
   const { tx, booking, now } = scope;
-  if (!booking.returning || booking.returning.deadlineAt) return;
+  if (booking.returning?.deadlineAt) return;
+  await moveToPhase(scope, 'beginReturn');
   await insertReturnAttempt(tx, {
     bookingId: booking.id,
     deadlineAt: addMilliseconds(now, DOOR_WAIT_MS),
@@ -64,10 +100,12 @@ export async function failAttemptIfExpired(scope) {
   if (failures >= MAX_DOOR_FAILURES) await endBooking(scope, 'door_not_closed');
 }
 
-export async function callReturnOff(scope) {
+export async function callReturnOff(scope, { neverOpened = false } = {}) {
   const { tx, booking } = scope;
-  if (!booking.returning) return;
-  await markReturnCalledOff(tx, booking.id);
+  if (booking.phase !== 'returning') return;
+
+  await moveToPhase(scope, booking.doorOpenedAt ? 'callOff' : 'callOffUnopened');
   await deleteReturnAttempts(tx, booking.id);
-  await recordBookingEvent(scope, 'return_called_off');
+  await recordBookingEvent(scope, 'return_called_off', { neverOpened });
+  if (neverOpened) await raiseUnlessOpen(scope, 'renter_locked_out');
 }

@@ -29,6 +29,11 @@ export async function lockBooking(tx, { bookingId, otherLockerId, actorId, clock
   }
 }
 
+/** For a transaction that already holds the locker's lock. */
+export async function addBookingToScope(lockerScope, bookingId) {
+  return { ...lockerScope, booking: await loadBooking(lockerScope.tx, bookingId) };
+}
+
 /** Locks the locker of a hold, and returns its row. Returns undefined if the hold has gone. */
 export async function lockHold(tx, bookingId) {
   const [locker] = await lockLockersOfBooking(tx, { bookingId });

@@ -5,98 +5,126 @@ import { unsafeSettings } from './unsafeSettings.js';
 const PULSE_SECONDS = 2;
 
 /**
- * Speaks Shelly's JSON-RPC with one relay. `handlers.onSettings` and `handlers.onDoor` are called one at
- * a time, in the order in which things happened.
+ * Speaks Shelly's JSON-RPC with one relay. Its `handlers` are called one at a time, in the order
+ * in which things happened.
  */
 export function talkToRelay({ socket, tcp, handlers, logger, timeouts }) {
   const heard = new EventEmitter();
   let lastCallId = 0;
   let handling = Promise.resolve();
+  let isFirstState = true;
+  let shutTimer = null;
   let pulseUnderWay = null;
-  let openedFor = null;
+  let doorMayOpen = null;
+  let lastReleasedId = null;
 
-  function inTurn(step) {
-    handling = handling.then(step).catch((err) => {
+  function inTurn(handle) {
+    handling = handling.then(handle).catch((err) => {
       // The relay dials again and sends its whole state, which makes up for what was missed.
       logger.warn({ err }, 'relay dropped');
       socket.terminate();
     });
   }
 
-  /** Resolves with the reply, or with a frame heard as `orEvent`, or with null after 5 s. */
-  function call(method, params, orEvent) {
-    const id = ++lastCallId;
-    const events = [`reply ${id}`, 'closed', orEvent].filter(Boolean);
+  /** Resolves with the frame of the first of these events, or with null if none comes in time. */
+  function firstOf(events, timeoutMs) {
+    const endings = [...events, 'closed'];
     return new Promise((resolve) => {
-      const timer = setTimeout(finish, timeouts.unlockMs);
+      const timer = setTimeout(finish, timeoutMs);
       function finish(frame = null) {
         clearTimeout(timer);
-        events.forEach((event) => heard.off(event, finish));
+        for (const event of endings) heard.off(event, finish);
         resolve(frame);
       }
-      events.forEach((event) => heard.on(event, finish));
-      socket.send(JSON.stringify({ id, src: 'paddlehatch', method, params }));
+      for (const event of endings) heard.on(event, finish);
     });
   }
 
+  /** Returns the name of the event under which the reply will be heard. */
+  function send(method, params) {
+    lastCallId += 1;
+    socket.send(JSON.stringify({ id: lastCallId, src: 'paddlehatch', method, params }));
+    return `reply ${lastCallId}`;
+  }
+
   async function checkSettings() {
-    const reply = await call('Shelly.GetConfig');
+    const reply = await firstOf([send('Shelly.GetConfig')], timeouts.relayAnswerMs);
     if (!reply) throw new Error('The relay did not show its settings');
     await handlers.onSettings(unsafeSettings(reply.result));
   }
 
-  function readStatus(frame) {
-    const { 'input:0': input, sys } = frame.params ?? {};
-    if (frame.method === 'NotifyStatus' && sys?.cfg_rev !== undefined) inTurn(checkSettings);
-    if (frame.method === 'NotifyStatus' && input?.state === undefined) return;
-
+  function readDoor(input) {
     const doorClosed = typeof input?.state === 'boolean' ? input.state : null;
-    inTurn(() => handlers.onDoor(doorClosed));
-    if (doorClosed === false) heard.emit('door opened', frame);
+    const state = { doorClosed, isFirstState };
+    const passOn = () => inTurn(() => handlers.onDoor(state));
+    isFirstState = false;
+
+    clearTimeout(shutTimer);
+    if (doorClosed && !state.isFirstState) shutTimer = setTimeout(passOn, timeouts.doorSettlesMs);
+    else passOn();
+    if (doorClosed === false) heard.emit('door opened', {});
   }
 
   function readFrame(data) {
     const frame = parseFrame(data);
-    if (['NotifyStatus', 'NotifyFullStatus'].includes(frame?.method)) readStatus(frame);
-    else if (Number.isInteger(frame?.id)) heard.emit(`reply ${frame.id}`, frame);
+    const { 'input:0': input, sys } = frame?.params ?? {};
+
+    if (frame?.method === 'NotifyFullStatus') {
+      readDoor(input);
+    } else if (frame?.method === 'NotifyStatus') {
+      // It holds only what has changed.
+      if (sys?.cfg_rev !== undefined) inTurn(checkSettings);
+      if (input?.state !== undefined) readDoor(input);
+    } else if (Number.isInteger(frame?.id)) {
+      heard.emit(`reply ${frame.id}`, frame);
+    }
   }
 
   async function pulse() {
-    const params = { id: 0, on: true, toggle_after: PULSE_SECONDS };
-    const answer = call('Switch.Set', params, 'door opened');
+    const reply = send('Switch.Set', { id: 0, on: true, toggle_after: PULSE_SECONDS });
+    doorMayOpen = firstOf(['door opened'], timeouts.doorOpensMs);
     let isDelivered = false;
     socket.once('pong', () => (isDelivered = true));
     socket.ping();
 
-    const frame = await answer;
+    const frame = await firstOf([reply, 'door opened'], timeouts.relayAnswerMs);
     // With no pong the command is still in our send buffer. A reset discards it, where TCP
     // would deliver it minutes later and open a locker that nobody stands at.
     if (!frame && !isDelivered && !tcp.destroyed) tcp.resetAndDestroy();
     return Boolean(frame) && !frame.error;
   }
 
-  /** Whether the lock was released. Taps that overlap, or share `onceFor`, share one pulse. */
-  async function unlock(onceFor) {
-    if (onceFor && onceFor === openedFor) return true;
+  /** Whether the lock was released. Unlocks that overlap, or have one id, share one pulse. */
+  async function unlock(unlockId) {
+    if (unlockId === lastReleasedId) return true;
     pulseUnderWay ??= pulse().finally(() => (pulseUnderWay = null));
     const isReleased = await pulseUnderWay;
-    if (isReleased) openedFor = onceFor;
+    if (isReleased) lastReleasedId = unlockId;
     return isReleased;
   }
 
+  /** Hangs up, once the last unlock's door has opened or has had its time. */
+  async function close() {
+    await Promise.all([pulseUnderWay, doorMayOpen]);
+    socket.terminate();
+    await finished;
+  }
+
+  heard.setMaxListeners(0);
   socket.on('message', readFrame);
   socket.on('error', (err) => logger.warn({ err }, 'relay socket failed'));
   inTurn(checkSettings);
 
   const finished = new Promise((resolve) => {
     socket.on('close', () => {
+      clearTimeout(shutTimer);
       heard.emit('closed');
       inTurn(handlers.onGone);
       resolve(handling);
     });
   });
 
-  return { unlock, finished, drop: () => socket.terminate() };
+  return { unlock, finished, close, drop: () => socket.terminate() };
 }
 
 function parseFrame(data) {

@@ -15,10 +15,10 @@ export function createRelays({ db, listener, clock, logger, timeouts }) {
   const awaitedAnswers = new Map();
   const stopPinging = dropSilentSockets(sockets, (socket) => socket.ping());
 
-  listener.on('unlock', async ({ commandId, connectionId, onceFor, expiresAt }) => {
+  listener.on('unlock', async ({ commandId, connectionId, unlockId, expiresAt }) => {
     const connection = connections.get(connectionId);
     if (!connection || clock.now() > expiresAt) return;
-    const isReleased = await connection.unlock(onceFor);
+    const isReleased = await connection.unlock(unlockId);
     await publishMessage(db, 'unlocked', { commandId, isReleased });
   });
   listener.on('disowned', ({ connectionId }) => connections.get(connectionId)?.drop());
@@ -27,18 +27,18 @@ export function createRelays({ db, listener, clock, logger, timeouts }) {
   });
 
   /** Whether the lock behind this connection was released within 5 s. */
-  function unlock({ connectionId, onceFor }) {
+  function unlock({ connectionId, unlockId }) {
     const connection = connections.get(connectionId);
-    return connection ? connection.unlock(onceFor) : askOtherProcesses({ connectionId, onceFor });
+    return connection ? connection.unlock(unlockId) : askOtherProcesses({ connectionId, unlockId });
   }
 
-  async function askOtherProcesses({ connectionId, onceFor }) {
+  async function askOtherProcesses({ connectionId, unlockId }) {
     const commandId = randomUUID();
     const answer = new Promise((resolve) => awaitedAnswers.set(commandId, resolve));
-    const timer = setTimeout(awaitedAnswers.get(commandId), timeouts.unlockMs, false);
+    const timer = setTimeout(awaitedAnswers.get(commandId), timeouts.relayAnswerMs, false);
     try {
-      const expiresAt = clock.now().getTime() + timeouts.unlockMs;
-      await publishMessage(db, 'unlock', { commandId, connectionId, onceFor, expiresAt });
+      const expiresAt = clock.now().getTime() + timeouts.relayAnswerMs;
+      await publishMessage(db, 'unlock', { commandId, connectionId, unlockId, expiresAt });
       return await answer;
     } finally {
       clearTimeout(timer);
@@ -58,9 +58,7 @@ export function createRelays({ db, listener, clock, logger, timeouts }) {
   async function close() {
     stopPinging();
     sockets.close();
-    const open = [...connections.values()];
-    open.forEach((connection) => connection.drop());
-    await Promise.all(open.map((connection) => connection.finished));
+    await Promise.all([...connections.values()].map((connection) => connection.close()));
   }
 
   return {
