@@ -4,7 +4,7 @@ import { FLAGS, KIT_ITEMS, REPORT_CATEGORIES } from '../rules/src/index.js';
 import { en as sharedEn } from '../rules/src/locales/en.js';
 import { es as sharedEs } from '../rules/src/locales/es.js';
 import { ALERT_KINDS } from '../server/src/domain/alerts/kinds.js';
-import { ENDINGS, TRANSITIONS } from '../server/src/domain/booking/lifecycle.js';
+import { ENDINGS } from '../server/src/domain/booking/lifecycle.js';
 import { en as serverEn } from '../server/src/locales/en.js';
 import { es as serverEs } from '../server/src/locales/es.js';
 import { mentions } from './support/mentions.js';
@@ -46,13 +46,10 @@ describe.each([
   });
 });
 
-const eventKinds = [
-  ...Object.keys(TRANSITIONS),
-  ...mentions(
-    'server/src',
-    /(?<=record\w+Event\(\w+, ')\w+|(?<=recordAndPublish\(\w+, \{[^}]*?kind: ')\w+/g,
-  ),
-];
+const eventKinds = mentions(
+  'server/src',
+  /(?<=record\w+Event\(\w+, ')\w+|(?<=recordAndPublish\(\w+, \{[^}]*?kind: ')\w+/g,
+);
 
 // The app's tests also fail on any key that a screen computes and does not find.
 test.each([

@@ -9,9 +9,11 @@ import { DEFAULT_TIMEOUTS } from './config/timeouts';
 import en from './locales/en.json';
 import es from './locales/es.json';
 import { createQueryCache } from './queries/queryCache';
+import { createDrafts } from './stores/drafts';
 import { createSession } from './stores/session';
 import { createUiStore } from './stores/uiStore';
 import { createTracker } from './tracking/tracker';
+import { createDoubleTapGuard } from './utils/doubleTap';
 
 /** Builds the app on this device, and gives its root component. Nothing needs to be mounted. */
 export function startApp({ device, serverUrl, timeouts = DEFAULT_TIMEOUTS }) {
@@ -24,7 +26,8 @@ export function startApp({ device, serverUrl, timeouts = DEFAULT_TIMEOUTS }) {
   const api = createApi({ serverUrl, device, tokens, clock, i18n, timeouts, onTokenRefused });
   const tracker = createTracker({ device, api, clock, t });
   const queryCache = createQueryCache(device);
-  const session = createSession({ device, api, tokens, clock, tracker, queryCache });
+  const drafts = createDrafts({ storage: device.storage, timeouts });
+  const session = createSession({ device, drafts, api, tokens, clock, tracker, queryCache });
   const uiStore = createUiStore();
 
   // Android may end the app as soon as the task is done, which would cut an alarm short.
@@ -44,6 +47,8 @@ export function startApp({ device, serverUrl, timeouts = DEFAULT_TIMEOUTS }) {
     queryCache,
     session,
     uiStore,
+    drafts,
+    isSecondTap: createDoubleTapGuard(timeouts),
   };
   function Root() {
     return <App services={services} />;

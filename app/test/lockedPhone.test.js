@@ -21,11 +21,6 @@ async function distancesHeld() {
   return samples.map((sample) => sample.distanceM);
 }
 
-function letTimePass(time) {
-  world.clock.advance(time);
-  app.phone.fireDueNotifications();
-}
-
 test('a red flag arrives with the next position upload', async () => {
   await world.beach.setFlag('red');
   await app.paddleTo(200);
@@ -97,9 +92,9 @@ test('a remembered fix from the way to the beach sounds no alarm', async () => {
 
 test('three minutes without a fix say that distance control has stopped', async () => {
   await app.paddleTo(...Array(10).fill(100));
-  letTimePass(2 * MINUTE);
+  app.letTimePass(2 * MINUTE);
   expect(app.notifiedTitles()).toEqual([]);
-  letTimePass(MINUTE);
+  app.letTimePass(MINUTE);
   expect(app.notifiedTitles()).toEqual(['Distance control stopped']);
 });
 
@@ -108,9 +103,9 @@ test('reminders fire 15 minutes before and after the end, with the app dead and 
   app.setOnline(false);
   const reminders = () => app.notifiedTitles().filter((title) => !title.endsWith('stopped'));
 
-  letTimePass(HOUR - 15 * MINUTE);
+  app.letTimePass(HOUR - 15 * MINUTE);
   expect(reminders()).toEqual(['15 minutes left']);
-  letTimePass(30 * MINUTE);
+  app.letTimePass(30 * MINUTE);
   expect(reminders()).toEqual(['15 minutes left', 'Please return your board']);
 });
 

@@ -1,4 +1,4 @@
-import { eventually } from '@paddlehatch/dev';
+import { eventually, pointFrom } from '@paddlehatch/dev';
 import { HOUR, MINUTE } from '@paddlehatch/rules';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
@@ -35,7 +35,6 @@ test('a break opens the locker, and the next trip out is warned again', async ()
   await tap('Open locker again');
   await expectText('The door is open');
   await world.locker.shutDoor();
-  await tap('Continue');
   await app.paddleTo(420);
 
   await expectText('420 m');
@@ -52,6 +51,12 @@ test('with no location, the door’s code opens the locker again', async () => {
   app.phone.scan(world.locker.code);
 
   await expectText('The door is open');
+});
+
+test('a poor fix from 40 km away is refused before the code is asked for', async () => {
+  app.phone.position = { ...pointFrom(world.locker, 40_000), accuracyM: 101 };
+  await tap('Open locker again');
+  await expectText(/^You are 40.0 km away/);
 });
 
 test('a red flag recalls the renter, and the operator learns that they are heading back', async () => {

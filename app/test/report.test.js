@@ -1,5 +1,4 @@
-import { cameraPhoto } from '@paddlehatch/dev';
-import { SECOND } from '@paddlehatch/rules';
+import { cameraPhoto, eventually } from '@paddlehatch/dev';
 import { screen } from '@testing-library/react-native';
 
 import { freshApp } from './support/freshApp';
@@ -58,15 +57,22 @@ test('a camera that is refused is named, with a way to Settings', async () => {
   expect(await findButton('Open Settings')).toBeOnTheScreen();
 });
 
-test('what is added after a lost reply is not lost', async () => {
+test('what is added after a lost reply goes into the same report', async () => {
   app.link.beforeReply = () => Promise.reject(new Error('Lost'));
   await tap('Send report');
   await expectText('No connection — try again.');
   app.link.beforeReply = () => {};
-  world.clock.advance(SECOND);
   await type('What happened?', 'It is sinking');
   await tap('Send report');
 
   await expectText('Report sent. Thank you');
-  expect((await world.operator.openReports())[0].text).toBe('It is sinking');
+  expect(await world.operator.openReports()).toMatchObject([{ text: 'It is sinking' }]);
+});
+
+test('the draft is kept through a restart', async () => {
+  await eventually(() => JSON.stringify(app.phone.disk).includes('A crack'));
+  app.restart();
+  await tap(/^Check-in is open/);
+  await tap('Report issue');
+  expect(await screen.findByLabelText('What happened?')).toHaveDisplayValue('A crack');
 });

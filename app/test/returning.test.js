@@ -3,7 +3,7 @@ import { MINUTE } from '@paddlehatch/rules';
 import { AccessibilityInfo } from 'react-native';
 
 import { freshApp } from './support/freshApp';
-import { expectText, findButton, tap, tick, type } from './support/gestures';
+import { choose, expectText, findButton, tap, tick, type } from './support/gestures';
 
 const { world, app } = freshApp();
 const ALL_BUT_THE_LEASH = ['Board', 'Paddle', 'Life jacket', 'Dry bag'];
@@ -75,21 +75,49 @@ test('a screen reader hears that the door has not closed', async () => {
 test('“Keep paddling” calls the return off', async () => {
   await openToReturn();
   await tap('Keep paddling');
-  await expectText('from the locker');
+  await expectText('Shut the door');
   await world.locker.shutDoor();
+  await expectText('from the locker');
   expect(await booking.reload()).toMatchObject({ state: 'active' });
 });
 
-test('a missing item is reported in the same action', async () => {
-  await tap('Something is missing');
-  await type('What happened?', 'It snapped');
-  await tap('Report it and open');
+test('a missing item is reported, and the rest is returned', async () => {
+  world.clock.advance(30 * MINUTE);
+  await tap('Something is missing or damaged');
+  await choose('Leash · Missing');
+  await type('What happened?', 'It sank');
+  await tap('Send report');
+  await tap('Open the locker to return');
   await shutDoorWhenAsked();
 
   await expectText('Thanks for paddling');
-  expect(await world.operator.openReports()).toMatchObject([
-    { items: ['leash'], text: 'It snapped' },
-  ]);
+  expect(await world.operator.openReports()).toMatchObject([{ items: ['leash'], text: 'It sank' }]);
+});
+
+test('“It never opened” keeps the rental running and offers a call', async () => {
+  world.locker.relay.behaviour = 'jammed';
+  await openToReturn();
+  await tap('It never opened');
+  await expectText(/^The locker did not open/);
+  await tap('Call the operator');
+
+  expect(app.phone.dialled).toEqual(['+34600111222']);
+  expect(await booking.reload()).toMatchObject({ phase: 'out' });
+});
+
+test('a try that fails with the screen off brings a notification', async () => {
+  await openToReturn();
+  await eventually(() => app.phone.scheduled.has('returnFailed'));
+  await app.phone.setScreenOn(false);
+  app.letTimePass(MINUTE);
+  expect(app.notifiedTitles()).toEqual(['Your return is not confirmed']);
+});
+
+test('a restart comes back to the door that is being waited for', async () => {
+  await openToReturn();
+  await expectText('Stow the kit, then shut the door');
+  app.restart();
+  await expectText('Stow the kit, then shut the door');
 });
 
 test('an unreachable locker keeps the booking active and offers a call', async () => {

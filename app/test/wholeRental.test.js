@@ -22,7 +22,6 @@ test('a renter books, collects the kit, paddles and returns it', async () => {
   await tap('Everything is here');
   await expectText('The door is open');
   await world.locker.shutDoor();
-  await tap('Continue');
   await tap('Got it');
 
   await app.paddleTo(240);

@@ -8,7 +8,7 @@ import { useRental, useServices } from '../stores/services';
 /** What goes on behind every screen while someone is signed in. */
 export function useSessionSync() {
   const services = useServices();
-  const { session, tracker } = services;
+  const { session, tracker, queryCache } = services;
 
   useEffect(() => startLiveUpdates(services), [services]);
 
@@ -19,6 +19,10 @@ export function useSessionSync() {
 
   // The door can start a rental, and an operator can end one, whichever screen is showing.
   const { data: bookings } = useBookingList();
-  useEffect(() => bookings?.forEach(tracker.follow), [bookings, tracker]);
+  useEffect(() => {
+    if (!bookings) return;
+    for (const booking of bookings) tracker.follow(booking);
+    queryCache.keepReservations(bookings);
+  }, [bookings, tracker, queryCache]);
   useBooking(useRental((rental) => rental.booking?.id));
 }

@@ -10,19 +10,18 @@ import { freshPosition } from '../tracking/freshPosition';
 const TIME_TO_ARRIVE_MS = 15 * SECOND;
 
 /**
- * The way from a tap to a released lock. `purpose` is the call to make: checkIn, reopen or
- * startReturn. The step is one of explaining, blocked, locating, scanning, unlocking, failed
- * and opened.
+ * The way from a tap to a released lock. The step is one of explaining, blocked, locating,
+ * scanning, unlocking, failed and opened.
  */
-export function useUnlock({ booking, purpose, request }) {
+export function useUnlock({ booking, purpose }) {
   const services = useServices();
   const { device, clock } = services;
-  const unlockDoor = useUnlockDoor(booking.id, purpose);
+  const unlockDoor = useUnlockDoor(booking, purpose);
   const askForPermissions = useAskForPermissions();
   const { t } = useTranslation();
   const [step, setStep] = useState({ name: 'locating' });
   const hasLeft = useRef(false);
-  const isFirstOpening = purpose === 'checkIn';
+  const isFirstOpening = purpose === 'check_in';
 
   function begin() {
     return readPermissions(device).then((permissions) => {
@@ -51,15 +50,15 @@ export function useUnlock({ booking, purpose, request }) {
     if (refusal && refusal.code !== 'code_needed') {
       setStep({ name: 'failed', error: { ...refusal, message: refusalText(t, refusal) } });
     } else if (refusal || (isFirstOpening && !scan)) {
-      setStep({ name: 'scanning', position });
+      setStep({ name: 'scanning', position, canSkip: !refusal });
     } else {
       await unlock(position, scan);
     }
   }
 
   function passScanner(lockerCode) {
-    const { position } = step;
-    const hasAged = position && !isUsablePosition(position, clock.now() + TIME_TO_ARRIVE_MS);
+    const { position, canSkip } = step;
+    const hasAged = canSkip && !isUsablePosition(position, clock.now() + TIME_TO_ARRIVE_MS);
     return hasAged ? locate({ lockerCode }) : unlock(position, { lockerCode });
   }
 
@@ -68,7 +67,7 @@ export function useUnlock({ booking, purpose, request }) {
     if (hasLeft.current) return;
     setStep({ name: 'unlocking' });
     try {
-      await unlockDoor.mutateAsync({ ...request, ...scan, position });
+      await unlockDoor.mutateAsync({ ...scan, position });
       setStep({ name: 'opened' });
     } catch (error) {
       device.haptics.warning();

@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
@@ -24,11 +24,9 @@ import { LockerFormScreen } from '../screens/operator/LockerFormScreen';
 import { LockerScreen } from '../screens/operator/LockerScreen';
 import { RentalScreen } from '../screens/operator/RentalScreen';
 import { RentalSearchScreen } from '../screens/operator/RentalSearchScreen';
+import { ActiveRentalScreen } from '../screens/rental/ActiveRentalScreen';
 import { BriefingScreen } from '../screens/rental/BriefingScreen';
-import { CollectScreen } from '../screens/rental/CollectScreen';
-import { DoorScreen } from '../screens/rental/DoorScreen';
-import { OnWaterScreen } from '../screens/rental/OnWaterScreen';
-import { ReturnDoorScreen } from '../screens/rental/ReturnDoorScreen';
+import { KitProblemScreen } from '../screens/rental/KitProblemScreen';
 import { ReturnScreen } from '../screens/rental/ReturnScreen';
 import { UnlockScreen } from '../screens/unlock/UnlockScreen';
 import { useRental, useServices, useSession } from '../stores/services';
@@ -46,15 +44,19 @@ export function RootNavigator() {
   const isAfloat = useRental((rental) => Boolean(rental.booking));
   const animation = useReducedMotion() ? 'none' : 'default';
 
+  const container = useNavigationContainerRef();
+  const followWaitingLink = () =>
+    linking.setCanFollow(container.getRootState().routeNames.includes('Tabs'));
+
   return (
     <NavigationContainer
-      linking={linking}
-      initialState={isAfloat ? overBookings('OnWater') : undefined}>
+      ref={container}
+      linking={linking.options}
+      onReady={followWaitingLink}
+      onStateChange={followWaitingLink}
+      initialState={isAfloat ? overBookings('ActiveRental') : undefined}>
       {isSignedIn && <SessionSync />}
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation }}
-        // Keeps a link that arrives before sign-in until its screen exists.
-        UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         {!isSignedIn && (
           <Stack.Group>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
@@ -79,12 +81,10 @@ export function RootNavigator() {
             <Stack.Screen name="Report" component={ReportScreen} />
 
             <Stack.Screen name="Unlock" component={UnlockScreen} />
-            <Stack.Screen name="Collect" component={CollectScreen} />
-            <Stack.Screen name="Door" component={DoorScreen} />
+            <Stack.Screen name="ActiveRental" component={ActiveRentalScreen} />
+            <Stack.Screen name="KitProblem" component={KitProblemScreen} />
             <Stack.Screen name="Briefing" component={BriefingScreen} />
-            <Stack.Screen name="OnWater" component={OnWaterScreen} />
             <Stack.Screen name="Return" component={ReturnScreen} />
-            <Stack.Screen name="ReturnDoor" component={ReturnDoorScreen} />
 
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="Terms" component={TermsScreen} />

@@ -1,20 +1,23 @@
+import { hasEnded, itemsReportedMissing, kitWithout, SECOND } from '@paddlehatch/rules';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { compareAsc } from 'date-fns/compareAsc';
+import { compareDesc } from 'date-fns/compareDesc';
 import { useEffect } from 'react';
 
 import { useServices } from '../stores/services';
+import { bookingKeys, listedBookings, storeBooking } from './bookingCache';
 import { usePages } from './usePages';
 import { usePollInterval } from './usePollInterval';
 
-export const bookingKeys = {
-  all: ['bookings'],
-  list: ['bookings', 'list'],
-  one: (id) => ['bookings', id],
-  alternatives: (id) => ['bookings', id, 'alternatives'],
-};
+const GROUP_ORDER = { active: 0, reserved: 1 };
 
-export function listedBookings(queryClient) {
-  const pages = queryClient.getQueryData(bookingKeys.list)?.pages ?? [];
-  return pages.flatMap((page) => page.bookings);
+/** Active, then upcoming, then past. A booking can change its group without a refetch. */
+function inListOrder(one, other) {
+  const byGroup = (GROUP_ORDER[one.state] ?? 2) - (GROUP_ORDER[other.state] ?? 2);
+  if (byGroup !== 0) return byGroup;
+  return hasEnded(one)
+    ? compareDesc(one.closedAt, other.closedAt)
+    : compareAsc(one.startAt, other.startAt);
 }
 
 export function useBookingList() {
@@ -22,6 +25,7 @@ export function useBookingList() {
   return usePages({
     queryKey: bookingKeys.list,
     field: 'bookings',
+    compare: inListOrder,
     loadPage: (page) => api.bookings.list({ page }),
     refetchInterval: usePollInterval(),
   });
@@ -50,35 +54,26 @@ export function useBooking(id) {
   return query;
 }
 
-export function useAlternatives(id) {
+export function useAlternatives(booking, { enabled }) {
   const { api } = useServices();
   return useQuery({
-    queryKey: bookingKeys.alternatives(id),
-    queryFn: () => api.bookings.alternatives(id),
+    queryKey: bookingKeys.alternatives(booking),
+    queryFn: () => api.bookings.alternatives(booking.id),
+    enabled,
+    refetchInterval: 30 * SECOND,
   });
-}
-
-/** Returns a function that shows a booking from a reply at once. */
-export function useStoreBooking() {
-  const { tracker } = useServices();
-  const queryClient = useQueryClient();
-  return (booking) => {
-    queryClient.setQueryData(bookingKeys.one(booking.id), booking);
-    tracker.follow(booking);
-    // The door may have moved since the reply was written.
-    queryClient.invalidateQueries({ queryKey: bookingKeys.all });
-  };
 }
 
 /** For a call that answers with the changed booking. */
 function useBookingMutation(mutationFn, { onSuccess } = {}) {
   const queryClient = useQueryClient();
-  const storeBooking = useStoreBooking();
+  const services = useServices();
   return useMutation({
     mutationFn,
     onSuccess(booking) {
-      storeBooking(booking);
+      // First, so that a sheet is closed before the screen under it changes.
       onSuccess?.(booking);
+      storeBooking(services, booking);
     },
     onError() {
       queryClient.invalidateQueries({ queryKey: bookingKeys.all });
@@ -86,29 +81,36 @@ function useBookingMutation(mutationFn, { onSuccess } = {}) {
   });
 }
 
-/** `purpose` is 'checkIn', 'reopen' or 'startReturn'. */
-export function useUnlockDoor(id, purpose) {
+export function useUnlockDoor(booking, purpose) {
   const { api } = useServices();
-  return useBookingMutation((body) => {
-    if (purpose === 'checkIn') return api.bookings.checkIn(id, body);
-    if (purpose === 'reopen') return api.bookings.reopen(id, body);
-    return api.bookings.startReturn(id, body);
+  return useBookingMutation((proof) => {
+    if (purpose === 'check_in') return api.bookings.checkIn(booking.id, proof);
+    if (purpose === 'reopen') return api.bookings.reopen(booking.id, proof);
+    return api.bookings.startReturn(booking.id, {
+      ...proof,
+      items: kitWithout(itemsReportedMissing(booking)),
+    });
   });
 }
 
-export function useConfirmKit(id, options) {
+export function useSayDoorIsOpen(id) {
   const { api } = useServices();
-  return useBookingMutation((items) => api.bookings.confirmKit(id, items), options);
+  return useBookingMutation(() => api.bookings.sayDoorIsOpen(id));
 }
 
-export function useCallReturnOff(id, options) {
+export function useConfirmKit(id) {
   const { api } = useServices();
-  return useBookingMutation(() => api.bookings.keepPaddling(id), options);
+  return useBookingMutation((items) => api.bookings.confirmKit(id, items));
 }
 
-export function useCancelForRefund(id) {
+export function useCallReturnOff(id) {
   const { api } = useServices();
-  return useBookingMutation(() => api.bookings.cancel(id));
+  return useBookingMutation((reason) => api.bookings.callReturnOff(id, reason));
+}
+
+export function useCancelForRefund(id, options) {
+  const { api } = useServices();
+  return useBookingMutation(() => api.bookings.cancel(id), options);
 }
 
 export function useSwitchLocker(id, options) {

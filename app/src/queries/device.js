@@ -1,4 +1,5 @@
 // What the app asks of the phone itself.
+import { isUsablePosition } from '@paddlehatch/rules';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { AccessibilityInfo } from 'react-native';
 
@@ -44,14 +45,15 @@ export function useAskForPermissions() {
 
 /** Asks for permission and takes one position. Its `data` is null if there was none to be had. */
 export function useLocateMe(onFound) {
-  const { device, clock } = useServices();
+  const { device, clock, timeouts } = useServices();
   const rereadPermissions = useRereadPermissions();
   return useMutation({
     async mutationFn() {
       await device.location.ask();
       await rereadPermissions();
       if ((await device.location.access()) !== 'granted') return null;
-      return freshPosition({ device, clock });
+      const position = await freshPosition({ device, clock, timeouts });
+      return isUsablePosition(position, clock.now()) ? position : null;
     },
     onSuccess(position) {
       if (position) onFound(position);

@@ -1,23 +1,19 @@
-import { alertText, canFetchBelongings } from '@paddlehatch/rules';
+import { alertText } from '@paddlehatch/rules';
 
 import { listenLive } from '../api/live';
 import { links } from '../utils/routes';
-import { bookingKeys, listedBookings } from './bookings';
+import { bookingKeys, storeBooking, updateBookings } from './bookingCache';
 import { lockerKeys, patchMap } from './lockers';
 import { operatorKeys } from './operator';
 import { paymentKeys } from './payments';
 
-function eventHandlers({ device, clock, i18n, queryCache, tracker }) {
+function eventHandlers({ device, i18n, queryCache, tracker }) {
   const queryClient = queryCache.client;
   const refetch = (queryKey) => queryClient.invalidateQueries({ queryKey });
 
-  function refetchBookingsIf(isAffected) {
-    if (listedBookings(queryClient).some(isAffected)) refetch(bookingKeys.all);
-  }
-
   return {
-    booking() {
-      refetch(bookingKeys.all);
+    booking(booking) {
+      storeBooking({ queryCache, tracker }, booking);
       refetch(paymentKeys.all);
     },
 
@@ -25,18 +21,20 @@ function eventHandlers({ device, clock, i18n, queryCache, tracker }) {
     beach(beach) {
       tracker.handleBeachUpdate(beach);
       patchMap(queryClient, 'beaches', [beach]);
-      refetchBookingsIf((booking) => booking.beach.id === beach.id);
+      updateBookings(queryClient, (booking) =>
+        booking.beach.id === beach.id ? { ...booking, beach } : booking,
+      );
       refetch(lockerKeys.slotsOnBeach(beach.id));
     },
 
     lockers(lockers) {
       patchMap(queryClient, 'lockers', lockers);
-      refetchBookingsIf((booking) => {
-        // An active booking gets events of its own.
-        const followsLocker =
-          booking.state === 'reserved' || canFetchBelongings(booking, clock.now());
-        return followsLocker && lockers.some(({ id }) => id === booking.lockerId);
+      updateBookings(queryClient, (booking) => {
+        const locker = lockers.find(({ id }) => id === booking.lockerId);
+        // A rental's door comes with the booking's own events, in step with its phase.
+        return locker && booking.state === 'reserved' ? { ...booking, locker } : booking;
       });
+      refetch(bookingKeys.allAlternatives);
       for (const locker of lockers) refetch(lockerKeys.slotsAt(locker));
     },
 

@@ -1,4 +1,4 @@
-import { MINUTE, rentNowRefusal, SECOND } from '@paddlehatch/rules';
+import { lockerClosedRefusal, MINUTE, rentNowRefusal, SECOND } from '@paddlehatch/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
@@ -11,10 +11,9 @@ export const lockerKeys = {
   slotsAt: (locker) => ['slots', locker.beachId, locker.id],
 };
 
-function availabilityOf(place) {
-  const refusal = rentNowRefusal(place);
-  if (!refusal) return 'free';
-  return refusal.code === 'locker_out_of_service' ? 'closed' : 'later';
+function availabilityOf(place, now) {
+  if (lockerClosedRefusal(place.locker)) return 'closed';
+  return rentNowRefusal(place, now) ? 'later' : 'free';
 }
 
 function joinBeaches({ asOf, beaches, lockers }) {
@@ -23,7 +22,9 @@ function joinBeaches({ asOf, beaches, lockers }) {
     asOf,
     lockers: lockers.flatMap((locker) => {
       const beach = beachesById.get(locker.beachId);
-      return beach ? { ...locker, beach, availability: availabilityOf({ locker, beach }) } : [];
+      return beach
+        ? { ...locker, beach, availability: availabilityOf({ locker, beach }, asOf) }
+        : [];
     }),
   };
 }

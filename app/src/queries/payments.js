@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../stores/services';
-import { useStoreBooking } from './bookings';
+import { storeBooking } from './bookingCache';
 import { lockerKeys } from './lockers';
 import { profileKeys } from './profile';
 import { usePages } from './usePages';
@@ -20,7 +20,7 @@ export function usePaymentHistory() {
 /** Runs any call whose answer is a booking or a pending payment. */
 export function usePaymentCall({ onPending, onBooked, onRefused }) {
   const queryClient = useQueryClient();
-  const storeBooking = useStoreBooking();
+  const services = useServices();
   return useMutation({
     mutationFn: (call) => call(),
     onSuccess(answer) {
@@ -28,7 +28,7 @@ export function usePaymentCall({ onPending, onBooked, onRefused }) {
         onPending(answer);
         return;
       }
-      storeBooking(answer);
+      storeBooking(services, answer);
       onBooked(answer);
     },
     onError(error) {

@@ -1,7 +1,9 @@
 import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 
-// What the app needs in order to start without a connection. Each is a query key and a disk key.
-const KEPT_OFFLINE = ['profile', 'map'];
+import { bookingKeys } from './bookingCache';
+
+// What the app needs in order to start without a connection: the query's key, by its key on disk.
+const KEPT_OFFLINE = { profile: ['profile'], map: ['map'], bookings: bookingKeys.list };
 
 /** The cache of what the server has said. */
 export function createQueryCache({ storage, screen }) {
@@ -25,15 +27,16 @@ export function createQueryCache({ storage, screen }) {
   });
 
   async function restore() {
-    for (const name of KEPT_OFFLINE) {
+    for (const [name, queryKey] of Object.entries(KEPT_OFFLINE)) {
       const saved = await storage.read(name);
-      if (saved) client.setQueryData([name], saved, { updatedAt: 0 });
+      if (saved) client.setQueryData(queryKey, saved, { updatedAt: 0 });
     }
   }
 
   async function clear() {
     client.clear();
-    await Promise.all(KEPT_OFFLINE.map((name) => storage.remove(name)));
+    savedReservations = null;
+    await Promise.all(Object.keys(KEPT_OFFLINE).map((name) => storage.remove(name)));
   }
 
   /** A `queryFn` whose answer is also written to the disk. */
@@ -46,7 +49,20 @@ export function createQueryCache({ storage, screen }) {
     };
   }
 
-  return { client, restore, clear, keptOffline };
+  let savedReservations = null;
+
+  /** Writes them only when they have changed. The tracker keeps the active booking. */
+  function keepReservations(bookings) {
+    const reserved = bookings.filter((booking) => booking.state === 'reserved');
+    if (JSON.stringify(reserved) === savedReservations) return;
+    savedReservations = JSON.stringify(reserved);
+    const list = { pages: [{ bookings: reserved, nextPage: null }], pageParams: [1] };
+    const written =
+      reserved.length > 0 ? storage.write('bookings', list) : storage.remove('bookings');
+    written.catch(console.warn);
+  }
+
+  return { client, keepReservations, restore, clear, keptOffline };
 }
 
 export function QueryCacheProvider({ queryCache, children }) {

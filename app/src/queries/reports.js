@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../stores/services';
-import { bookingKeys } from './bookings';
+import { bookingKeys } from './bookingCache';
 import { useOperatorMutation, useOperatorPages } from './operator';
 
 export function useSendReport({ onSuccess }) {
@@ -9,8 +9,9 @@ export function useSendReport({ onSuccess }) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (report) => api.bookings.report(report),
-    onSuccess() {
-      queryClient.invalidateQueries({ queryKey: bookingKeys.all });
+    async onSuccess() {
+      // The screen underneath follows from the booking, which the report may have changed.
+      await queryClient.invalidateQueries({ queryKey: bookingKeys.all });
       onSuccess();
     },
   });

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 /** A paged list. Its `data` is the entries under `field` of all the pages loaded so far. */
-export function usePages({ queryKey, field, loadPage, ...options }) {
+export function usePages({ queryKey, field, loadPage, compare, ...options }) {
   return useInfiniteQuery({
     ...options,
     queryKey,
@@ -11,7 +11,8 @@ export function usePages({ queryKey, field, loadPage, ...options }) {
     select({ pages }) {
       // An entry can slip from one page onto the next while the list is being read.
       const entries = pages.flatMap((page) => page[field]);
-      return [...new Map(entries.map((entry) => [entry.id, entry])).values()];
+      const unique = [...new Map(entries.map((entry) => [entry.id, entry])).values()];
+      return compare ? unique.sort(compare) : unique;
     },
   });
 }

@@ -6,7 +6,7 @@ import { createStore } from 'zustand/vanilla';
 // Tokens last 30 days. Renewing this early means that none can end during a booking.
 const RENEW_WITH_LEFT_MS = 29 * DAY;
 
-export function createSession({ device, api, tokens, clock, tracker, queryCache }) {
+export function createSession({ device, api, tokens, clock, tracker, queryCache, drafts }) {
   const store = createStore(() => ({ status: 'starting', token: null, claims: null }));
   const trackedBooking = () => tracker.store.getState().booking;
 
@@ -21,6 +21,7 @@ export function createSession({ device, api, tokens, clock, tracker, queryCache 
       tokens.read().catch(() => null),
       queryCache.restore(),
       tracker.ready,
+      drafts.loaded,
     ]);
     if (token) hold(token);
     else await lapse();
@@ -58,6 +59,7 @@ export function createSession({ device, api, tokens, clock, tracker, queryCache 
   async function clearPhone() {
     await lapse();
     await tracker.forget();
+    await drafts.clear();
     await device.notifications.withdrawAll();
   }
 

@@ -28,6 +28,8 @@ export const artColors = {
   navy: colors.primary,
   navyDeep: colors.primaryDark,
   orange: colors.accent,
+  cloud: colors.primaryRaised,
+  flags: { green: '#2FA874', yellow: '#F2C94C', red: colors.danger },
   sea: '#2A5793',
   shallows: '#4A7BBE',
   sand: '#FFF0DD',

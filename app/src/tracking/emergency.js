@@ -1,4 +1,4 @@
-import { rangeZone } from '@paddlehatch/rules';
+import { OPENING_RADIUS_M, rangeZone } from '@paddlehatch/rules';
 
 export function zoneOf({ booking, range }) {
   return booking ? rangeZone(range, booking.beach.maxDistanceM) : 'inside';
@@ -8,4 +8,14 @@ export function zoneOf({ booking, range }) {
 export function emergencyOf(rental) {
   if (rental.booking?.beach.flag === 'red') return 'recalled';
   return zoneOf(rental) === 'beyond' ? 'beyond' : null;
+}
+
+export function hasUnansweredEmergency(rental) {
+  const emergency = emergencyOf(rental);
+  if (emergency === 'recalled') return rental.recall !== 'acknowledged';
+  return emergency === 'beyond' && !rental.isHeadingBack;
+}
+
+export function isAwayFromLocker({ range }) {
+  return range.fix !== null && range.fix.distanceM - range.fix.accuracyM > OPENING_RADIUS_M;
 }

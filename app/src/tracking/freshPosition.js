@@ -2,24 +2,24 @@ import { isUsablePosition, SECOND } from '@paddlehatch/rules';
 
 import { toPosition } from './positionQueue';
 
-const FIX_TIMEOUT_MS = 10 * SECOND;
 const FRESH_WITHIN_MS = 5 * SECOND;
 
 /**
- * Where the phone is now, or null if it cannot tell in time. Phones first offer a fix that they
- * remember, so this waits for one that is both new and precise.
+ * Where the phone is now. Phones first offer a fix that they remember, so this waits for one that
+ * is both new and precise. If none comes in time, it returns the last new one, or null.
  */
-export async function freshPosition({ device, clock }) {
+export async function freshPosition({ device, clock, timeouts }) {
   const askedAt = device.system.now();
   let settle;
   const found = new Promise((resolve) => (settle = resolve));
-  const timer = setTimeout(settle, FIX_TIMEOUT_MS, null);
+  let latest = null;
+  const timer = setTimeout(() => settle(latest), timeouts.fixMs);
 
   const watching = device.location
     .watch((fix) => {
-      const position = toPosition({ ...fix, at: clock.fromPhone(fix.at) });
-      const isFresh = fix.at >= askedAt - FRESH_WITHIN_MS;
-      if (isFresh && isUsablePosition(position, clock.now())) settle(position);
+      if (fix.at < askedAt - FRESH_WITHIN_MS) return;
+      latest = toPosition({ ...fix, at: clock.fromPhone(fix.at) });
+      if (isUsablePosition(latest, clock.now())) settle(latest);
     })
     .catch(() => settle(null));
 

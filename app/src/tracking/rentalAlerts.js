@@ -1,6 +1,7 @@
 import { compassPointTo, MINUTE, SECOND } from '@paddlehatch/rules';
 
 import { links } from '../utils/routes';
+import { createNotifier } from './notifier';
 
 const REMINDERS = { endingSoon: -15 * MINUTE, overdue: 15 * MINUTE };
 const REMINDER_LEAD_MS = 45 * SECOND;
@@ -17,11 +18,7 @@ export function createRentalAlerts({ device, clock, t }) {
   // Sound, vibration and notification each go ahead whether or not the others can.
   const all = (...attempts) => Promise.allSettled(attempts);
 
-  function notify(id, { values = {}, urgency = 'reminder', at, link = links.rental() } = {}) {
-    const title = t(`notifications.${id}.title`);
-    const body = t(`notifications.${id}.body`, values);
-    return notifications.show({ id, title, body, urgency, link, at: at && clock.toPhone(at) });
-  }
+  const notify = createNotifier({ device, clock, t });
 
   async function replace(id, notification) {
     await notifications.withdraw(id);

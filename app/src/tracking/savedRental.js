@@ -12,7 +12,12 @@ export const NO_RENTAL = {
   announced: null,
   recall: null,
   reportedRecall: null,
+  needsBriefing: false,
+  // The unlock whose door the renter has chosen to leave as it is.
+  doorLeftFor: null,
+  // The booking that was tracked last, and its revision when that stopped.
   endedId: null,
+  endedRevision: 0,
 };
 
 const FORMAT = 2;
@@ -20,8 +25,27 @@ const FORMAT = 2;
 /** Format 1 carries no number. */
 function upgrade(saved) {
   if (saved.format === FORMAT) return saved;
-  const { isGuarded, ...unchanged } = saved;
-  return { ...unchanged, hasBackgroundTracking: isGuarded };
+  const { isGuarded = null, booking, ...unchanged } = saved;
+  return {
+    ...unchanged,
+    hasBackgroundTracking: isGuarded,
+    booking: booking && upgradeBooking(booking),
+  };
+}
+
+/** As the server migrates it. The first booking that is fetched replaces this one. */
+function upgradeBooking({ lastUnlockAt, ...booking }) {
+  let phase = booking.doorOpenedAt ? 'out' : 'opening';
+  if (booking.returning) phase = 'returning';
+
+  const unlock = {
+    id: 'unknown',
+    purpose: booking.returning ? 'return' : 'check_in',
+    sentAt: lastUnlockAt,
+    answeredAt: lastUnlockAt,
+    openedAt: booking.locker.doorClosed === false ? lastUnlockAt : null,
+  };
+  return { phase, unlock, revision: 0, kitReports: [], ...booking };
 }
 
 /** What the phone knows of the active rental, kept through restarts. */

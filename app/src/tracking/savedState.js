@@ -6,14 +6,17 @@ import { createStore } from 'zustand/vanilla';
  */
 export function createSavedState({ storage, key, initial, upgrade = (saved) => saved }) {
   const store = createStore(() => initial);
+  // A full disk must not get in the way of an alarm.
+  const save = () => storage.write(key, store.getState()).catch(console.warn);
+
   return {
     store,
+    save,
     loaded: storage.read(key).then((saved) => store.setState(saved ? upgrade(saved) : initial)),
     get: store.getState,
     change(changes) {
       store.setState(changes);
-      // A full disk must not get in the way of an alarm.
-      return storage.write(key, store.getState()).catch(console.warn);
+      return save();
     },
   };
 }

@@ -1,5 +1,6 @@
-import { hasEnded, isAtOrAfter, MINUTE } from '@paddlehatch/rules';
+import { isAtOrAfter, MINUTE } from '@paddlehatch/rules';
 
+import { createDoorAlerts } from './doorAlerts';
 import { createLocationFeed } from './locationFeed';
 import { createPositionQueue } from './positionQueue';
 import { createRecall } from './recall';
@@ -12,6 +13,7 @@ export function createTracker({ device, api, clock, t }) {
   const rental = createSavedRental(device.storage);
   const queue = createPositionQueue({ storage: device.storage, api, onReply: handleUploadReply });
   const alerts = createRentalAlerts({ device, clock, t });
+  const doorAlerts = createDoorAlerts({ device, clock, t });
   const feed = createLocationFeed({ device, t, onFix: (fix) => receiveFixes([fix]) });
   const recall = createRecall({ rental, alerts, api, clock });
   const ready = Promise.all([rental.loaded, queue.loaded, clock.loaded]);
@@ -39,22 +41,41 @@ export function createTracker({ device, api, clock, t }) {
   /** Takes any of the renter's bookings, as often as the server sends one. */
   async function follow(booking) {
     await ready;
-    const { booking: tracked, endedId } = rental.get();
+    const { booking: tracked, endedId, endedRevision } = rental.get();
     const isTracked = tracked?.id === booking.id;
 
-    if (isTracked && hasEnded(booking)) return finish(booking.id);
-    // A reply that was overtaken can still call an ended booking active.
-    if (booking.state !== 'active' || booking.id === endedId) return;
+    // Replies and live events can overtake each other.
+    if (isTracked && booking.revision < tracked.revision) return;
+    if (booking.id === endedId && booking.revision < endedRevision) return;
 
-    const beach = isTracked ? newerOf(tracked.beach, booking.beach) : booking.beach;
-    await rental.change({ ...(!isTracked && NO_RENTAL), booking: { ...booking, beach } });
-    await Promise.all([recall.announce().then(recall.report), syncTracking()]);
+    if (booking.state !== 'active') {
+      if (isTracked) await finish(booking);
+      if (isTracked || booking.id === endedId) await doorAlerts.follow(booking);
+      return;
+    }
+
+    if (isTracked) {
+      await rental.change({
+        booking: { ...booking, beach: newerOf(tracked.beach, booking.beach) },
+      });
+    } else {
+      await rental.change({
+        ...NO_RENTAL,
+        booking,
+        needsBriefing: booking.firstRental && booking.phase !== 'out',
+      });
+    }
+    await Promise.all([
+      recall.announce().then(recall.report),
+      doorAlerts.follow(booking),
+      syncTracking(),
+    ]);
   }
 
-  async function finish(bookingId) {
-    await rental.change({ ...NO_RENTAL, endedId: bookingId });
-    await syncTracking();
-    if (!device.screen.isOn()) await alerts.ended(bookingId);
+  async function finish({ id, revision }) {
+    await rental.change({ ...NO_RENTAL, endedId: id, endedRevision: revision });
+    await Promise.all([syncTracking(), doorAlerts.withdraw()]);
+    if (!device.screen.isOn()) await alerts.ended(id);
   }
 
   async function handleBeachUpdate(news) {
@@ -69,9 +90,12 @@ export function createTracker({ device, api, clock, t }) {
   async function handleUploadReply(bookingId, reply) {
     const { booking } = rental.get();
     if (booking?.id !== bookingId) return;
-    if (hasEnded(reply)) return finish(bookingId);
+    if (reply.state !== 'active') return finish({ id: bookingId, revision: reply.revision });
     const { flag, flagSince, flagUpdatedAt, maxDistanceM } = reply;
     await handleBeachUpdate({ ...booking.beach, flag, flagSince, flagUpdatedAt, maxDistanceM });
+    // A locked phone keeps no socket, so this is how it learns what the door has done.
+    if (reply.revision > booking.revision)
+      await api.bookings.show(bookingId).then(follow, () => {});
   }
 
   /** Alerts first and uploads second, so that no alarm waits for the network. */
@@ -122,6 +146,8 @@ export function createTracker({ device, api, clock, t }) {
     syncTracking,
     catchUp: () => queue.upload().then(recall.report),
     headBack,
+    leaveDoor: () => rental.change({ doorLeftFor: rental.get().booking.unlock.id }),
+    finishBriefing: () => rental.change({ needsBriefing: false }),
     forget,
   };
 }

@@ -34,6 +34,11 @@ export function freshApp(world = freshWorld()) {
       app.phone.kill();
     },
 
+    restart() {
+      app.kill();
+      app.launch();
+    },
+
     /** Ends on Booking Detail, for a booking that starts now. */
     async launchWithBooking() {
       const booking = await book(world);
@@ -61,6 +66,12 @@ export function freshApp(world = freshWorld()) {
       }
     },
 
+    /** With no fix, so only what was scheduled happens. */
+    letTimePass(milliseconds) {
+      world.clock.advance(milliseconds);
+      app.phone.fireDueNotifications();
+    },
+
     setOnline(isOnline) {
       if (isOnline) app.link.restore();
       else app.link.cut();
@@ -71,7 +82,14 @@ export function freshApp(world = freshWorld()) {
   };
 
   beforeEach(async () => {
-    app.timeouts = { ...DEFAULT_TIMEOUTS, tickMs: 100, pollMs: 500, paymentPollMs: 100 };
+    app.timeouts = {
+      ...DEFAULT_TIMEOUTS,
+      fixMs: 1000,
+      typingPauseMs: 10,
+      tickMs: 100,
+      pollMs: 500,
+      paymentPollMs: 100,
+    };
     app.link = await startMobileLink({ serverPort: world.server.port });
     app.phone = new StandInPhone({
       now: () => world.clock.now().getTime(),

@@ -1,9 +1,12 @@
 // Controls are found by role and name, as a screen reader finds them.
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-async function press(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+async function press(role, name, touch = {}) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }), { nativeEvent: touch });
 }
+
+/** Two of these in a row are a double tap. */
+export const tapInOnePlace = (name) => press('button', name, { pageX: 200, pageY: 780 });
 
 export const tap = (name) => press('button', name);
 export const tick = (name) => press('checkbox', name);

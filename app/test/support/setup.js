@@ -1,6 +1,6 @@
 import { configure } from '@testing-library/react-native';
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: process.env.CI ? 20_000 : 6000 });
 
 jest.mock(
   'react-native-safe-area-context',

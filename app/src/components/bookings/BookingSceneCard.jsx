@@ -1,9 +1,10 @@
-import { checkInWindow, placeText } from '@paddlehatch/rules';
+import { checkInWindow, hasEnded, lockerProblem, placeText } from '@paddlehatch/rules';
 import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClockValue } from '../../hooks/useClockValue';
+import { cannotUseLocker, statusText } from '../../utils/bookingStatus';
 import { joinWithDots, partyText, slotText, spanText } from '../../utils/texts';
 import { SceneCard } from '../drawings/SceneCard';
 
@@ -13,6 +14,8 @@ function headline(t, booking, now) {
     t(`booking.headline.${name}`, { span: spanText(t, now, Date.parse(until)) });
 
   if (booking.state === 'reserved') {
+    if (cannotUseLocker(booking, now))
+      return t(`booking.problems.${lockerProblem(booking, now).code}`);
     const { closesAt } = checkInWindow(booking);
     return (
       countdown('startsIn', booking.startAt) ||
@@ -34,8 +37,9 @@ export function BookingSceneCard({ booking }) {
     <SceneCard
       eyebrow={placeText(booking)}
       title={title}
-      detail={joinWithDots(t(`bookingStates.${booking.state}`), slot, partyText(t, booking))}
-      door={booking.closedAt ? 'shut' : 'open'}
+      detail={joinWithDots(statusText(t, booking), slot, partyText(t, booking))}
+      flag={hasEnded(booking) ? undefined : booking.beach.flag}
+      hasPaddler={booking.phase === 'out'}
     />
   );
 }

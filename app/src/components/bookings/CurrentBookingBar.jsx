@@ -1,4 +1,4 @@
-import { placeText, windowRefusal } from '@paddlehatch/rules';
+import { lockerProblem, placeText, windowRefusal } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,10 +8,20 @@ import { useBookingList } from '../../queries/bookings';
 import { useRental } from '../../stores/services';
 import { colors, radius, shadow, size, space } from '../../theme';
 import { emergencyOf } from '../../tracking/emergency';
+import { statusText } from '../../utils/bookingStatus';
 import { joinWithDots } from '../../utils/texts';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
+
+function titleFor(t, { booking, emergency, now }) {
+  if (booking.state === 'reserved') {
+    const problem = lockerProblem(booking, now);
+    return joinWithDots(t('booking.windowOpen'), problem && t(`booking.problems.${problem.code}`));
+  }
+  if (emergency) return t(`water.title.${emergency}`);
+  return booking.phase === 'out' ? t('water.title.calm') : statusText(t, booking);
+}
 
 /** Keeps the active rental, or the booking that can be opened now, one tap from every tab. */
 export function CurrentBookingBar() {
@@ -25,9 +35,8 @@ export function CurrentBookingBar() {
   );
 
   const booking = active ?? bookings[readyIndex];
+  const title = useClockValue((now) => booking && titleFor(t, { booking, emergency, now }));
   if (!booking) return null;
-
-  const title = active ? t(`water.title.${emergency ?? 'calm'}`) : t('booking.windowOpen');
   const [fill, text] = emergency
     ? [colors.danger, colors.textOnPrimary]
     : [colors.surface, colors.primary];
@@ -35,7 +44,7 @@ export function CurrentBookingBar() {
     <Touchable
       aria-label={joinWithDots(title, placeText(booking))}
       onPress={() =>
-        navigation.navigate(active ? 'OnWater' : 'BookingDetail', { bookingId: booking.id })
+        navigation.navigate(active ? 'ActiveRental' : 'BookingDetail', { bookingId: booking.id })
       }
       style={[styles.bar, { backgroundColor: fill }]}>
       <Icon name={active ? 'waves' : 'lock-open-variant-outline'} color={text} />

@@ -1,42 +1,32 @@
-import { metresBetween } from '@paddlehatch/rules';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useAlternatives, useSwitchLocker } from '../../queries/bookings';
+import { useSwitchLocker } from '../../queries/bookings';
 import { useServices } from '../../stores/services';
-import { overBookings } from '../../utils/routes';
+import { joinWithDots } from '../../utils/texts';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { ListItem } from '../ui/ListItem';
-import { QueryStatus } from '../ui/QueryStatus';
 import { Sheet } from '../ui/Sheet';
 import { Typography } from '../ui/Typography';
 
-export function SwitchSheet({ booking, onClose }) {
+export function SwitchSheet({ booking, lockers, onClose }) {
   const { t } = useTranslation();
   const { uiStore } = useServices();
-  const navigation = useNavigation();
-  const query = useAlternatives(booking.id);
   const move = useSwitchLocker(booking.id, {
     onSuccess({ locker }) {
+      onClose();
       uiStore.showToast(t('switch.done', { locker: locker.name }));
-      navigation.reset(overBookings('BookingDetail', { bookingId: booking.id }));
     },
   });
 
-  const lockers = query.data?.lockers;
   return (
     <Sheet title={t('switch.title')} onClose={onClose}>
-      {lockers ? (
-        <Typography>{t(lockers.length > 0 ? 'switch.lead' : 'switch.none')}</Typography>
-      ) : (
-        <QueryStatus query={query} />
-      )}
-      {lockers?.map((locker) => (
+      <Typography>{t(lockers.length > 0 ? 'switch.lead' : 'switch.none')}</Typography>
+      {lockers.map((locker) => (
         <ListItem
           key={locker.id}
           icon="locker"
           title={locker.name}
-          detail={t('switch.apart', { distanceM: metresBetween(booking.locker, locker) })}
+          detail={joinWithDots(t('common.away', locker), t('time.fromUntil', locker))}
           disabled={move.isPending}
           onPress={() => move.mutate(locker.id)}
         />

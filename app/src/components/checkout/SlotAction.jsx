@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
 import { Button } from '../ui/Button';
-import { GuardedButton } from '../ui/GuardedButton';
 import { Row } from '../ui/Row';
 import { Typography } from '../ui/Typography';
 
@@ -21,7 +20,7 @@ export function SlotAction({ locker, choice, isOffline }) {
   const { slot, hours, query } = choice;
 
   const obstacle = obstacleOf({ locker, slot, isOffline });
-  if (obstacle) return <GuardedButton label={t('locker.book')} obstacle={t(obstacle)} />;
+  if (obstacle) return <Button label={t('locker.book')} disabledReason={t(obstacle)} />;
 
   const price = rentalPrice(locker.beach, hours);
   return (

@@ -5,7 +5,7 @@ import { BeachDrawing } from '../drawings/BeachDrawing';
 import { Headline } from '../ui/Headline';
 import { Typography } from '../ui/Typography';
 
-export function SceneCard({ eyebrow, title, detail, door }) {
+export function SceneCard({ eyebrow, title, detail, ...drawing }) {
   return (
     <View style={styles.card}>
       <View style={styles.words}>
@@ -14,7 +14,7 @@ export function SceneCard({ eyebrow, title, detail, door }) {
           {detail}
         </Typography>
       </View>
-      <BeachDrawing door={door} />
+      <BeachDrawing {...drawing} />
     </View>
   );
 }

@@ -63,6 +63,7 @@ export function LockerStatusCard({ locker, onPress }) {
           role="switch"
           aria-label={t('lockers.states.out_of_service')}
           value={withdrawn}
+          thumbColor={colors.surface}
           trackColor={{ false: colors.inputBorder, true: colors.danger }}
           onValueChange={() => setIsToggling(true)}
         />

@@ -33,8 +33,16 @@ export function OpenReportCard({ report }) {
           label={t(`report.categories.${category}`)}
         />
         {report.items.map((item) => (
-          <Pill key={item} tone="neutral" label={t(`kit.${item}.name`)} />
+          <Pill
+            key={item}
+            tone="neutral"
+            label={joinWithDots(
+              t(`kit.${item}.name`),
+              t(report.missing.includes(item) ? 'kitProblem.missing' : 'kitProblem.damaged'),
+            )}
+          />
         ))}
+        {report.safeToUse === false && <Pill tone="danger" label={t('kitProblem.unsafe')} />}
       </Row>
       {cause && <Typography variant="small">{t(`reports.causes.${cause}`)}</Typography>}
       {text ? <Typography>{text}</Typography> : null}

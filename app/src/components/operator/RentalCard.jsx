@@ -33,7 +33,7 @@ export function RentalCard({ rental, onPress, children }) {
         {recall ? (
           <Pill {...RECALL_LOOKS[recall]} label={t(`rentals.recall.${recall}`)} />
         ) : (
-          <BookingStatePill state={state} />
+          <BookingStatePill booking={rental} />
         )}
         <CallRenterButton renter={renter} isUrgent={Boolean(recall) && recall !== 'acknowledged'} />
       </Row>

@@ -1,17 +1,17 @@
 import { useEffect, useState } from 'react';
 
+import { useServices } from '../../stores/services';
 import { Input } from '../ui/Input';
-
-const TYPING_PAUSE_MS = 300;
 
 /** Reports what was typed once the typing pauses. */
 export function SearchBox({ label, onSearch, ...input }) {
+  const { timeouts } = useServices();
   const [text, setText] = useState('');
 
   useEffect(() => {
-    const timer = setTimeout(onSearch, TYPING_PAUSE_MS, text.trim());
+    const timer = setTimeout(onSearch, timeouts.typingPauseMs, text.trim());
     return () => clearTimeout(timer);
-  }, [text, onSearch]);
+  }, [text, onSearch, timeouts]);
 
   return (
     <Input

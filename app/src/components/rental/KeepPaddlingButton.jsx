@@ -4,9 +4,9 @@ import { useCallReturnOff } from '../../queries/bookings';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
 
-export function KeepPaddlingButton({ booking, onDone }) {
+export function KeepPaddlingButton({ booking }) {
   const { t } = useTranslation();
-  const callOff = useCallReturnOff(booking.id, { onSuccess: onDone });
+  const callOff = useCallReturnOff(booking.id);
   return (
     <>
       <ErrorNotice error={callOff.error} />

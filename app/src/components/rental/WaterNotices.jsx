@@ -7,10 +7,16 @@ import { useRental } from '../../stores/services';
 import { flagLooks } from '../../theme';
 import { zoneOf } from '../../tracking/emergency';
 import { WeatherWarnings } from '../beach/WeatherWarnings';
+import { CallOperatorButton } from '../bookings/ContactButtons';
 import { Notice } from '../ui/Notice';
+import { DoorNotice } from './DoorNotice';
 import { KeepPaddlingButton } from './KeepPaddlingButton';
-import { KitCheckButton } from './KitCheckButton';
 import { TrackingNotices } from './TrackingNotices';
+
+/** The return was called off, or never began, because the door would not open. */
+function isLockedOut({ phase, unlock }) {
+  return phase === 'out' && unlock.purpose === 'return' && !unlock.openedAt;
+}
 
 export function WaterNotices({ booking }) {
   const { t } = useTranslation();
@@ -42,8 +48,17 @@ export function WaterNotices({ booking }) {
           <KeepPaddlingButton booking={booking} />
         </Notice>
       )}
+      {isLockedOut(booking) && (
+        <Notice
+          tone="danger"
+          icon="door-closed-lock"
+          title={t('water.lockedOut')}
+          body={t('unlock.operatorAlerted')}>
+          <CallOperatorButton beach={booking.beach} />
+        </Notice>
+      )}
+      {!booking.returning && <DoorNotice booking={booking} />}
       <TrackingNotices />
-      <KitCheckButton booking={booking} />
       <WeatherWarnings beach={booking.beach} />
     </>
   );

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { useChoosePhoto, usePermissions } from '../../queries/device';
 import { SettingsButton } from '../permissions/SettingsButton';
@@ -7,6 +8,8 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { ReportPhoto } from './ReportPhoto';
+
+export const photoInput = z.object({ base64: z.string() }).nullable();
 
 export function PhotoField({ control }) {
   const { t } = useTranslation();

@@ -13,28 +13,45 @@ const VARIANTS = {
 };
 const DISABLED = { fill: colors.border, text: tones.neutral.text };
 
-/** With `grow`, it shares a Row with its neighbours. */
-export function Button({ label, icon, variant = 'main', busy, disabled, grow, ...props }) {
+/** With `grow`, it shares a Row with its neighbours. A `disabledReason` turns it off and is shown. */
+export function Button({
+  label,
+  icon,
+  variant = 'main',
+  busy,
+  disabled,
+  disabledReason,
+  grow,
+  ...props
+}) {
   const { isLarge } = VARIANTS[variant];
-  const { fill, text, edge = fill } = disabled ? DISABLED : VARIANTS[variant];
-  const minHeight = isLarge ? size.mainAction : size.target;
+  const isOff = disabled || Boolean(disabledReason);
+  const { fill, text, edge = fill } = isOff ? DISABLED : VARIANTS[variant];
+  const look = {
+    backgroundColor: fill,
+    borderColor: edge,
+    minHeight: isLarge ? size.mainAction : size.target,
+  };
 
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      style={[
-        styles.button,
-        { backgroundColor: fill, borderColor: edge, minHeight },
-        grow && styles.grow,
-      ]}
-      {...props}>
-      {busy ? <ActivityIndicator color={text} /> : icon && <Icon name={icon} color={text} />}
-      <Typography variant={isLarge ? 'action' : 'strong'} color={text} centered>
-        {label}
-      </Typography>
-    </Touchable>
+    <>
+      {disabledReason ? (
+        <Typography variant="small" centered>
+          {disabledReason}
+        </Typography>
+      ) : null}
+      <Touchable
+        aria-label={label}
+        aria-busy={busy}
+        disabled={isOff || busy}
+        style={[styles.button, look, grow && styles.grow]}
+        {...props}>
+        {busy ? <ActivityIndicator color={text} /> : icon && <Icon name={icon} color={text} />}
+        <Typography variant={isLarge ? 'action' : 'strong'} color={text} centered>
+          {label}
+        </Typography>
+      </Touchable>
+    </>
   );
 }
 

@@ -8,7 +8,7 @@ import { Typography } from './Typography';
 import { Sheet } from './Sheet';
 
 /** Asks before a changed form is left, and leaves by itself once the form `isSaved`. */
-export function DiscardGuard({ control, isSaved }) {
+export function DiscardGuard({ control, isSaved, onDiscard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control });
@@ -20,16 +20,17 @@ export function DiscardGuard({ control, isSaved }) {
   }, [isSaved, navigation]);
 
   if (!heldBack) return null;
+  function leave() {
+    onDiscard?.();
+    navigation.dispatch(heldBack);
+  }
+
   const stay = () => setHeldBack(null);
   return (
     <Sheet title={t('discard.title')} onClose={stay}>
       <Typography>{t('discard.body')}</Typography>
       <Button label={t('discard.stay')} onPress={stay} />
-      <Button
-        variant="outline"
-        label={t('discard.leave')}
-        onPress={() => navigation.dispatch(heldBack)}
-      />
+      <Button variant="outline" label={t('discard.leave')} onPress={leave} />
     </Sheet>
   );
 }

@@ -6,7 +6,16 @@ import { ErrorNotice } from './ErrorNotice';
 import { Screen } from './Screen';
 
 /** A screen that hands its `form` to the mutation `save`, and goes back when it is done. */
-export function FormScreen({ title, label, form, save, onSubmit = save.mutate, isDone, children }) {
+export function FormScreen({
+  title,
+  label,
+  form,
+  save,
+  onSubmit = save.mutate,
+  onDiscard,
+  isDone,
+  children,
+}) {
   const { t } = useTranslation();
   const footer = (
     <>
@@ -21,7 +30,11 @@ export function FormScreen({ title, label, form, save, onSubmit = save.mutate, i
   return (
     <Screen title={title} footer={footer}>
       {children}
-      <DiscardGuard control={form.control} isSaved={isDone ?? save.isSuccess} />
+      <DiscardGuard
+        onDiscard={onDiscard}
+        control={form.control}
+        isSaved={isDone ?? save.isSuccess}
+      />
     </Screen>
   );
 }

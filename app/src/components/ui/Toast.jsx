@@ -22,7 +22,7 @@ export function Toast() {
   }, [uiStore, toast]);
 
   return toast ? (
-    <View style={[styles.toast, { top: insets.top + space.xs }]}>
+    <View id="toast" style={[styles.toast, { top: insets.top + space.xs }]}>
       <Notice tone="success" icon="check-circle" title={toast} />
     </View>
   ) : null;

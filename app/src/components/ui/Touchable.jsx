@@ -1,11 +1,19 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-/** Whatever can be pressed: it has a role, and it shows the press. */
+import { useServices } from '../../stores/services';
+
+/** Whatever can be pressed: it has a role, shows the press, and takes a double tap as one. */
 export function Touchable({ role = 'button', onPress, style, ...props }) {
+  const { isSecondTap } = useServices();
+
+  function handlePress({ nativeEvent }) {
+    if (!isSecondTap(nativeEvent)) onPress();
+  }
+
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />

@@ -2,9 +2,9 @@ import { moneyText, placeText, refundableCents } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
-import { GuardedButton } from '../../components/ui/GuardedButton';
 import { ListItem } from '../../components/ui/ListItem';
 import { Screen } from '../../components/ui/Screen';
 import { Typography } from '../../components/ui/Typography';
@@ -20,10 +20,10 @@ export function DeleteDataScreen() {
   const remove = useDeleteAccount();
 
   const footer = (
-    <GuardedButton
+    <Button
       variant="danger"
       label={t('deletion.title')}
-      obstacle={isAfloat && t('refusals.board_out')}
+      disabledReason={isAfloat && t('refusals.board_out')}
       onPress={() => setIsConfirming(true)}
     />
   );

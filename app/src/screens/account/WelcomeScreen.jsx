@@ -21,7 +21,7 @@ export function WelcomeScreen({ navigation }) {
       <View style={styles.titles}>
         <Headline eyebrow="Paddlehatch" title={t('welcome.title')} />
       </View>
-      <BeachDrawing />
+      <BeachDrawing isDoorOpen hasPaddler />
       <View style={styles.lip} />
     </View>
   );

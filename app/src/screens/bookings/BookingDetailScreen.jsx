@@ -1,20 +1,17 @@
-import { priceOf } from '@paddlehatch/rules';
+import { canFetchBelongings, priceOf } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
-import { WeatherWarnings } from '../../components/beach/WeatherWarnings';
 import { BookingAction } from '../../components/bookings/BookingAction';
 import { BookingSceneCard } from '../../components/bookings/BookingSceneCard';
-import { ConditionsCard } from '../../components/bookings/ConditionsCard';
-import { ObstacleNotice } from '../../components/bookings/ObstacleNotice';
-import { ReportButton } from '../../components/bookings/ReportButton';
+import { ContactButtons } from '../../components/bookings/ContactButtons';
+import { ReservationDetails } from '../../components/bookings/ReservationDetails';
 import { PaymentCard } from '../../components/payments/PaymentCard';
-import { KitCheckButton } from '../../components/rental/KitCheckButton';
-import { CallButton } from '../../components/ui/CallButton';
+import { DoorNotice } from '../../components/rental/DoorNotice';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { Notice } from '../../components/ui/Notice';
 import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
-import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useBooking } from '../../queries/bookings';
 
 const ENDED_WELL = { tone: 'success', icon: 'check-circle' };
@@ -25,6 +22,10 @@ export function BookingDetailScreen({ route }) {
   const query = useBooking(route.params.bookingId);
 
   const booking = query.data;
+  // Once the next renter has come, the door is no longer this booking's concern.
+  const isAtDoor = useClockValue(
+    (now) => booking && canFetchBelongings(booking, now) && booking.locker.state !== 'in_use',
+  );
   if (!booking) return <QueryStatusScreen title={t('booking.title')} query={query} />;
 
   const { endReason } = booking;
@@ -41,23 +42,12 @@ export function BookingDetailScreen({ route }) {
           body={t(`booking.endings.${endReason}`)}
         />
       )}
-      <KitCheckButton booking={booking} />
-      <ObstacleNotice booking={booking} />
-      {booking.state === 'reserved' && (
-        <>
-          <WeatherWarnings beach={booking.beach} />
-          <ConditionsCard booking={booking} />
-        </>
+      {isAtDoor && <DoorNotice booking={booking} />}
+      {booking.state === 'reserved' ? (
+        <ReservationDetails booking={booking} />
+      ) : (
+        <ContactButtons booking={booking} />
       )}
-      <Row>
-        <ReportButton booking={booking} grow />
-        <CallButton
-          variant="quiet"
-          number={booking.beach.operatorPhone}
-          label={t('help.callUs')}
-          grow
-        />
-      </Row>
       <PaymentCard amount={priceOf(booking)} card={booking.card} refunds={booking.refunds} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { hasEnded, placeText } from '@paddlehatch/rules';
+import { hasEnded, lockerProblem, placeText } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { CardList } from '../../components/ui/CardList';
 import { Hero } from '../../components/ui/Hero';
 import { Icon } from '../../components/ui/Icon';
 import { ListItem } from '../../components/ui/ListItem';
+import { Pill } from '../../components/ui/Pill';
 import { Row } from '../../components/ui/Row';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { StatusView } from '../../components/ui/StatusView';
@@ -63,6 +64,7 @@ export function BookingListScreen({ navigation }) {
 function BookingListCard({ booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const problem = useClockValue((now) => lockerProblem(booking, now)?.code);
   const slot = useClockValue((now) => slotText(t, booking, now));
 
   return (
@@ -74,7 +76,14 @@ function BookingListCard({ booking }) {
           end={<Icon name="chevron-right" />}
         />
         <Row>
-          <BookingStatePill state={booking.state} />
+          <BookingStatePill booking={booking} />
+          {problem && (
+            <Pill
+              tone="danger"
+              icon="lock-alert-outline"
+              label={t(`booking.problems.${problem}`)}
+            />
+          )}
           {!hasEnded(booking) && <FlagPill flag={booking.beach.flag} />}
         </Row>
       </Card>

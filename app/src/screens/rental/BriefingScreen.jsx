@@ -12,7 +12,6 @@ import { ListItem } from '../../components/ui/ListItem';
 import { PageTitle } from '../../components/ui/PageTitle';
 import { Screen } from '../../components/ui/Screen';
 import { useBooking } from '../../queries/bookings';
-import { overBookings } from '../../utils/routes';
 
 const PICTURES = {
   jacket: <KitDrawing item="lifeJacket" />,
@@ -23,20 +22,19 @@ const PICTURES = {
 };
 
 export function BriefingScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const { data: booking } = useBooking(route.params.bookingId);
+  return <BriefingView booking={booking} onDone={navigation.goBack} />;
+}
+
+export function BriefingView({ booking, onDone }) {
+  const { t } = useTranslation();
   const limitM = booking.beach.maxDistanceM;
   const distances = { limitM, warningM: WARNING_SHARE * limitM };
 
   return (
     <Screen
       title={t('briefing.tips')}
-      footer={
-        <Button
-          label={t('briefing.done')}
-          onPress={() => navigation.reset(overBookings('OnWater'))}
-        />
-      }>
+      footer={<Button label={t('briefing.done')} onPress={onDone} />}>
       <PageTitle title={t('briefing.title')} />
       <WeatherWarnings beach={booking.beach} />
       <JacketNotice party={booking} />

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { CancelButton } from '../../components/bookings/CancelButton';
-import { ReportButton } from '../../components/bookings/ReportButton';
-import { SwitchButton } from '../../components/bookings/SwitchButton';
+import { CallOperatorButton, ReportButton } from '../../components/bookings/ContactButtons';
+import { WaysOutCard } from '../../components/bookings/WaysOut';
 import { Button } from '../../components/ui/Button';
-import { CallButton } from '../../components/ui/CallButton';
+import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { StatusView } from '../../components/ui/StatusView';
 
@@ -25,14 +24,16 @@ export function UnlockFailedView({ title, booking, error, onRetry }) {
         tone={isOurs ? 'danger' : 'warning'}
         title={error.message}
         body={error.code === 'locker_not_responding' && t(reassurance)}>
-        {isOurs && (
+        {isOurs ? (
           <>
-            <SwitchButton booking={booking} />
-            <CancelButton booking={booking} />
+            <WaysOutCard booking={booking} />
+            <Row>
+              <ReportButton booking={booking} category="locker_fault" />
+            </Row>
           </>
+        ) : (
+          <CallOperatorButton beach={booking.beach} />
         )}
-        <CallButton number={booking.beach.operatorPhone} label={t('help.callUs')} />
-        {isOurs && <ReportButton booking={booking} category="locker_fault" />}
       </StatusView>
     </Screen>
   );

@@ -1,40 +1,43 @@
-import { hasEnded, placeText } from '@paddlehatch/rules';
+import { placeText } from '@paddlehatch/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/ui/Screen';
 import { StatusView } from '../../components/ui/StatusView';
-import { useLeaveWhenEnded } from '../../hooks/useLeaveWhenEnded';
 import { useUnlock } from '../../hooks/useUnlock';
 import { useBooking } from '../../queries/bookings';
-import { useServices } from '../../stores/services';
+import { useRental, useServices } from '../../stores/services';
+import { overBookings } from '../../utils/routes';
 import { LocationBlockedView } from './LocationBlockedView';
 import { PermissionsView } from './PermissionsView';
 import { ScannerView } from './ScannerView';
 import { UnlockFailedView } from './UnlockFailedView';
 
-const NEXT_SCREENS = { checkIn: 'Collect', reopen: 'Door', startReturn: 'ReturnDoor' };
-
-/** Every opening of the door passes through here. `next` overrides where it leads. */
+/** Every opening of the door passes through here. `purpose` is an unlock's purpose. */
 export function UnlockScreen({ navigation, route }) {
-  const { bookingId, purpose, request, next } = route.params;
+  const { bookingId, purpose } = route.params;
   const { t } = useTranslation();
   const { device } = useServices();
   const { data: booking } = useBooking(bookingId);
-  const { step, askPermissions, passScanner, retry } = useUnlock({ booking, purpose, request });
+  const { step, askPermissions, passScanner, retry } = useUnlock({ booking, purpose });
 
-  const [hadEnded] = useState(hasEnded(booking));
-  useLeaveWhenEnded(hadEnded ? null : booking);
-
-  // The door itself can start the rental after the request has failed.
-  const isOpen = step.name === 'opened' || (purpose === 'checkIn' && booking.state === 'active');
+  // The booking tells what happened, also when the request's own reply is lost.
+  const [before] = useState(booking);
+  const { unlock } = booking;
+  const isUnlocked =
+    step.name === 'opened' ||
+    (unlock?.id !== before.unlock?.id && Boolean(unlock?.answeredAt ?? unlock?.openedAt));
+  const hasMovedOn = booking.state !== before.state || booking.lockerId !== before.lockerId;
+  const isTracked = useRental((rental) => rental.booking?.id === bookingId);
+  const isActive = booking.state === 'active';
   const isFocused = useIsFocused();
+
   useEffect(() => {
-    if (!isOpen || !isFocused) return;
-    device.haptics.success();
-    navigation.popTo(next ?? NEXT_SCREENS[purpose], { bookingId, request, after: purpose });
-  }, [isOpen, isFocused, device, navigation, next, purpose, bookingId, request]);
+    if (!isFocused || !(isUnlocked || hasMovedOn) || isActive !== isTracked) return;
+    if (isUnlocked) device.haptics.success();
+    navigation.reset(overBookings(isActive ? 'ActiveRental' : 'BookingDetail', { bookingId }));
+  }, [isFocused, isUnlocked, hasMovedOn, isActive, isTracked, device, navigation, bookingId]);
 
   const title = placeText(booking);
   switch (step.name) {
@@ -47,7 +50,7 @@ export function UnlockScreen({ navigation, route }) {
         <ScannerView
           title={title}
           locker={booking.locker}
-          canSkip={Boolean(step.position)}
+          canSkip={step.canSkip}
           onPass={passScanner}
         />
       );

@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../ui/Button';
 
-export function ReportButton({ booking, category, grow }) {
+export function UnlockAgainButton({ booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Button
-      grow={grow}
-      variant="quiet"
-      icon="message-alert-outline"
-      label={t('report.title')}
-      onPress={() => navigation.navigate('Report', { bookingId: booking.id, category })}
+      icon="refresh"
+      label={t('door.unlockAgain')}
+      onPress={() => navigation.navigate('Unlock', { bookingId: booking.id, purpose: 'reopen' })}
     />
   );
 }

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WaterAction } from '../../components/rental/WaterAction';
@@ -7,6 +5,7 @@ import { WaterHero } from '../../components/rental/WaterHero';
 import { WaterNotices } from '../../components/rental/WaterNotices';
 import { WaterTiles } from '../../components/rental/WaterTiles';
 import { WayBack } from '../../components/rental/WayBack';
+import { KitProblemItem } from '../../components/report/KitProblemItem';
 import { CallButton } from '../../components/ui/CallButton';
 import { Card } from '../../components/ui/Card';
 import { ListItem } from '../../components/ui/ListItem';
@@ -14,22 +13,10 @@ import { Screen } from '../../components/ui/Screen';
 import { useRental } from '../../stores/services';
 import { colors, flagLooks } from '../../theme';
 import { emergencyOf } from '../../tracking/emergency';
-import { overBookings } from '../../utils/routes';
 
-/** Shows only what the tracker has saved, so all of it works without a connection. */
-export function OnWaterScreen({ navigation }) {
+export function OnWaterView({ booking }) {
   const { t } = useTranslation();
-  const booking = useRental((rental) => rental.booking);
-  const endedId = useRental((rental) => rental.endedId);
   const emergency = useRental(emergencyOf);
-  const isFocused = useIsFocused();
-
-  useEffect(() => {
-    if (booking || !isFocused) return;
-    if (endedId) navigation.reset(overBookings('BookingDetail', { bookingId: endedId }));
-    else navigation.popToTop();
-  }, [booking, endedId, isFocused, navigation]);
-  if (!booking) return null;
 
   const color = emergency ? colors.emergency : colors.primary;
   return (
@@ -53,6 +40,9 @@ export function OnWaterScreen({ navigation }) {
       )}
       <WaterNotices booking={booking} />
       <WaterTiles booking={booking} />
+      <Card>
+        <KitProblemItem booking={booking} />
+      </Card>
     </Screen>
   );
 }

@@ -1,0 +1,62 @@
+import { cancelGround, lockerProblem, waitingRefundCents, windowRefusal } from '@paddlehatch/rules';
+import { useTranslation } from 'react-i18next';
+
+import { useClockValue } from '../../hooks/useClockValue';
+import { cannotUseLocker } from '../../utils/bookingStatus';
+import { WeatherWarnings } from '../beach/WeatherWarnings';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
+import { CancelButton } from './CancelSheet';
+import { ConditionsCard } from './ConditionsCard';
+import { ContactButtons, ReportButton } from './ContactButtons';
+import { WaysOutCard } from './WaysOut';
+
+/** What stands between a reservation and its board, with the ways on. */
+export function ReservationDetails({ booking }) {
+  const { t } = useTranslation();
+  const problem = useClockValue((now) => lockerProblem(booking, now)?.code);
+  const isLockerUnusable = useClockValue((now) => cannotUseLocker(booking, now));
+  const isDue = useClockValue((now) => !windowRefusal(booking, now));
+  const canCancel = useClockValue((now) => cancelGround(booking, now) !== null);
+  const isGreen = booking.beach.flag === 'green';
+  const waited = { amountCents: waitingRefundCents(booking), currency: booking.currency };
+
+  return (
+    <>
+      {!isGreen && <Notice title={t('refusals.flag_not_green')} body={t('booking.neverPay')} />}
+      {problem && (
+        <>
+          <Notice
+            title={t(`refusals.${problem}`)}
+            body={t(problem === 'board_still_out' ? 'booking.boardLate' : 'booking.neverPay')}
+          />
+          <WaysOutCard
+            booking={booking}
+            withoutSwitch={isLockerUnusable}
+            withoutCancel={isDue && !isGreen}
+          />
+        </>
+      )}
+      {!problem && waited.amountCents > 0 && (
+        <Notice
+          tone="success"
+          icon="cash-refund"
+          title={t('booking.boardBack')}
+          body={t('booking.boardBackDetail', { amount: waited })}
+        />
+      )}
+      <WeatherWarnings beach={booking.beach} />
+      {!isLockerUnusable && <ConditionsCard booking={booking} />}
+      {!problem && canCancel && (isGreen || !isDue) && (
+        <CancelButton variant="outline" booking={booking} />
+      )}
+      {problem ? (
+        <Row>
+          <ReportButton booking={booking} category="locker_fault" />
+        </Row>
+      ) : (
+        <ContactButtons booking={booking} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+// Keeps the cached bookings in step with replies and live events, without fetching them again.
+
+export const bookingKeys = {
+  all: ['bookings'],
+  list: ['bookings', 'list'],
+  each: ['bookings', 'one'],
+  one: (id) => ['bookings', 'one', id],
+  allAlternatives: ['bookings', 'alternatives'],
+  alternatives: ({ id, lockerId }) => ['bookings', 'alternatives', id, lockerId],
+};
+
+export function listedBookings(queryClient) {
+  const pages = queryClient.getQueryData(bookingKeys.list)?.pages ?? [];
+  return pages.flatMap((page) => page.bookings);
+}
+
+/** Replaces each cached booking with `update(booking)`. */
+export function updateBookings(queryClient, update) {
+  queryClient.setQueriesData(
+    { queryKey: bookingKeys.each },
+    (booking) => booking && update(booking),
+  );
+  queryClient.setQueryData(bookingKeys.list, (list) => {
+    if (!list) return list;
+    return {
+      ...list,
+      pages: list.pages.map((page) => ({ ...page, bookings: page.bookings.map(update) })),
+    };
+  });
+  // A fetch that is under way may have been answered before this change.
+  queryClient.invalidateQueries({ queryKey: bookingKeys.all, fetchStatus: 'fetching' });
+}
+
+/** Takes a booking from a reply or a live event, unless a newer one has overtaken it. */
+export function storeBooking({ queryCache, tracker }, booking) {
+  const queryClient = queryCache.client;
+  const isOvertaken = (known) => known.revision > booking.revision;
+
+  queryClient.setQueryData(bookingKeys.one(booking.id), (known) => known ?? booking);
+  updateBookings(queryClient, (known) =>
+    known.id === booking.id && !isOvertaken(known) ? booking : known,
+  );
+  if (!listedBookings(queryClient).some(({ id }) => id === booking.id)) {
+    queryClient.invalidateQueries({ queryKey: bookingKeys.list });
+  }
+  tracker.follow(booking);
+}
