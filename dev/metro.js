@@ -7,7 +7,8 @@ import { eventually } from './harness/waiting.js';
 const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Starts the bundler for dev/app, which serves both the phone and the browser preview. */
-export async function startMetro({ port, address }) {
+export async function startMetro({ ports, address }) {
+  const port = ports.metro;
   const metro = spawn(
     process.execPath,
     [EXPO, 'start', address ? '--lan' : '--localhost', '--port', port],
@@ -15,7 +16,8 @@ export async function startMetro({ port, address }) {
       cwd: fileURLToPath(new URL('app', import.meta.url)),
       env: {
         ...process.env,
-        EXPO_PUBLIC_DEV_HOST: address,
+        EXPO_PUBLIC_SERVER_URL: `http://${address}:${ports.api}`,
+        EXPO_PUBLIC_PANEL_URL: `http://${address}:${ports.panel}`,
         EXPO_OFFLINE: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_NO_TELEMETRY: '1',

@@ -2,8 +2,12 @@ import { networkInterfaces } from 'node:os';
 
 import QRCode from 'qrcode';
 
+import { freePort } from './harness/serverProcess.js';
+import { startMetro } from './metro.js';
 import { LOGINS } from './sampleData.js';
-import { ports, startEverything } from './startEverything.js';
+import { startStage } from './startStage.js';
+
+const ports = { api: 4000, panel: 4100, metro: 8081 };
 
 const { address } = Object.values(networkInterfaces())
   .flat()
@@ -13,7 +17,10 @@ const { address } = Object.values(networkInterfaces())
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
 
 try {
-  await startEverything({ address });
+  // Before the database is made afresh, which would pull it from under a copy that is running.
+  for (const port of Object.values(ports)) await freePort(port);
+  await startStage({ database: 'paddlehatch_dev', ports, address });
+  await startMetro({ ports, address });
 } catch (error) {
   console.error(error.code === 'EADDRINUSE' ? `Port ${error.port} is in use.` : error.message);
   process.exit(1);

@@ -1,8 +1,8 @@
 // The app in a browser, on a stand-in phone.
+import { DEFAULT_TIMEOUTS } from '@paddlehatch/app/src/config/timeouts';
 import { startApp } from '@paddlehatch/app/src/startApp';
 
 import { followPanel } from './followPanel';
-import ports from './ports.json';
 import { followLink } from './previewLinks';
 import { StandInPhone } from './StandInPhone';
 
@@ -43,14 +43,18 @@ const phone = new StandInPhone({
   onOpenPage: (url) => window.open(url.replace(new URL(url).hostname, window.location.hostname)),
 });
 
-followPanel(window.location.hostname, ({ position, doorLink, isOnline, ahead }) => {
+const query = new URLSearchParams(window.location.search);
+const originAt = (port) => `http://${window.location.hostname}:${port}`;
+
+followPanel(originAt(query.get('panel') ?? 4100), ({ position, doorLink, isOnline, ahead }) => {
   clockAhead = ahead;
   phone.doorLink = doorLink;
   phone.setOnline(isOnline);
   phone.moveTo(position).then(() => phone.fireDueNotifications());
 });
 
-startApp({ device: phone.device, serverUrl: `http://${window.location.hostname}:${ports.api}` });
+const timeouts = { ...DEFAULT_TIMEOUTS };
+startApp({ device: phone.device, serverUrl: originAt(query.get('api') ?? 4000), timeouts });
 
 // For the screenshots and for the browser's console.
-Object.assign(window, { phone, followLink });
+Object.assign(window, { phone, timeouts, followLink });

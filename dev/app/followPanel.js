@@ -1,11 +1,9 @@
-import ports from './ports.json';
-
 const LOOK_EVERY = 500;
 
 /** Calls back again and again with what the panel says of the phone. */
-export function followPanel(host, onState) {
+export function followPanel(panelUrl, onState) {
   async function look() {
-    const response = await fetch(`http://${host}:${ports.panel}/phone`).catch(() => null);
+    const response = await fetch(`${panelUrl}/phone`).catch(() => null);
     if (response?.ok) onState(await response.json());
     setTimeout(look, LOOK_EVERY);
   }

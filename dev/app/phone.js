@@ -3,16 +3,14 @@ import { device } from '@paddlehatch/app/src/device';
 import { startApp } from '@paddlehatch/app/src/startApp';
 
 import { followPanel } from './followPanel';
-import ports from './ports.json';
 
-const host = process.env.EXPO_PUBLIC_DEV_HOST;
 const watchers = new Set();
 let usesOwnGps = false;
 let simulated = null;
 
 const simulatedFixes = () => (simulated ? [{ ...simulated, at: Date.now() }] : []);
 
-followPanel(host, (state) => {
+followPanel(process.env.EXPO_PUBLIC_PANEL_URL, (state) => {
   ({ usesOwnGps, position: simulated } = state);
   if (!usesOwnGps) watchers.forEach((onFix) => onFix(...simulatedFixes()));
 });
@@ -35,4 +33,4 @@ const location = {
   },
 };
 
-startApp({ device: { ...device, location }, serverUrl: `http://${host}:${ports.api}` });
+startApp({ device: { ...device, location }, serverUrl: process.env.EXPO_PUBLIC_SERVER_URL });

@@ -1,7 +1,6 @@
 import { createGate } from '../harness/waiting.js';
 
 export async function walkFaults(app, { controls, link }) {
-  await controls.bookAgain();
   await app.tap('welcome.continue');
   await app.type('signIn.email', 'ana@example.com');
   await app.shoot('email', 'signIn.emailTitle');
@@ -9,7 +8,7 @@ export async function walkFaults(app, { controls, link }) {
   await app.type('signIn.code', '4217');
   await app.tap('signIn.title');
   await app.shoot('code', 'refusals.code_not_six_digits');
-  await app.page.reload();
+  await app.restart();
   await app.signIn('ana@example.com');
 
   await app.goTo('Profile');
@@ -40,29 +39,10 @@ export async function walkFaults(app, { controls, link }) {
   await app.type('scanner.code', 'K7M2QX');
   await app.tap('scanner.useCode');
   await app.shoot('wrong-code', 'refusals.wrong_locker', { locker: 'Locker 2' });
-  controls.setBehaviour('silent');
   await app.tap('scanner.skip');
-  await app.shoot('unlocking', 'unlock.unlocking');
-  await app.shoot('locker-not-responding', 'switch.title');
-  await app.tap('switch.title');
-  await app.shoot('switch-locker', 'switch.lead');
-  await app.close();
-
-  controls.setBehaviour('jammed');
-  await app.tap('common.tryAgain');
-  await app.tap('door.didNotOpen');
-  await app.shoot('door-stuck', 'collect.stillShut');
-  controls.setBehaviour('working');
-  await app.tap('door.didNotOpen');
-  await app.tap('kit.leash.name');
-  await app.choose('report.categories.missing_item');
-  await app.tap('report.send');
-  await app.shoot('kit-unusable', 'collect.unusable');
-
-  await app.tap('collect.restIsHere');
+  await app.tap('collect.allHere');
   controls.setDoorClosed(true);
-  await app.tap('common.continue');
-  await app.page.getByText(app.t('report.sent')).waitFor({ state: 'hidden' });
+  await app.tap('briefing.done');
   await app.shoot('distance-control-off', 'water.controlOff');
   controls.move(540);
   await app.tap('water.headingBack');

@@ -1,9 +1,16 @@
+import { withBookingCalls } from '../harness/bookings.js';
 import { addBeach, addLocker } from '../harness/fleet.js';
 
 export async function walkOperating(app, { world }) {
   const beach = await addBeach(world, { name: 'Platja de Sant Joan de sa Font Santa i es Trenc' });
   const { relay } = await addLocker(world, { beach, name: 'By the second lifeguard tower, north' });
   relay.configure('switch:0', { in_mode: 'follow' });
+
+  const [reserved] = (await world.renter.get('/bookings')).bookings;
+  const trip = withBookingCalls(reserved, world);
+  await trip.checkIn();
+  await world.locker.shutDoor();
+  await trip.upload(world.locker.positionAt(540));
 
   await app.signIn('olga@example.com');
   await app.goTo('Operator');
@@ -15,10 +22,10 @@ export async function walkOperating(app, { world }) {
     await world.operator.post(`/alerts/${id}/dismiss`);
 
   await app.choose('rentals.title');
-  await app.shoot('operator-afloat', 'bookingStates.active');
+  await app.shoot('operator-afloat', 'phases.out');
   await app.tap('rentals.find');
   await app.type('rentals.searchBy', '612 34');
-  await app.shoot('operator-search', 'bookingStates.returned');
+  await app.shoot('operator-search', 'bookingStates.reserved');
   await app.tap('common.back');
   await app.tapNamed(/^Ana Ruiz/);
   await app.shoot('operator-rental', 'history.title');

@@ -3,7 +3,6 @@ import { createRequire } from 'node:module';
 import { createTranslator } from '@paddlehatch/rules';
 
 import { eventually } from '../harness/waiting.js';
-import { ports } from '../startEverything.js';
 
 const require = createRequire(import.meta.url);
 const strings = {
@@ -28,17 +27,23 @@ function doubleText() {
   }
 }
 
+// A change of size takes React a few frames: one to measure, and more to draw what follows.
+async function waitForFrames() {
+  for (let frame = 0; frame < 6; frame += 1) await new Promise(requestAnimationFrame);
+}
+
 function restoreText() {
   for (const effect of document.getAnimations()) if (effect.id === 'larger') effect.cancel();
 }
 
 /** The app in a new browser tab. Controls are named by their string's key, in any language. */
-export async function openPreview({ browser, world, locale, save, problems }) {
+export async function openPreview({ browser, stage, locale, save, problems }) {
+  const { world, ports } = stage;
   const { t } = createTranslator(strings, locale);
   const page = await browser.newPage({
     locale,
     timezoneId: 'Europe/Madrid',
-    deviceScaleFactor: 2,
+    deviceScaleFactor: Number(process.env.SCALE ?? 2),
     reducedMotion: 'reduce',
   });
   const devTools = await page.context().newCDPSession(page);
@@ -50,19 +55,29 @@ export async function openPreview({ browser, world, locale, save, problems }) {
     if (['error', 'warning'].includes(message.type()) && !isNetwork) problems.push(message.text());
   });
 
+  const nextFrames = () => page.evaluate(waitForFrames);
+
   async function resize({ insets, ...size }) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(size);
-    await page.waitForTimeout(250);
+    await nextFrames();
   }
 
   await resize(LARGE_PHONE);
-  await page.goto(`http://localhost:${ports.metro}/preview.html`, { timeout: 300_000 });
-  page.setDefaultTimeout(20_000);
+  async function launch() {
+    const url = `http://localhost:${ports.metro}/preview.html?api=${ports.api}&panel=${ports.panel}`;
+    await page.goto(url, { timeout: 300_000 });
+    // A script taps faster than any thumb.
+    await page.evaluate(() => (window.timeouts.doubleTapMs = 0));
+  }
+  await launch();
+  page.setDefaultTimeout(15_000);
 
   const app = {
     page,
     t,
+    restart: launch,
+    allowEverything: () => page.evaluate(() => window.phone.grantEverything()),
     tapNamed: (name, role = 'button') => page.getByRole(role, { name }).last().click(),
     tap: (key, values) => app.tapNamed(t(key, values)),
     tick: (key, values) => app.tapNamed(t(key, values), 'checkbox'),
@@ -86,11 +101,11 @@ export async function openPreview({ browser, world, locale, save, problems }) {
     /** Waits for the text, then saves the screen three ways. */
     async shoot(name, key, values) {
       await app.see(key, values);
-      await page.waitForTimeout(300);
-      const picture = () => page.screenshot({ style: '#notification { display: none }' });
+      await nextFrames();
+      const picture = () => page.screenshot({ style: '#notification, #toast { display: none }' });
       await save('large-phone', name, await picture());
       await page.evaluate(doubleText);
-      await page.waitForTimeout(150);
+      await nextFrames();
       await save('large-text', name, await picture());
       await page.evaluate(restoreText);
       await resize(SMALL_PHONE);

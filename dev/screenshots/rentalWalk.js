@@ -24,7 +24,6 @@ export async function walkRental(app, { controls }) {
   await app.tap('collect.allHere');
   await app.shoot('shut-the-door', 'door.open.sensor');
   controls.setDoorClosed(true);
-  await app.tap('common.continue');
   await app.shoot('briefing', 'briefing.title');
   await app.tap('briefing.done');
 
@@ -33,9 +32,6 @@ export async function walkRental(app, { controls }) {
   await app.tap('return.title');
   await app.tick('kit.board.name');
   await app.shoot('return', 'return.question');
-  await app.tap('return.somethingMissing');
-  await app.shoot('return-missing-item', 'return.unticked');
-  await app.close();
   for (const item of KIT_ITEMS.slice(1)) await app.tick(`kit.${item}.name`);
   await app.tap('return.open');
   await app.shoot('return-waiting', 'return.waiting');
@@ -55,13 +51,12 @@ async function paddleOut(app, controls) {
   await app.close();
 
   await app.tap('report.title');
-  await app.choose('report.categories.damage');
-  await app.type('report.text', 'There is a crack near the nose.');
+  await app.choose('report.categories.other');
+  await app.type('report.text', 'There is broken glass by the locker.');
   await app.tap('report.takePhoto');
   await app.shoot('report', 'report.removePhoto');
   await app.tap('report.send');
   await app.see('report.sent');
-  await app.page.getByText(app.t('report.sent')).waitFor({ state: 'hidden' });
 
   controls.move(420);
   await app.shoot('near-the-limit', 'water.nearDetail');

@@ -1,53 +1,83 @@
-// Usage: npm run screenshots [-- LOCALE]
+// Usage: npm run screenshots [-- LOCALE] [WALK…]
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 
 import { chromium } from 'playwright-core';
 import which from 'which';
 
-import { startEverything } from '../startEverything.js';
+import { dropDatabase } from '../harness/databases.js';
+import { freePort } from '../harness/serverProcess.js';
+import { atOnce } from '../harness/waiting.js';
+import { startMetro } from '../metro.js';
+import { startStage } from '../startStage.js';
 import { walkBooking } from './bookingWalk.js';
+import { walkDoors } from './doorsWalk.js';
 import { walkFaults } from './faultsWalk.js';
 import { walkOperating } from './operatingWalk.js';
 import { openPreview } from './previewPage.js';
 import { walkRental } from './rentalWalk.js';
 
-const [locale = 'en-GB'] = process.argv.slice(2);
-const folder = `screenshots/${locale}`;
-const names = [];
-const problems = [];
+const WALKS = {
+  rental: walkRental,
+  booking: walkBooking,
+  doors: walkDoors,
+  faults: walkFaults,
+  operating: walkOperating,
+};
+const WALKS_AT_ONCE = 3;
 
-async function save(kind, name, picture) {
-  if (!names.includes(name)) names.push(name);
-  await mkdir(`${folder}/${kind}`, { recursive: true });
-  await writeFile(
-    `${folder}/${kind}/${String(names.length).padStart(2, '0')}-${name}.png`,
-    picture,
-  );
-}
+const args = process.argv.slice(2);
+const locale = args.find((arg) => !WALKS[arg]) ?? 'en-GB';
+const chosen = args.filter((arg) => WALKS[arg]);
+const waiting = chosen.length > 0 ? chosen : Object.keys(WALKS);
+const folder = `screenshots/${locale}`;
+const problems = [];
+let screenCount = 0;
 
 const executablePath = [process.env.CHROMIUM, 'chromium', 'chromium-browser', 'google-chrome']
   .map((name) => name && which.sync(name, { nothrow: true }))
   .find(Boolean);
 if (!executablePath) throw new Error('Chromium is not on the PATH. Set CHROMIUM to its program.');
 
-await rm(folder, { recursive: true, force: true });
-const { stop, ...stage } = await startEverything({ startAt: '2027-07-10T08:52:00Z' });
-const browser = await chromium.launch({ executablePath });
+if (chosen.length === 0) await rm(folder, { recursive: true, force: true });
+const metroPort = await freePort();
+const metro = await startMetro({ ports: { metro: metroPort } });
+const browser = await chromium.launch({ executablePath, args: ['--disable-gpu'] });
 
-try {
-  for (const walk of [walkRental, walkBooking, walkFaults, walkOperating]) {
-    const app = await openPreview({ browser, world: stage.world, locale, save, problems });
-    await walk(app, stage).catch(async (error) => {
-      await save('large-phone', 'where-it-stuck', await app.page.screenshot());
-      throw error;
-    });
-    await app.page.close();
+/** Each walk has a server and sample data of its own. */
+async function runWalk(walkName) {
+  const database = `paddlehatch_screenshots_${process.pid}_${walkName}`;
+  const ports = { api: await freePort(), panel: await freePort(), metro: metroPort };
+  const stage = await startStage({ database, ports, startAt: '2027-07-10T08:52:00Z' });
+  const names = new Set();
+
+  async function save(size, name, picture) {
+    names.add(name);
+    await mkdir(`${folder}/${size}`, { recursive: true });
+    await writeFile(
+      `${folder}/${size}/${walkName}-${String(names.size).padStart(2, '0')}-${name}.png`,
+      picture,
+    );
   }
-} finally {
-  new Set(problems).forEach((problem) => console.error(`In the console: ${problem}`));
-  await browser.close();
-  await stop();
+
+  const app = await openPreview({ browser, stage, locale, save, problems });
+  try {
+    await WALKS[walkName](app, stage);
+  } catch (error) {
+    problems.push(error.stack);
+    await save('large-phone', 'where-it-stuck', await app.page.screenshot());
+  }
+  screenCount += names.size;
+  await app.page.close();
+  await stage.stop();
+  await dropDatabase(database);
 }
 
-console.log(`Saved ${names.length} screens, three ways each, in ${folder}.`);
+await atOnce(WALKS_AT_ONCE, async () => {
+  while (waiting.length > 0) await runWalk(waiting.shift());
+});
+await browser.close();
+metro.close();
+
+for (const problem of new Set(problems)) console.error(problem);
+console.log(`Saved ${screenCount} screens, three ways each, in ${folder}.`);
 process.exitCode = problems.length > 0 ? 1 : 0;

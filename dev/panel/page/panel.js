@@ -64,7 +64,8 @@ function button(action, [label, value]) {
 const line = (strong, rest) => element('p', element('b', strong), ` ${rest}`);
 const CARD_NOTES = { paid: 'pays', declined: 'is declined', bankCheck: 'needs 3-D Secure' };
 
-document.querySelector('iframe').src = `//${location.hostname}:${ports.metro}/preview.html`;
+document.querySelector('iframe').src =
+  `//${location.hostname}:${ports.metro}/preview.html?api=${ports.api}&panel=${ports.panel}`;
 fill(
   'logins',
   Object.entries(logins).map(([email, note]) => line(email, note)),
