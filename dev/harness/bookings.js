@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { kitWithout } from '@paddlehatch/rules';
+import { kitWithout, SECOND } from '@paddlehatch/rules';
 
 import { TEST_CARDS } from '../standIns/paymentGateway.js';
 
@@ -29,7 +29,7 @@ export async function book(
   { renter = world.renter, locker = world.locker, ...changes } = {},
 ) {
   const booking = await renter.post('/bookings', orderFor(locker, changes));
-  return withBookingCalls(booking, { renter, locker });
+  return withBookingCalls(world, booking, { renter, locker });
 }
 
 /** Returns a booking whose renter has taken the kit and shut the door. */
@@ -42,7 +42,7 @@ export async function goOut(world, { locker = world.locker, ...changes } = {}) {
 }
 
 /** Adds the calls that the renter can make on the booking from beside its locker. */
-export function withBookingCalls(booking, { renter, locker }) {
+export function withBookingCalls(world, booking, { renter, locker }) {
   const path = `/bookings/${booking.id}`;
   const post = (action, body) => renter.post(`${path}/${action}`, body);
   const postAtLocker = (action, body) => post(action, { position: locker.positionAt(20), ...body });
@@ -61,6 +61,13 @@ export function withBookingCalls(booking, { renter, locker }) {
     callReturnOff: (body) => renter.delete(`${path}/return`, body),
     report: (body) =>
       renter.post('/reports', { requestId: randomUUID(), bookingId: booking.id, ...body }),
+    /** Uploads one position every 30 s, at each of these distances. */
+    async paddleTo(...distances) {
+      for (const metres of distances) {
+        world.clock.advance(30 * SECOND);
+        await post('positions', { positions: [locker.positionAt(metres)] });
+      }
+    },
     async bringBack() {
       await startReturn();
       await locker.waitFor({ doorClosed: false });

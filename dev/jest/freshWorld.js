@@ -15,6 +15,7 @@ export const TEST_TIMEOUTS = {
   doorOpensMs: 50,
   doorSettlesMs: 5,
   gatherChangesMs: 10,
+  gatherMovementsMs: 10,
   listenAgainMs: 20,
 };
 

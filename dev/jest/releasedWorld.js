@@ -71,5 +71,5 @@ export async function resumeRental(world, name) {
   await locker.waitFor({ online: true });
 
   const renter = createCaller(world.server.url, saved.token);
-  return { locker, booking: withBookingCalls(saved.booking, { renter, locker }) };
+  return { locker, booking: withBookingCalls(world, saved.booking, { renter, locker }) };
 }

@@ -7,7 +7,7 @@ export async function walkOperating(app, { world }) {
   relay.configure('switch:0', { in_mode: 'follow' });
 
   const [reserved] = (await world.renter.get('/bookings')).bookings;
-  const trip = withBookingCalls(reserved, world);
+  const trip = withBookingCalls(world, reserved, world);
   await trip.checkIn();
   await world.locker.shutDoor();
   await trip.upload(world.locker.positionAt(540));

@@ -1,6 +1,7 @@
 export * from './availability.js';
 export * from './cancelling.js';
 export * from './distance.js';
+export * from './fixTime.js';
 export * from './flags.js';
 export * from './inputs/account.js';
 export * from './inputs/card.js';
@@ -18,4 +19,5 @@ export * from './range.js';
 export * from './refunds.js';
 export * from './time.js';
 export * from './translator.js';
+export * from './trend.js';
 export * from './wording.js';

@@ -67,3 +67,15 @@ export function rangeZone({ level, fix }, maxDistanceM) {
   if (level !== 'inside' && fix.distanceM >= WARNING_SHARE * maxDistanceM) return 'near';
   return 'inside';
 }
+
+/** The positions that can be trusted: no poor ones, and no jump that stayed unconfirmed. */
+export function trustedPositions(positions, locker) {
+  const trusted = [];
+  let range = RANGE_AT_LOCKER;
+  for (const position of positions.filter((each) => !isWeakFix(each))) {
+    const next = advanceRange(range, position, { locker, maxDistanceM: Infinity }).range;
+    if (next.fix !== range.fix) trusted.push(position);
+    range = next;
+  }
+  return trusted;
+}

@@ -54,11 +54,15 @@ export function refusalText(t, { code, values }) {
   return t(`refusals.${code}`, { replace: values ?? {} });
 }
 
-export function alertText(t, { kind, details, beachName, lockerName }) {
+export function alertText(t, { kind, details, position, beachName, lockerName }) {
   return {
     title: t(`alerts.${kind}.title`),
     place: [beachName, lockerName].filter(Boolean).join(' · '),
     advice: t(`alerts.${kind}.advice`, { replace: details, context: details.cause }),
-    lastPosition: details.position && t('alerts.lastPosition', { replace: details }),
+    lastPosition: position && t('alerts.lastPosition', { position }),
   };
+}
+
+export function partyText(t, { adults, children }) {
+  return t(children > 0 ? 'parties.withChild' : 'parties.adultsOnly', { count: adults });
 }

@@ -108,6 +108,8 @@
  * @property {?string} kitUnusableSince
  * @property {?{failures: number, deadlineAt: ?string}} returning
  * @property {?('not_reached' | 'delivered' | 'acknowledged')} recall
+ * @property {?{askedAt: string, seenAt: ?string}} help The renter's open call for help
+ * @property {number} maxDistanceM The beach's limit when the rental started
  * @property {boolean} firstRental
  * @property {boolean} anotherBoardOut The renter has another active booking
  * @property {Locker} locker

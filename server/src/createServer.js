@@ -30,6 +30,7 @@ import { startLiveEvents } from './workflows/liveEvents.js';
  * @property {ReturnType<typeof createRelays>} relays
  * @property {ReturnType<typeof createRateLimits>} rateLimit
  * @property {ReturnType<typeof createBriefCache>} cache
+ * @property {ReturnType<typeof startLiveEvents>} liveEvents
  * @property {string} publicUrl
  */
 
@@ -68,7 +69,7 @@ export function createServer({
     publicUrl,
   };
 
-  const stopLiveEvents = startLiveEvents(context);
+  context.liveEvents = startLiveEvents(context);
   const jobs = createJobs(context);
   const httpServer = http.createServer(createApi(context, settings));
   httpServer.on('upgrade', routeSockets(context));
@@ -88,7 +89,7 @@ export function createServer({
     hub.close();
     await Promise.all([relays.close(), jobs.stop(), drained]);
     await listener.close();
-    stopLiveEvents();
+    context.liveEvents.stop();
     await db.close();
   }
 

@@ -8,6 +8,8 @@ export const DEFAULT_TIMEOUTS = {
   doorSettlesMs: 1000,
   // For more changes to send to phones in one live event.
   gatherChangesMs: 250,
+  // For more positions, before operators' screens are told to refetch.
+  gatherMovementsMs: 2000,
   // Before listening to the database again after losing it.
   listenAgainMs: 500,
 };

@@ -32,6 +32,7 @@ test('only these routes are public', () => {
     'GET /l/:code',
     'GET /l/:code/label.pdf',
     'GET /payments/:id/return',
+    'GET /operator/rentals/:id',
   ]);
 });
 

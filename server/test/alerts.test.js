@@ -63,3 +63,19 @@ test('a renter’s name stays text in the mail', async () => {
   await world.runJobs();
   expect(operatorMails()[0].html).toContain('&lt;img src=x&gt; $t(refusals.not_found)');
 });
+
+test('a green flag that nobody has confirmed for 36 hours turns yellow', async () => {
+  const flag = async () => (await world.operator.get(`/beaches/${world.beach.id}`)).flag;
+  await world.advanceTimeAndRunJobs(35 * HOUR);
+  expect(await flag()).toBe('green');
+  await world.advanceTimeAndRunJobs(HOUR);
+  expect(await flag()).toBe('yellow');
+});
+
+test('the reminder to confirm a flag waits for opening time', async () => {
+  await world.beach.edit({ opensAt: '09:00', closesAt: '20:00' });
+  await world.advanceTimeAndRunJobs(22 * HOUR);
+  expect(await world.operator.openAlerts()).toEqual([]);
+  await world.advanceTimeAndRunJobs(HOUR);
+  expect(await world.operator.openAlerts()).toMatchObject([{ kind: 'stale_flag' }]);
+});

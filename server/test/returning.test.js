@@ -144,11 +144,11 @@ describe('when Return is never tapped', () => {
   test('the operator is alerted at 30 minutes, with the last position', async () => {
     await booking.upload(world.locker.positionAt(310));
     await world.advanceTimeAndRunJobs(HOUR + 29 * MINUTE);
-    expect(await world.operator.openAlerts()).toEqual([]);
+    expect(await world.operator.openAlerts('overdue')).toEqual([]);
 
     await world.advanceTimeAndRunJobs(MINUTE);
 
-    expect(await world.operator.openAlerts()).toMatchObject([
+    expect(await world.operator.openAlerts('overdue')).toMatchObject([
       { kind: 'overdue', details: { position: { distanceM: 310 } } },
     ]);
   });

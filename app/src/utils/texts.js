@@ -33,10 +33,6 @@ export function inPhoneZone(iso) {
   return isoWithOffset(time, -time.getTimezoneOffset());
 }
 
-export function partyText(t, { adults, children }) {
-  return t(children > 0 ? 'party.withChild' : 'party.adultsOnly', { count: adults });
-}
-
 export function windText(t, { windKn, gustsKn }) {
   const parts = [
     windKn !== null && t('weather.wind', { windKn }),

@@ -106,7 +106,7 @@ export const en = {
     },
     renter_locked_out: {
       title: 'Renter locked out',
-      advice: 'The locker is not answering, and their things may be inside.',
+      advice: 'The locker would not open, and their things may be inside.',
     },
     door_fault: {
       title: 'Door fault',
@@ -160,5 +160,22 @@ export const en = {
       title: 'Unsafe kit',
       advice: 'A renter says that the kit is not safe to use. Check it before it goes out again.',
     },
+    help_asked: {
+      title: 'Help asked',
+      advice: 'A renter cannot get back, or has called the emergency number. Call them now.',
+    },
+    phone_silent: {
+      title: 'Phone gone silent',
+      advice: 'Their phone has stopped sending its position. Call them.',
+    },
+    flag_lapsed: {
+      title: 'Flag turned yellow',
+      advice: 'Nobody confirmed the green flag for 36 hours. No board goes out until you set it.',
+    },
+  },
+  parties: {
+    adultsOnly_one: '1 adult',
+    adultsOnly_other: '{{count}} adults',
+    withChild: '{{count}} adults, 1 child',
   },
 };

@@ -106,7 +106,7 @@ export const es = {
     },
     renter_locked_out: {
       title: 'Un cliente no puede abrir',
-      advice: 'La taquilla no responde y sus cosas pueden estar dentro.',
+      advice: 'La taquilla no se abre y sus cosas pueden estar dentro.',
     },
     door_fault: {
       title: 'Fallo de la puerta',
@@ -161,5 +161,23 @@ export const es = {
       title: 'Equipo inseguro',
       advice: 'Un cliente dice que el equipo no es seguro. Revísalo antes de que vuelva a salir.',
     },
+    help_asked: {
+      title: 'Pide ayuda',
+      advice: 'Un cliente no puede volver o ha llamado a emergencias. Llámale ahora.',
+    },
+    phone_silent: {
+      title: 'Móvil sin señales',
+      advice: 'Su móvil ha dejado de enviar la posición. Llámale.',
+    },
+    flag_lapsed: {
+      title: 'La bandera pasó a amarilla',
+      advice:
+        'Nadie confirmó la bandera verde en 36 horas. No saldrá ninguna tabla hasta que la pongas.',
+    },
+  },
+  parties: {
+    adultsOnly_one: '1 adulto',
+    adultsOnly_other: '{{count}} adultos',
+    withChild: '{{count}} adultos y 1 niño',
   },
 };

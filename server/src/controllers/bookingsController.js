@@ -1,4 +1,5 @@
 import { cancelByRenter } from '../domain/booking/ending.js';
+import { recordHelpCall, recordSafeNow } from '../domain/booking/help.js';
 import {
   beginCheckIn,
   beginReopening,
@@ -11,10 +12,10 @@ import { recordRecallStatus } from '../domain/booking/recall.js';
 import { beginReturn, callReturnOff, failAttemptIfExpired } from '../domain/booking/returning.js';
 import { findAlternatives, switchToLocker } from '../domain/booking/switching.js';
 import { loadOwnBooking, withOwnBooking } from '../domain/booking/withBooking.js';
-import { recordPositions } from '../domain/positions.js';
+import { recordUpload } from '../domain/positions.js';
 import { listBookingIdsOfUsers } from '../models/bookingLists.js';
 import { findBookings } from '../models/bookings.js';
-import { findTrackedBooking } from '../models/positionSamples.js';
+import { findWatchedBooking } from '../models/watches.js';
 import { pageBounds, paged } from '../utils/paging.js';
 import { orNotFound } from '../utils/Refusal.js';
 import { bookingView } from '../views/booking.js';
@@ -82,14 +83,27 @@ export async function reopen(req, res) {
 }
 
 export async function uploadPositions(req, res) {
-  const { db, clock } = req.context;
-  const booking = orNotFound(await findTrackedBooking(db, ownBooking(req)));
-  const newest = await recordPositions(db, {
-    booking,
-    positions: req.input.positions,
-    now: clock.now(),
-  });
+  const { db, clock, liveEvents } = req.context;
+  const booking = orNotFound(await findWatchedBooking(db, ownBooking(req)));
+  const newest = await recordUpload(db, { booking, upload: req.input, now: clock.now() });
+  liveEvents.announceMovement();
   res.json(uploadReplyView(booking, newest));
+}
+
+export async function askForHelp(req, res) {
+  const { db, clock } = req.context;
+  const { requestId, position } = req.input;
+  if (position) {
+    const booking = orNotFound(await findWatchedBooking(db, ownBooking(req)));
+    await recordUpload(db, { booking, upload: { positions: [position] }, now: clock.now() });
+  }
+  await withOwnBooking(req.context, ownBooking(req), (scope) => recordHelpCall(scope, requestId));
+  await showBooking(req, res);
+}
+
+export async function saySafe(req, res) {
+  await withOwnBooking(req.context, ownBooking(req), recordSafeNow);
+  await showBooking(req, res);
 }
 
 export async function answerRecall(req, res) {

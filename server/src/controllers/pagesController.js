@@ -5,7 +5,7 @@ import { findPayment } from '../models/payments.js';
 import { localeOf } from '../utils/locale.js';
 import { orNotFound } from '../utils/Refusal.js';
 import { doorLabel } from '../views/doorLabel.js';
-import { backFromBankPage, doorPage } from '../views/pages.js';
+import { backFromBankPage, doorPage, handOverPage } from '../views/pages.js';
 import { refreshPayment } from '../workflows/charging.js';
 
 export async function showDoorPage(req, res) {
@@ -26,4 +26,8 @@ export async function returnFromBank(req, res) {
   const payment = orNotFound(await findPayment(req.context.db, req.input.id));
   await refreshPayment(req.context, payment);
   res.send(backFromBankPage(localeOf(req)));
+}
+
+export function openRentalInApp(req, res) {
+  res.send(handOverPage(localeOf(req), `operator/rentals/${req.input.id}`));
 }

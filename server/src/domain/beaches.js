@@ -1,4 +1,5 @@
 import { DEFAULT_EMERGENCY_PHONE, DEFAULT_MAX_DISTANCE_M } from '@paddlehatch/rules';
+import { isAfter } from 'date-fns/isAfter';
 
 import { insertBeach, lockBeach, updateBeach, updateFlag } from '../models/beaches.js';
 import { knownTimeZone } from '../utils/beachTime.js';
@@ -34,7 +35,14 @@ export async function changeBeach(tx, { beachId, changes, actorId, now }) {
 /** Weather that `conditions` leaves out stays as it was. */
 export async function changeFlag(tx, { beachId, conditions, actorId, now }) {
   const beach = orNotFound(await lockBeach(tx, beachId));
-  await updateFlag(tx, { ...beach, ...conditions, now });
+  await updateFlag(tx, { ...beach, ...conditions, flagLapsed: !actorId, now });
   const details = { flag: conditions.flag };
   await recordAndPublish(tx, { kind: 'flag_set', details, beachId, actorId, now });
+}
+
+/** Turns the flag yellow, unless an operator has set it since `setAt`. */
+export async function lapseFlag(tx, { beachId, setAt, now }) {
+  const beach = await lockBeach(tx, beachId);
+  if (isAfter(beach.flagUpdatedAt, setAt)) return;
+  await changeFlag(tx, { beachId, conditions: { flag: 'yellow' }, now });
 }

@@ -3,9 +3,10 @@ import { rentNowRefusal } from '@paddlehatch/rules';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { countOpenAlerts } from '../models/alerts.js';
-import { countActiveBookings } from '../models/bookings.js';
+import { countAfloat } from '../models/bookings.js';
 import { sumTakingsSince } from '../models/payments.js';
 import { countOpenReports } from '../models/reports.js';
+import { URGENT_KINDS } from './alerts/kinds.js';
 import { loadMap } from './map.js';
 
 /** The figures at the top of the operator's tab. */
@@ -19,11 +20,16 @@ export async function loadToday(db, now) {
   const timeZones = [...new Set(beaches.map((beach) => beach.timeZone))];
   const midnights = timeZones.map((zone) => startOfDay(new TZDate(now, zone)).toISOString());
 
+  const afloat = await countAfloat(db);
+  const alerts = await countOpenAlerts(db, URGENT_KINDS);
+
   return {
-    afloat: await countActiveBookings(db),
+    afloat: afloat.boards,
+    people: afloat.people,
     lockers: { free: free.length, total: lockers.length },
     openReports: await countOpenReports(db),
-    openAlerts: await countOpenAlerts(db),
+    openAlerts: alerts.total,
+    urgentAlerts: alerts.urgent,
     takings: await sumTakingsSince(db, { timeZones, midnights }),
   };
 }

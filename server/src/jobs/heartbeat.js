@@ -1,9 +1,7 @@
-import { SECOND } from '@paddlehatch/rules';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 
+import { SHORTEST_OUTAGE_MS } from '../domain/alerts/causes.js';
 import { findLastHeartbeat, insertOutage, saveHeartbeat } from '../models/outages.js';
-
-const SHORTEST_OUTAGE_MS = 10 * SECOND;
 
 /**
  * Returns the job that records when the service was down. A gap between heartbeats is an outage

@@ -7,10 +7,12 @@ import { clearFinishedAlerts } from './clearFinishedAlerts.js';
 import { closeMissedBookings } from './closeMissedBookings.js';
 import { failExpiredReturns } from './failExpiredReturns.js';
 import { createHeartbeat } from './heartbeat.js';
+import { lowerUnconfirmedFlags } from './lowerUnconfirmedFlags.js';
 import { payDueRefunds } from './payDueRefunds.js';
 import { purgeOldData } from './purgeOldData.js';
 import { raiseDueAlerts } from './raiseDueAlerts.js';
 import { recoverOverduePayments } from './recoverOverduePayments.js';
+import { repeatUrgentMail } from './repeatUrgentMail.js';
 import { sendDueMail } from './sendDueMail.js';
 import { tellOfLateBoards } from './tellOfLateBoards.js';
 import { trackRelays } from './trackRelays.js';
@@ -25,8 +27,10 @@ const JOBS = [
   { run: withdrawUnopenedLockers, everyMs: 5 * SECOND },
   { run: recoverOverduePayments, everyMs: 5 * SECOND },
   { run: payDueRefunds, everyMs: SECOND },
+  { run: lowerUnconfirmedFlags, everyMs: 5 * SECOND },
   { run: raiseDueAlerts, everyMs: 5 * SECOND },
   { run: clearFinishedAlerts, everyMs: SECOND },
+  { run: repeatUrgentMail, everyMs: 5 * SECOND },
   { run: sendDueMail, everyMs: SECOND },
   { run: purgeOldData, everyMs: 10 * MINUTE },
 ];

@@ -1,12 +1,12 @@
 import { subDays } from 'date-fns/subDays';
 
-import { eraseAlertPositionsOf, purgeAlertPositions } from '../models/alerts.js';
 import { purgeOutages } from '../models/outages.js';
 import { eraseSamplesOf, purgeSamples } from '../models/positionSamples.js';
 import { eraseReportsOf } from '../models/reports.js';
 import { purgeSessions } from '../models/sessions.js';
 import { purgeSignInCodes } from '../models/signInCodes.js';
 import { eraseUsers } from '../models/users.js';
+import { eraseWatchesOf, purgeWatches } from '../models/watches.js';
 
 // Long enough to notice a lost board.
 const ERASE_AFTER_DAYS = 14;
@@ -19,12 +19,12 @@ export async function purgeOldData({ db, clock }) {
     const userIds = await eraseUsers(tx, subDays(now, ERASE_AFTER_DAYS));
     if (userIds.length === 0) return;
     await eraseSamplesOf(tx, userIds);
-    await eraseAlertPositionsOf(tx, userIds);
+    await eraseWatchesOf(tx, userIds);
     await eraseReportsOf(tx, userIds);
   });
 
   await purgeSamples(db, subDays(now, POSITIONS_KEPT_DAYS));
-  await purgeAlertPositions(db, subDays(now, POSITIONS_KEPT_DAYS));
+  await purgeWatches(db, subDays(now, POSITIONS_KEPT_DAYS));
   await purgeOutages(db, subDays(now, 1));
   await purgeSignInCodes(db, now);
   await purgeSessions(db, now);

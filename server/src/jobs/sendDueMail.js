@@ -16,7 +16,7 @@ const MAILS_AT_ONCE = 10;
 const MAIL_KINDS = {
   receipt: { load: loadBooking, write: receiptMail },
   refund: { load: findRefund, write: refundMail },
-  alert: { load: loadAlert, write: alertMail },
+  alert: { load: loadAlert, write: alertMail, isOutdated: (alert) => alert.clearedAt !== null },
   board_late: {
     load: loadBooking,
     write: boardLateMail,
@@ -40,9 +40,10 @@ export async function sendDueMail(context) {
   await Promise.all(mails.map((mail) => deliver(context, mail).catch(logFailure)));
 }
 
-async function deliver({ db, mailer }, { id, kind, aboutId, email, language }) {
+async function deliver({ db, mailer, publicUrl }, { id, kind, aboutId, email, language }) {
   const { load, write, isOutdated } = MAIL_KINDS[kind];
   const about = await load(db, aboutId);
-  if (email && !isOutdated?.(about)) await mailer.send({ to: email, ...write(language, about) });
+  if (email && !isOutdated?.(about))
+    await mailer.send({ to: email, ...write(language, { ...about, publicUrl }) });
   await deleteMail(db, id);
 }

@@ -37,6 +37,7 @@ export const en = {
       title: 'Your board is back',
       body: 'Open the locker by {{closesAt, clock}}, and we refund the time that you have lost. If you no longer want it, you get everything back.',
     },
+    party: 'Party',
   },
   pages: {
     openApp: 'Open Paddlehatch',

@@ -37,6 +37,7 @@ export const es = {
       title: 'Tu tabla ya está de vuelta',
       body: 'Abre la taquilla antes de las {{closesAt, clock}} y te reembolsaremos el tiempo perdido. Si ya no la quieres, te lo devolvemos todo.',
     },
+    party: 'Grupo',
   },
   pages: {
     openApp: 'Abrir Paddlehatch',

@@ -9,6 +9,19 @@ export function listRentalsDueBackBy(db, time) {
   );
 }
 
+/** Those with distance control on. */
+export function listPhonesSilentSince(db, time) {
+  return db.rows(
+    `SELECT booking.id AS booking_id, booking.locker_id, locker.beach_id,
+       watch.fix_heard_at AS since, watch.range -> 'fix' AS fix
+     FROM bookings booking
+     JOIN lockers locker ON locker.id = booking.locker_id
+     JOIN watches watch ON watch.booking_id = booking.id
+     WHERE booking.state = 'active' AND watch.distance_control AND watch.fix_heard_at <= $1`,
+    [time],
+  );
+}
+
 export function listUnansweredRecallsSince(db, time) {
   return db.rows(
     `SELECT booking.id AS booking_id, booking.locker_id, locker.beach_id, beach.flag_since AS since
@@ -54,9 +67,16 @@ export function listLockersOfflineSince(db, time) {
 
 export function listGreenFlagsSetBefore(db, time) {
   return db.rows(
-    `SELECT id AS beach_id, flag_updated_at AS since FROM beaches
+    `SELECT id AS beach_id, flag_updated_at AS since, to_jsonb(beach) AS beach FROM beaches beach
      WHERE flag = 'green' AND flag_updated_at < $1`,
     [time],
+  );
+}
+
+export function listLapsedFlags(db) {
+  return db.rows(
+    `SELECT id AS beach_id, flag_updated_at AS since, to_jsonb(beach) AS beach FROM beaches beach
+     WHERE flag_lapsed`,
   );
 }
 

@@ -1,11 +1,12 @@
 const SELECT_ALERTS = `
   SELECT alert.*, beach.name AS beach_name, beach.time_zone, locker.name AS locker_name,
-    to_jsonb(renter) AS renter
+    to_jsonb(booking) AS booking, to_jsonb(renter) AS renter, watch.range -> 'fix' AS fix
   FROM alerts alert
   JOIN beaches beach ON beach.id = alert.beach_id
   LEFT JOIN lockers locker ON locker.id = alert.locker_id
   LEFT JOIN bookings booking ON booking.id = alert.booking_id
-  LEFT JOIN users renter ON renter.id = booking.user_id`;
+  LEFT JOIN users renter ON renter.id = booking.user_id
+  LEFT JOIN watches watch ON watch.booking_id = booking.id`;
 
 export function findAlert(db, alertId) {
   return db.row(`${SELECT_ALERTS} WHERE alert.id = $1`, [alertId]);
@@ -19,11 +20,34 @@ export function listOpenAlerts(db, { kindsInOrder, limit, offset }) {
   );
 }
 
+export function listOpenAlertsOfBookings(db, { bookingIds, kindsInOrder }) {
+  return db.rows(
+    `${SELECT_ALERTS} WHERE alert.booking_id = ANY ($1) AND alert.cleared_at IS NULL
+     ORDER BY array_position($2, alert.kind)`,
+    [bookingIds, kindsInOrder],
+  );
+}
+
+/** An open one, if there is one. Otherwise the one that was cleared last. */
+export function findNewestAlert(db, { kind, lockerId, bookingId, reportId }) {
+  return db.row(
+    `SELECT * FROM alerts WHERE kind = $1 AND locker_id = $2
+       AND booking_id IS NOT DISTINCT FROM $3 AND report_id IS NOT DISTINCT FROM $4
+     ORDER BY cleared_at DESC NULLS FIRST LIMIT 1`,
+    [kind, lockerId, bookingId, reportId],
+  );
+}
+
 /** Each open alert, with the rows that it is about. */
 export function listOpenAlertsWithSubjects(db) {
   return db.rows(
     `SELECT to_jsonb(alert) AS alert, to_jsonb(beach) AS beach, to_jsonb(locker) AS locker,
-       to_jsonb(booking) AS booking, to_jsonb(report) AS report, to_jsonb(refund) AS refund
+       to_jsonb(booking) AS booking, to_jsonb(report) AS report, to_jsonb(refund) AS refund,
+       (SELECT to_jsonb(watch) FROM watches watch WHERE booking_id = booking.id) AS watch,
+       (SELECT to_jsonb(unlock) FROM unlocks unlock
+        WHERE locker_id = locker.id ORDER BY id DESC LIMIT 1) AS unlock,
+       EXISTS (SELECT FROM help_calls
+               WHERE booking_id = booking.id AND ended_at IS NULL) AS needs_help
      FROM alerts alert
      JOIN beaches beach ON beach.id = alert.beach_id
      LEFT JOIN lockers locker ON locker.id = alert.locker_id
@@ -43,18 +67,12 @@ export async function listRaisedKeys(db, { kind, dedupeKeys }) {
   return alerts.map((alert) => alert.dedupeKey);
 }
 
-export async function countOpenAlerts(db) {
-  const { count } = await db.row('SELECT count(*)::int FROM alerts WHERE cleared_at IS NULL');
-  return count;
-}
-
-export async function countClearedAlerts(db, { bookingId, kind }) {
-  const { count } = await db.row(
-    `SELECT count(*)::int FROM alerts
-     WHERE booking_id = $1 AND kind = $2 AND cleared_at IS NOT NULL`,
-    [bookingId, kind],
+export function countOpenAlerts(db, urgentKinds) {
+  return db.row(
+    `SELECT count(*)::int AS total, count(*) FILTER (WHERE kind = ANY ($1))::int AS urgent
+     FROM alerts WHERE cleared_at IS NULL`,
+    [urgentKinds],
   );
-  return count;
 }
 
 /** Returns undefined if an alert of this kind was raised under this key before. */
@@ -71,26 +89,43 @@ export function insertAlert(
   );
 }
 
-/** Returns undefined if the alert was already cleared. */
-export function markAlertCleared(db, { alertId, now }) {
+/** Adds the `details` to the alert's own. Returns undefined if the alert was already cleared. */
+export function markAlertCleared(db, { alertId, details = {}, now }) {
   return db.row(
-    'UPDATE alerts SET cleared_at = $2 WHERE id = $1 AND cleared_at IS NULL RETURNING id',
-    [alertId, now],
+    `UPDATE alerts SET cleared_at = $2, details = details || $3
+     WHERE id = $1 AND cleared_at IS NULL RETURNING id`,
+    [alertId, now, details],
   );
 }
 
-export async function purgeAlertPositions(db, before) {
-  await db.rows(
-    `UPDATE alerts SET details = details - 'position'
-     WHERE (details #>> '{position,at}')::timestamptz < $1`,
-    [before],
-  );
-}
-
-export async function eraseAlertPositionsOf(tx, userIds) {
+export async function markAlertsOfKindCleared(tx, { kind, bookingId, now }) {
   await tx.rows(
-    `UPDATE alerts SET details = details - 'position'
-     WHERE booking_id IN (SELECT id FROM bookings WHERE user_id = ANY ($1))`,
-    [userIds],
+    'UPDATE alerts SET cleared_at = $3 WHERE kind = $1 AND booking_id = $2 AND cleared_at IS NULL',
+    [kind, bookingId, now],
+  );
+}
+
+/** Marks the alert, and the other open ones of its booking. Returns those that were not yet marked. */
+export function markAlertsAcknowledged(tx, { alertId, bookingId, now }) {
+  return tx.rows(
+    `UPDATE alerts SET acknowledged_at = $3
+     WHERE (id = $1 OR booking_id = $2) AND cleared_at IS NULL AND acknowledged_at IS NULL
+     RETURNING kind`,
+    [alertId, bookingId, now],
+  );
+}
+
+/** Takes the unacknowledged alerts of these kinds, on bookings that had no mail for any since then. */
+export function claimAlertsToRepeat(tx, { kinds, unmailedSince, now }) {
+  return tx.rows(
+    `WITH waiting AS (
+       SELECT id, max(coalesce(repeated_at, created_at)) OVER (PARTITION BY booking_id) AS mailed_at
+       FROM alerts WHERE kind = ANY ($1) AND cleared_at IS NULL AND acknowledged_at IS NULL
+     )
+     UPDATE alerts alert SET repeated_at = $3 FROM waiting
+     WHERE alert.id = waiting.id AND waiting.mailed_at <= $2
+       AND coalesce(alert.repeated_at, alert.created_at) <= $2
+     RETURNING alert.id, alert.kind, alert.booking_id`,
+    [kinds, unmailedSince, now],
   );
 }

@@ -61,12 +61,12 @@ export function lockBeach(tx, beachId) {
 }
 
 /** Phones keep the flag with the latest time, so that time rises even when two changes race. */
-export async function updateFlag(db, { id, flag, windKn, gustsKn, offshore, now }) {
+export async function updateFlag(db, { id, flag, windKn, gustsKn, offshore, flagLapsed, now }) {
   await db.rows(
-    `UPDATE beaches SET flag = $2, wind_kn = $3, gusts_kn = $4, offshore = $5,
+    `UPDATE beaches SET flag = $2, wind_kn = $3, gusts_kn = $4, offshore = $5, flag_lapsed = $7,
        flag_updated_at = greatest($6, flag_updated_at + interval '1 ms'),
        flag_since = CASE WHEN flag = $2 THEN flag_since ELSE $6 END
      WHERE id = $1`,
-    [id, flag, windKn, gustsKn, offshore, now],
+    [id, flag, windKn, gustsKn, offshore, now, flagLapsed],
   );
 }

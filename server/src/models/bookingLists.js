@@ -29,13 +29,23 @@ export async function listOpenBookingIdsAtLocker(db, lockerId) {
   return idsOf(rows);
 }
 
-/** On one beach, or on all without a `beachId`. */
-export async function listActiveBookingIds(db, { beachId, limit, offset }) {
+/**
+ * On one beach, or on all without a `beachId`. Those with an open alert of these kinds come first,
+ * in that order, and then those who are farthest out.
+ */
+export async function listActiveBookingIds(db, { beachId, kindsInOrder, limit, offset }) {
   const rows = await db.rows(
-    `SELECT booking.id FROM bookings booking JOIN lockers locker ON locker.id = booking.locker_id
+    `SELECT booking.id FROM bookings booking
+     JOIN lockers locker ON locker.id = booking.locker_id
+     LEFT JOIN watches watch ON watch.booking_id = booking.id
      WHERE booking.state = 'active' AND (locker.beach_id = $1 OR $1 IS NULL)
-     ORDER BY booking.start_at, booking.id LIMIT $2 OFFSET $3`,
-    [beachId, limit, offset],
+     ORDER BY
+       (SELECT min(array_position($2, kind)) FROM alerts
+        WHERE booking_id = booking.id AND cleared_at IS NULL),
+       (watch.range #>> '{fix,distanceM}')::int DESC NULLS LAST,
+       booking.start_at, booking.id
+     LIMIT $3 OFFSET $4`,
+    [beachId, kindsInOrder, limit, offset],
   );
   return idsOf(rows);
 }

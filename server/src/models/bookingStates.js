@@ -31,12 +31,13 @@ export function markReserved(tx, { bookingId, earliestStart }) {
   );
 }
 
-export function markActive(tx, { bookingId, from, to, now }) {
+export function markActive(tx, { bookingId, from, to, maxDistanceM, now }) {
   return tx.row(
-    `UPDATE bookings SET state = 'active', phase = $3, checked_in_at = coalesce(checked_in_at, $4)
+    `UPDATE bookings SET state = 'active', phase = $3, max_distance_m = $4,
+       checked_in_at = coalesce(checked_in_at, $5)
      WHERE id = $1 AND coalesce(phase, state) = ANY ($2)
      RETURNING id`,
-    [bookingId, from, to, now],
+    [bookingId, from, to, maxDistanceM, now],
   );
 }
 

@@ -13,8 +13,9 @@ const SELECT_BOOKINGS = `
           WHERE booking_id = booking.id AND locker_id = locker.id AND items <> '{}'
           ORDER BY created_at) AS kit_reports,
     (SELECT count(*)::int FROM events WHERE booking_id = booking.id) AS revision,
-    (SELECT to_jsonb(sample) FROM position_samples sample
-     WHERE booking_id = booking.id ORDER BY at DESC LIMIT 1) AS last_position,
+    (SELECT to_jsonb(watch) FROM watches watch WHERE booking_id = booking.id) AS watch,
+    (SELECT to_jsonb(call) FROM help_calls call
+     WHERE booking_id = booking.id AND ended_at IS NULL ORDER BY asked_at DESC LIMIT 1) AS help,
     EXISTS (SELECT FROM item_checks WHERE booking_id = booking.id) AS kit_checked,
     EXISTS (SELECT FROM bookings WHERE locker_id = locker.id AND state = 'active') AS board_out,
     EXISTS (SELECT FROM bookings WHERE user_id = renter.id AND id <> booking.id
@@ -70,7 +71,9 @@ export async function wasLockerUsedByAnother(db, { lockerId, bookingId, since })
   return Boolean(other);
 }
 
-export async function countActiveBookings(db) {
-  const { count } = await db.row(`SELECT count(*)::int FROM bookings WHERE state = 'active'`);
-  return count;
+export function countAfloat(db) {
+  return db.row(
+    `SELECT count(*)::int AS boards, coalesce(sum(adults + children), 0)::int AS people
+     FROM bookings WHERE state = 'active'`,
+  );
 }

@@ -7,11 +7,14 @@ export async function queueMail(tx, { userId, kind, aboutId, now }) {
   ]);
 }
 
-export async function queueMailToOperators(tx, { kind, aboutId, now }) {
+/** An operator who is still owed this mail does not get it a second time. */
+export async function queueMailToOperators(tx, { kind, aboutId, isUrgent, now }) {
   await tx.rows(
-    `INSERT INTO mails (user_id, kind, about_id, due_at)
-     SELECT id, $1, $2, $3 FROM users WHERE role = 'operator'`,
-    [kind, aboutId, now],
+    `INSERT INTO mails (user_id, kind, about_id, is_urgent, due_at)
+     SELECT id, $1, $2, $3, $4 FROM users
+     WHERE role = 'operator'
+       AND NOT EXISTS (SELECT FROM mails WHERE user_id = users.id AND about_id = $2)`,
+    [kind, aboutId, isUrgent, now],
   );
 }
 
@@ -24,12 +27,12 @@ export async function queueLockerClosedMails(tx, { lockerId, now }) {
   );
 }
 
-/** Takes due mail for this process, alerts first. Each comes due again after 1 to 60 minutes. */
+/** Takes due mail for this process, urgent first. Each comes due again after 1 to 60 minutes. */
 export function claimDueMails(db, { now, limit }) {
   return db.rows(
     `WITH due AS (
        SELECT id FROM mails WHERE due_at <= $1
-       ORDER BY kind <> 'alert', due_at LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED
+       ORDER BY is_urgent DESC, due_at LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED
      )
      UPDATE mails mail
      SET tries = tries + 1, due_at = $1::timestamptz + least(tries + 1, 60) * interval '1 min'

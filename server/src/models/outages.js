@@ -11,6 +11,14 @@ export async function saveHeartbeat(db, now) {
   );
 }
 
+/** Returns null if the service has not been down lately. */
+export async function findLastServiceOutageEnd(db) {
+  const { endedAt } = await db.row(
+    'SELECT max(ended_at) AS ended_at FROM outages WHERE locker_id IS NULL',
+  );
+  return endedAt;
+}
+
 /** Without a `lockerId`, it was the whole service. */
 export async function insertOutage(db, { lockerId, startedAt, endedAt }) {
   await db.rows('INSERT INTO outages (locker_id, started_at, ended_at) VALUES ($1, $2, $3)', [

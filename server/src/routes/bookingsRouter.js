@@ -12,6 +12,7 @@ import { z } from 'zod';
 
 import {
   answerRecall,
+  askForHelp,
   bookAndPay,
   cancelForRefund,
   checkIn,
@@ -20,6 +21,7 @@ import {
   listBookings,
   reopen,
   sayDoorIsOpen,
+  saySafe,
   showBooking,
   startReturn,
   stopReturn,
@@ -53,7 +55,10 @@ const returnSchema = unlockSchema.extend({
 const stopReturnSchema = idSchema.extend({ neverOpened: z.boolean().optional() });
 const positionsSchema = idSchema.extend({
   positions: z.array(positionInput).max(MAX_POSITIONS_PER_UPLOAD, 'too_many_positions'),
+  battery: z.number().min(0).max(1).nullish(),
+  distanceControl: z.boolean().nullish(),
 });
+const helpSchema = idSchema.extend({ requestId: idInput, position: positionInput.nullish() });
 const recallSchema = idSchema.extend({ status: z.enum(['delivered', 'acknowledged']) });
 const switchSchema = idSchema.extend({ lockerId: idInput });
 
@@ -68,6 +73,8 @@ bookingsRouter.post('/:id/kit-check', requireUser, validate(kitCheckSchema), con
 bookingsRouter.post('/:id/reopen', requireUser, validate(unlockSchema), reopen);
 bookingsRouter.post('/:id/positions', requireUser, validate(positionsSchema), uploadPositions);
 bookingsRouter.post('/:id/recall', requireUser, validate(recallSchema), answerRecall);
+bookingsRouter.post('/:id/help', requireUser, validate(helpSchema), askForHelp);
+bookingsRouter.delete('/:id/help', requireUser, validate(idSchema), saySafe);
 bookingsRouter.post('/:id/return', requireUser, validate(returnSchema), startReturn);
 bookingsRouter.delete('/:id/return', requireUser, validate(stopReturnSchema), stopReturn);
 bookingsRouter.post('/:id/cancel', requireUser, validate(idSchema), cancelForRefund);

@@ -3,7 +3,12 @@ import express from 'express';
 import helmet from 'helmet';
 import { z } from 'zod';
 
-import { printDoorLabel, returnFromBank, showDoorPage } from '../controllers/pagesController.js';
+import {
+  openRentalInApp,
+  printDoorLabel,
+  returnFromBank,
+  showDoorPage,
+} from '../controllers/pagesController.js';
 import { validate } from '../middleware/validate.js';
 import { idSchema } from './schemas.js';
 
@@ -16,3 +21,4 @@ pagesRouter.use(helmet());
 pagesRouter.get('/l/:code', validate(codeSchema), showDoorPage);
 pagesRouter.get('/l/:code/label.pdf', validate(codeSchema), printDoorLabel);
 pagesRouter.get('/payments/:id/return', validate(idSchema), returnFromBank);
+pagesRouter.get('/operator/rentals/:id', validate(idSchema), openRentalInApp);

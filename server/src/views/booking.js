@@ -4,7 +4,7 @@ import { beachTime } from '../utils/beachTime.js';
 import { beachView } from './beach.js';
 import { lockerView } from './locker.js';
 import { cardView, refundView } from './payment.js';
-import { positionView } from './position.js';
+import { positionView, watchView } from './position.js';
 import { renterView } from './user.js';
 
 /**
@@ -62,6 +62,8 @@ export function bookingView(row) {
     kitUnusableSince: local(firstUnusable?.unusableSince),
     returning: returnProgress(row),
     recall: recallStatus(row),
+    help: row.help && { askedAt: local(row.help.askedAt), seenAt: local(row.help.seenAt) },
+    maxDistanceM: row.maxDistanceM ?? row.beach.maxDistanceM,
     firstRental: !row.hasRentedBefore,
     anotherBoardOut: row.anotherBoardOut,
 
@@ -74,7 +76,8 @@ export function operatorBookingView(row) {
   return {
     ...bookingView(row),
     renter: renterView(row.renter),
-    lastPosition: positionView(row.lastPosition, row.beach.timeZone),
+    lastPosition: positionView(row.watch?.range.fix, row.beach.timeZone),
+    watch: row.watch && watchView(row.watch, row.beach.timeZone),
   };
 }
 

@@ -49,7 +49,10 @@ export function letterHtml(locale, { title, highlight, paragraphs, facts = [], a
 </html>`;
 }
 
-export function letterText({ title, highlight, paragraphs, facts = [] }) {
+export function letterText({ title, highlight, paragraphs, facts = [], action }) {
   const factLines = facts.map(([label, value]) => `${label}: ${value}`).join('\n');
-  return [title, highlight, ...paragraphs, factLines, 'Paddlehatch'].filter(Boolean).join('\n\n');
+  const actionLine = action && `${action.label}: ${action.url}`;
+  return [title, highlight, ...paragraphs, factLines, actionLine, 'Paddlehatch']
+    .filter(Boolean)
+    .join('\n\n');
 }

@@ -3,6 +3,7 @@ import {
   cardText,
   checkInWindow,
   moneyText,
+  partyText,
   phoneText,
   placeText,
   priceOf,
@@ -69,6 +70,9 @@ export const boardBackMail = mail((t, booking) => ({
   facts: whereAndWhen(t, booking),
 }));
 
+// The same in every language, so that one rule on a phone can ring for it.
+const URGENT_MARK = '[URGENT] ';
+
 export const alertMail = mail((t, alert) => {
   const { title, place, advice, lastPosition } = alertText(t, alert);
   const facts = [
@@ -76,9 +80,15 @@ export const alertMail = mail((t, alert) => {
     [t('mail.when'), t('mail.moment', { at: alert.createdAt })],
     [t('mail.renter'), alert.renter?.name],
     [t('mail.phone'), alert.renter?.phone],
+    [t('mail.party'), alert.party && partyText(t, alert.party)],
   ];
+  const mark = alert.urgent ? URGENT_MARK : '';
   return {
-    subject: `${title}: ${place}`,
+    subject: `${mark}${title}: ${place}`,
+    action: alert.bookingId && {
+      label: t('pages.openApp'),
+      url: `${alert.publicUrl}/operator/rentals/${alert.bookingId}`,
+    },
     title,
     paragraphs: [advice, lastPosition].filter(Boolean),
     facts: facts.filter(([, value]) => value),

@@ -22,6 +22,16 @@ export function backFromBankPage(locale) {
   });
 }
 
+/** Mail apps follow only web links, so a link into the app goes through this page. */
+export function handOverPage(locale, path) {
+  const t = translatorFor(locale);
+  return letterHtml(locale, {
+    title: t('pages.openApp'),
+    paragraphs: [t('pages.lost')],
+    action: { label: t('pages.openApp'), url: `paddlehatch://${path}`, atOnce: true },
+  });
+}
+
 export function refusalPage(locale, message) {
   return letterHtml(locale, { title: message, paragraphs: [translatorFor(locale)('pages.lost')] });
 }

@@ -1,9 +1,20 @@
+import { trendAt } from '@paddlehatch/rules';
+
 import { beachTime } from '../utils/beachTime.js';
 
 export function positionView(sample, timeZone) {
   if (!sample) return null;
   const { lat, lon, distanceM } = sample;
   return { lat, lon, distanceM, at: beachTime(sample.at, timeZone) };
+}
+
+export function watchView({ range, trend, heardAt, battery, distanceControl }, timeZone) {
+  return {
+    trend: trendAt(trend, range.fix),
+    heardAt: beachTime(heardAt, timeZone),
+    battery,
+    distanceControl,
+  };
 }
 
 /** The reply to an upload: how a locked phone, which keeps no socket, learns of changes. */

@@ -3,17 +3,19 @@ import { toMapBeach, toMapLockers } from '../domain/map.js';
 import { findBeach } from '../models/beaches.js';
 import { findBookings } from '../models/bookings.js';
 import { findLockers } from '../models/lockers.js';
+import { publishMessage } from '../models/messages.js';
 import { listOperatorIds } from '../models/users.js';
 import { bookingView } from '../views/booking.js';
 
 /**
  * Turns the server processes' messages into live events. Renters hear of the map and of their own
- * bookings only. Returns `stop`.
+ * bookings only.
  */
 export function startLiveEvents({ db, clock, hub, cache, listener, logger, timeouts }) {
   const changedLockerIds = new Set();
   const changedBookingIds = new Set();
   let gatherTimer = null;
+  let movementTimer = null;
 
   // The role is read for each send, so a demoted operator hears nothing more.
   async function sendToOperators(event, payload) {
@@ -59,5 +61,21 @@ export function startLiveEvents({ db, clock, hub, cache, listener, logger, timeo
   // Messages were lost meanwhile. Phones refetch when they reconnect.
   listener.on('resumed', () => hub.hangUpOn(() => true));
 
-  return () => clearTimeout(gatherTimer);
+  listener.on('moved', () => sendToOperators('operations', {}));
+
+  function publishMovement() {
+    movementTimer = null;
+    publishMessage(db, 'moved').catch((err) => logger.warn({ err }, 'movement not announced'));
+  }
+
+  return {
+    /** Uploads are too many to announce one by one. */
+    announceMovement() {
+      movementTimer ??= setTimeout(publishMovement, timeouts.gatherMovementsMs);
+    },
+    stop() {
+      clearTimeout(gatherTimer);
+      clearTimeout(movementTimer);
+    },
+  };
 }

@@ -1,11 +1,11 @@
-import { checkInWindow, hasEnded, lockerProblem, placeText } from '@paddlehatch/rules';
+import { checkInWindow, hasEnded, lockerProblem, partyText, placeText } from '@paddlehatch/rules';
 import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClockValue } from '../../hooks/useClockValue';
 import { cannotUseLocker, statusText } from '../../utils/bookingStatus';
-import { joinWithDots, partyText, slotText, spanText } from '../../utils/texts';
+import { joinWithDots, slotText, spanText } from '../../utils/texts';
 import { SceneCard } from '../drawings/SceneCard';
 
 function headline(t, booking, now) {

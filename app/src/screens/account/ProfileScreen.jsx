@@ -1,4 +1,4 @@
-import { phoneText } from '@paddlehatch/rules';
+import { partyText, phoneText } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,7 @@ import { useProfile } from '../../queries/profile';
 import { useSignOut } from '../../queries/session';
 import { useRental } from '../../stores/services';
 import { colors } from '../../theme';
-import { inPhoneZone, joinWithDots, partyText } from '../../utils/texts';
+import { inPhoneZone, joinWithDots } from '../../utils/texts';
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { hasEnded, lockerProblem, placeText } from '@paddlehatch/rules';
+import { hasEnded, lockerProblem, partyText, placeText } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ import { Typography } from '../../components/ui/Typography';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useBookingList } from '../../queries/bookings';
 import { colors } from '../../theme';
-import { joinWithDots, partyText, slotText } from '../../utils/texts';
+import { joinWithDots, slotText } from '../../utils/texts';
 
 const groupOf = (booking) =>
   booking && ({ active: 'active', reserved: 'upcoming' }[booking.state] ?? 'past');

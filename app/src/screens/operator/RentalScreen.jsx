@@ -1,4 +1,10 @@
-import { coordinatesText, phoneText, priceOf, refundableCents } from '@paddlehatch/rules';
+import {
+  coordinatesText,
+  partyText,
+  phoneText,
+  priceOf,
+  refundableCents,
+} from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +19,6 @@ import { ListItem } from '../../components/ui/ListItem';
 import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
 import { Screen } from '../../components/ui/Screen';
 import { useCloseRental, useRentalRecord } from '../../queries/rentals';
-import { partyText } from '../../utils/texts';
 
 export function RentalScreen({ navigation, route }) {
   const { id } = route.params;

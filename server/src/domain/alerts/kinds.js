@@ -1,32 +1,40 @@
-import { DOOR_STILL_SHUT_MINUTES, FLAG_STALE_AFTER_HOURS, isAtOrAfter } from '@paddlehatch/rules';
+import { DOOR_STILL_SHUT_MINUTES, hasEnded, isAtOrAfter } from '@paddlehatch/rules';
+import { isAfter } from 'date-fns/isAfter';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import {
   listDoorsOpenSince,
   listDoorsStillShutSince,
-  listGreenFlagsSetBefore,
-  listLockersOfflineSince,
   listRentalsDueBackBy,
   listStuckRefunds,
   listUnansweredRecallsSince,
 } from '../../models/alertCauses.js';
+import { findLapsedFlags, findOfflineLockers, findSilentPhones, findStaleFlags } from './causes.js';
 
 /** One key for each time that the cause begins, so that each is raised once. */
 const episode = (id, since) => `${id} ${since.getTime()}`;
 
-const hasBookingEndedSince = ({ alert, booking }) => isAtOrAfter(booking.closedAt, alert.createdAt);
+const hasOpenedSince = ({ alert, unlock }) =>
+  Boolean(unlock?.openedAt) && isAfter(unlock.openedAt, alert.createdAt);
 const isReportResolved = ({ report }) => report.status === 'resolved';
 
 /**
  * Every kind of alert, the most pressing first.
  *
  * - `urgent`: someone may be in danger.
+ * - `repeats`: it is mailed again until an operator is on it.
  * - `findDue(db, now)` and `dedupeKey(due)`: for a kind that time alone raises. The others are
  *   raised where they happen.
- * - `isOver({alert, beach, locker, booking, report, refund})`: its cause has gone.
+ * - `isOver(subjects)`: its cause has gone. `listOpenAlertsWithSubjects` says what it is given.
  */
 export const ALERT_KINDS = {
+  help_asked: {
+    urgent: true,
+    repeats: true,
+    // An operator closing the rental does not show that the renter is safe.
+    isOver: ({ needsHelp, booking }) => !needsHelp || booking.endReason === 'returned',
+  },
   recall_silent: {
     urgent: true,
     findDue: (db, now) => listUnansweredRecallsSince(db, subMinutes(now, 3)),
@@ -36,19 +44,41 @@ export const ALERT_KINDS = {
       booking.state !== 'active' ||
       isAtOrAfter(booking.recallAcknowledgedAt, beach.flagSince),
   },
-  out_of_range: { urgent: true, isOver: hasBookingEndedSince },
+  out_of_range: {
+    urgent: true,
+    repeats: true,
+    isOver: ({ booking, watch }) => booking.state !== 'active' || watch?.range.level !== 'beyond',
+  },
+  phone_silent: {
+    urgent: true,
+    repeats: true,
+    findDue: findSilentPhones,
+    dedupeKey: ({ bookingId, since }) => episode(bookingId, since),
+    isOver: ({ alert, booking, watch }) =>
+      booking.state !== 'active' ||
+      !watch?.distanceControl ||
+      isAtOrAfter(watch.fixHeardAt, alert.createdAt),
+  },
   overdue: {
     urgent: true,
     findDue: (db, now) => listRentalsDueBackBy(db, subMinutes(now, 30)),
     dedupeKey: ({ bookingId }) => bookingId,
-    isOver: hasBookingEndedSince,
+    isOver: ({ booking }) => booking.state !== 'active',
   },
   safety_report: { urgent: true, isOver: isReportResolved },
-  renter_locked_out: { urgent: false, isOver: hasBookingEndedSince },
+  renter_locked_out: {
+    urgent: false,
+    isOver: (subjects) =>
+      hasOpenedSince(subjects) || isAtOrAfter(subjects.booking.closedAt, subjects.alert.createdAt),
+  },
   unlock_unconfirmed: {
     urgent: false,
-    isOver: ({ alert, booking }) =>
-      booking.checkedInAt !== null && booking.lockerId === alert.lockerId,
+    isOver({ booking, locker }) {
+      const isStillHere = booking.lockerId === locker.id;
+      if (isStillHere && booking.checkedInAt) return true;
+      // A locker that may have opened unseen is taken out of service when its renter leaves.
+      return (!isStillHere || hasEnded(booking)) && locker.inService;
+    },
   },
   door_still_shut: {
     urgent: false,
@@ -56,8 +86,11 @@ export const ALERT_KINDS = {
     dedupeKey: ({ bookingId, since }) => episode(bookingId, since),
     isOver: ({ booking }) => booking.phase !== 'opening',
   },
-  // The door shutting does not show that the kit is still inside, so only an operator clears it.
-  door_opened_unasked: { urgent: false, isOver: () => false },
+  door_opened_unasked: {
+    urgent: false,
+    // The door shutting does not show that the kit is still inside. A later return does.
+    isOver: (subjects) => hasOpenedSince(subjects) && subjects.unlock.purpose === 'return',
+  },
   door_fault: { urgent: false, isOver: isReportResolved },
   door_open: {
     urgent: false,
@@ -67,7 +100,8 @@ export const ALERT_KINDS = {
         duringRental: subMinutes(now, 5),
       }),
     dedupeKey: ({ lockerId, since }) => episode(lockerId, since),
-    isOver: ({ locker }) => locker.doorClosed === true,
+    isOver: ({ alert, locker }) =>
+      locker.doorClosed === true || isAfter(locker.doorMovedAt, alert.createdAt),
   },
   missing_item_report: { urgent: false, isOver: isReportResolved },
   refund_to_approve: {
@@ -84,14 +118,23 @@ export const ALERT_KINDS = {
   unsafe_relay: { urgent: false, isOver: ({ locker }) => locker.unsafeSettings.length === 0 },
   locker_offline: {
     urgent: false,
-    findDue: (db, now) => listLockersOfflineSince(db, subMinutes(now, 5)),
+    findDue: findOfflineLockers,
     dedupeKey: ({ lockerId, since }) => episode(lockerId, since),
     isOver: ({ locker }) => locker.onlineSince !== null,
   },
+  flag_lapsed: {
+    urgent: false,
+    findDue: findLapsedFlags,
+    dedupeKey: ({ beachId, since }) => episode(beachId, since),
+    isOver: ({ beach }) => !beach.flagLapsed,
+  },
   stale_flag: {
     urgent: false,
-    findDue: (db, now) => listGreenFlagsSetBefore(db, subHours(now, FLAG_STALE_AFTER_HOURS)),
+    findDue: findStaleFlags,
     dedupeKey: ({ beachId, since }) => episode(beachId, since),
     isOver: ({ alert, beach }) => isAtOrAfter(beach.flagUpdatedAt, alert.createdAt),
   },
 };
+
+export const KINDS_IN_ORDER = Object.keys(ALERT_KINDS);
+export const URGENT_KINDS = KINDS_IN_ORDER.filter((kind) => ALERT_KINDS[kind].urgent);

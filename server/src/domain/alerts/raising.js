@@ -1,12 +1,20 @@
-import { countClearedAlerts, insertAlert } from '../../models/alerts.js';
+import { randomUUID } from 'node:crypto';
+
+import { findNewestAlert, insertAlert } from '../../models/alerts.js';
 import { queueMailToOperators } from '../../models/mails.js';
 import { publishMessage } from '../../models/messages.js';
+import { ALERT_KINDS } from './kinds.js';
 
 /** Stores the alert, sends it live and mails it, once for each `dedupeKey`. */
 export async function raiseAlert(tx, alert) {
   const raised = await insertAlert(tx, alert);
   if (!raised) return;
-  await queueMailToOperators(tx, { kind: 'alert', aboutId: raised.id, now: alert.now });
+  await queueMailToOperators(tx, {
+    kind: 'alert',
+    aboutId: raised.id,
+    isUrgent: ALERT_KINDS[alert.kind].urgent,
+    now: alert.now,
+  });
   await publishMessage(tx, 'alert', { alertId: raised.id });
 }
 
@@ -21,9 +29,13 @@ export function raiseAlertAbout({ tx, locker, booking, now }, alert) {
   });
 }
 
-/** Retries raise nothing more, but a new failure after the alert was cleared does. */
-export async function raiseUnlessOpen(scope, kind) {
-  const bookingId = scope.booking.id;
-  const cleared = await countClearedAlerts(scope.tx, { bookingId, kind });
-  await raiseAlertAbout(scope, { kind, dedupeKey: `${bookingId} ${cleared}` });
+/** Repeats raise nothing more, but a new cause after the alert was cleared does. */
+export async function raiseUnlessOpen(scope, alert) {
+  const newest = await findNewestAlert(scope.tx, {
+    ...alert,
+    lockerId: scope.locker.id,
+    bookingId: scope.booking?.id,
+  });
+  if (newest && !newest.clearedAt) return;
+  await raiseAlertAbout(scope, { ...alert, dedupeKey: randomUUID() });
 }

@@ -75,7 +75,12 @@ export async function releaseHoldsOfUser(tx, userId) {
 }
 
 export async function moveToPhase({ tx, booking, now }, transition) {
-  const moved = await markActive(tx, { ...TRANSITIONS[transition], bookingId: booking.id, now });
+  const moved = await markActive(tx, {
+    ...TRANSITIONS[transition],
+    bookingId: booking.id,
+    maxDistanceM: booking.maxDistanceM,
+    now,
+  });
   assert(moved, `The booking is in no stage for ${transition}`);
 }
 

@@ -48,7 +48,7 @@ export async function recordTurnedAway(scope, cause) {
   const lockerFailed = cause === 'locker_not_responding';
   await markTurnedAway(tx, { bookingId: booking.id, lockerFailed });
   await recordBookingEvent(scope, 'turned_away', { cause });
-  if (lockerFailed && booking.unlock) await raiseUnlessOpen(scope, 'unlock_unconfirmed');
+  if (lockerFailed && booking.unlock) await raiseUnlessOpen(scope, { kind: 'unlock_unconfirmed' });
 }
 
 /** During the rental, or just after it for something left inside. Returns the command to send. */
@@ -68,7 +68,7 @@ export async function beginReopening(scope, proof) {
 
 export async function recordLockedOut(scope) {
   await recordBookingEvent(scope, 'unlock_unanswered');
-  await raiseUnlessOpen(scope, 'renter_locked_out');
+  await raiseUnlessOpen(scope, { kind: 'renter_locked_out' });
 }
 
 /** The renter's word stands in for a contact that is stuck. */

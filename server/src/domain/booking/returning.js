@@ -107,5 +107,5 @@ export async function callReturnOff(scope, { neverOpened = false } = {}) {
   await moveToPhase(scope, booking.doorOpenedAt ? 'callOff' : 'callOffUnopened');
   await deleteReturnAttempts(tx, booking.id);
   await recordBookingEvent(scope, 'return_called_off', { neverOpened });
-  if (neverOpened) await raiseUnlessOpen(scope, 'renter_locked_out');
+  if (neverOpened) await raiseUnlessOpen(scope, { kind: 'renter_locked_out' });
 }

@@ -4,6 +4,7 @@ import {
   isStuckDoorInDoubt,
   lockerRefusal,
   metresBetween,
+  RANGE_AT_LOCKER,
   switchRefusal,
 } from '@paddlehatch/rules';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
@@ -16,6 +17,7 @@ import { listLockersOnBeach } from '../../models/lockers.js';
 import { publishMessage } from '../../models/messages.js';
 import { markUnlocksInDoubt } from '../../models/unlocks.js';
 import { lockUser } from '../../models/users.js';
+import { resetWatch } from '../../models/watches.js';
 import { beachTime } from '../../utils/beachTime.js';
 import { Refusal, requireOwner, throwIfRefused } from '../../utils/Refusal.js';
 import { lockerView } from '../../views/locker.js';
@@ -89,6 +91,7 @@ export async function switchToLocker(tx, { bookingId, userId, lockerId, clock })
 async function giveUpRental(scope) {
   const { tx, booking, locker, now } = scope;
   await deleteItemChecks(tx, booking.id);
+  await resetWatch(tx, { bookingId: booking.id, range: RANGE_AT_LOCKER, now });
   await withdrawFaultyLocker(scope);
   // A kit report has raised its own alert.
   if (!booking.doorOpenedAt) await fileDoorFault(scope, 'door_stuck');

@@ -11,7 +11,7 @@ import {
   markUnlocksInDoubt,
   markUnlocksShut,
 } from '../../models/unlocks.js';
-import { raiseAlertAbout } from '../alerts/raising.js';
+import { raiseUnlessOpen } from '../alerts/raising.js';
 import { followOpening, followShutting } from '../booking/followingDoor.js';
 import { addBookingToScope } from '../booking/withBooking.js';
 import { recordBookingEvent, recordLockerEvent } from '../events.js';
@@ -76,8 +76,7 @@ async function handleRentersOpening(lockerScope, unlock) {
 }
 
 function alertToUnaskedOpening(scope) {
-  const dedupeKey = `${scope.locker.id} ${scope.now.getTime()}`;
-  return raiseAlertAbout(scope, { kind: 'door_opened_unasked', dedupeKey });
+  return raiseUnlessOpen(scope, { kind: 'door_opened_unasked' });
 }
 
 /** It changes no booking, but whoever is renting the locker may have been standing there. */
