@@ -38,8 +38,8 @@ const toolingImports = {
 };
 const hardwareImports = {
   regex:
-    '^expo-(audio|camera|haptics|image-picker|location|notifications|secure-store|task-manager)$' +
-    '|async-storage|netinfo|react-native-maps',
+    '^expo-(audio|battery|camera|haptics|image-picker|location|notifications)$' +
+    '|^expo-(secure-store|speech|task-manager)$|async-storage|netinfo|react-native-maps',
   message: 'Only app/src/device/ touches the hardware.',
 };
 
@@ -63,10 +63,12 @@ function upwardImports(layers, layer) {
 
 function serverPatterns(layer) {
   const patterns = [toolingImports, upwardImports(SERVER_LAYERS, layer)];
-  if (layer === 'controllers')
+  if (layer === 'controllers') {
     patterns.push({ regex: '^\\./', message: 'No controller imports another.' });
-  if (layer === 'domain')
+  }
+  if (layer === 'domain') {
     patterns.push({ regex: '/services/', message: 'A transaction never waits for the outside.' });
+  }
   return patterns;
 }
 
@@ -85,6 +87,7 @@ module.exports = defineConfig([
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
+      curly: ['error', 'multi-line'],
       // These two mistake CommonJS packages' members for named exports.
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',

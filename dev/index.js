@@ -14,5 +14,4 @@ export * from './standIns/hyperswitchPeer.js';
 export * from './standIns/mailInbox.js';
 export * from './standIns/mobileLink.js';
 export * from './standIns/paymentGateway.js';
-export * from './standIns/pointFrom.js';
 export * from './standIns/simulatedLocker.js';

@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
-import { DAY, HOUR } from '@paddlehatch/rules';
+import { DAY, HOUR, pointFrom } from '@paddlehatch/rules';
 
 import { book, goOut } from './harness/bookings.js';
 import { addBeach, addLocker } from './harness/fleet.js';
 import { addOperator, addRenter, addTerms } from './harness/people.js';
-import { pointFrom } from './standIns/pointFrom.js';
 
 export const LOGINS = {
   'ana@example.com': 'holds a booking that can be opened now',
@@ -46,6 +45,7 @@ export async function addSampleData(world) {
   const trip = await goOut(world, { renter: ben, locker, hours: 3 });
   await trip.upload(locker.positionAt(310));
   await trip.report({ category: 'damage', text: 'The deck pad is peeling at the tail.' });
+  world.otherRental = { booking: trip, locker };
 }
 
 export function addSampleBooking(world) {

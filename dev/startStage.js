@@ -4,6 +4,7 @@ import { DEFAULT_TIMEOUTS } from '@paddlehatch/server/src/timeouts.js';
 import { recreateMigratedDatabase } from './harness/databases.js';
 import { World } from './harness/World.js';
 import { createControls } from './panel/controls.js';
+import { startOtherRenter } from './panel/otherRenter.js';
 import { startPanel } from './panel/panelServer.js';
 import { addSampleData } from './sampleData.js';
 import { createRunningClock } from './standIns/clocks.js';
@@ -28,9 +29,10 @@ export async function startStage({ database, ports, address, startAt }) {
   world.server.jobs.start();
 
   const link = await startMobileLink({ serverPort: world.server.port, port: ports.api, host });
-  const controls = createControls({ world, link });
+  const otherRenter = startOtherRenter(world.otherRental);
+  const controls = createControls({ world, link, otherRenter });
   const panel = await startPanel({ world, controls, ports, host });
 
-  const stop = () => Promise.all([panel, link, world].map((part) => part.close()));
+  const stop = () => Promise.all([otherRenter, panel, link, world].map((part) => part.close()));
   return { world, link, ports, controls: controls.actions, stop };
 }

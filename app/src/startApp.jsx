@@ -11,8 +11,10 @@ import es from './locales/es.json';
 import { createQueryCache } from './queries/queryCache';
 import { createDrafts } from './stores/drafts';
 import { createSession } from './stores/session';
+import { createTicker } from './stores/ticker';
 import { createUiStore } from './stores/uiStore';
 import { createTracker } from './tracking/tracker';
+import { createVoice } from './tracking/voice';
 import { createDoubleTapGuard } from './utils/doubleTap';
 
 /** Builds the app on this device, and gives its root component. Nothing needs to be mounted. */
@@ -24,14 +26,15 @@ export function startApp({ device, serverUrl, timeouts = DEFAULT_TIMEOUTS }) {
   const onTokenRefused = () => session.lapse();
 
   const api = createApi({ serverUrl, device, tokens, clock, i18n, timeouts, onTokenRefused });
-  const tracker = createTracker({ device, api, clock, t });
+  const voice = createVoice({ device, language: i18n.language });
+  const tracker = createTracker({ device, api, clock, voice, timeouts, t });
   const queryCache = createQueryCache(device);
   const drafts = createDrafts({ storage: device.storage, timeouts });
   const session = createSession({ device, drafts, api, tokens, clock, tracker, queryCache });
   const uiStore = createUiStore();
 
   // Android may end the app as soon as the task is done, which would cut an alarm short.
-  device.location.defineTask((fixes) => tracker.receiveFixes(fixes).then(device.alarm.finished));
+  device.location.defineTask((fixes) => tracker.receiveFixes(fixes).then(voice.finished));
   device.screen.watch(tracker.syncTracking);
   device.notifications.prepare({ alarm: t('channels.alarm'), reminder: t('channels.reminder') });
 
@@ -48,6 +51,8 @@ export function startApp({ device, serverUrl, timeouts = DEFAULT_TIMEOUTS }) {
     session,
     uiStore,
     drafts,
+    voice,
+    ticker: createTicker({ clock, timeouts }),
     isSecondTap: createDoubleTapGuard(timeouts),
   };
   function Root() {

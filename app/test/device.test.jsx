@@ -88,7 +88,7 @@ test('the notification whose tap started the app is passed on', () => {
 });
 
 test('the alarm vibrates, and plays when muted and off screen', async () => {
-  await alarm.sound();
+  await Promise.all([alarm.play('alarm'), jest.runAllTimersAsync()]);
   expect(Audio.setAudioModeAsync).toHaveBeenCalledWith({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
@@ -96,6 +96,21 @@ test('the alarm vibrates, and plays when muted and off screen', async () => {
   });
   expect(Audio.createAudioPlayer().play).toHaveBeenCalled();
   expect(Vibration.vibrate).toHaveBeenCalled();
+});
+
+test.each([
+  [{ trueHeading: 90.4, accuracy: 2 }, 90],
+  [{ trueHeading: 90, accuracy: 1 }, null],
+  [{ trueHeading: -1, accuracy: 3 }, null],
+])('the compass reading %j is passed on as %s', async (reading, heading) => {
+  const onHeading = jest.fn();
+  await device.compass.watch(onHeading);
+  Location.watchHeadingAsync.mock.lastCall[0](reading);
+  expect(onHeading).toHaveBeenCalledWith(heading);
+});
+
+test('a battery level that is unknown is not low', async () => {
+  expect(await device.battery.level()).toBeNull();
 });
 
 test('a secret stays readable while the phone is locked', async () => {

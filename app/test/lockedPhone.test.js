@@ -1,5 +1,5 @@
 import { createGate, eventually } from '@paddlehatch/dev';
-import { HOUR, MINUTE, SECOND } from '@paddlehatch/rules';
+import { DAY, HOUR, MINUTE, SECOND } from '@paddlehatch/rules';
 
 import { freshApp } from './support/freshApp';
 
@@ -134,4 +134,61 @@ test('a reminder that the system holds back is shown by the fix before it, once'
   await app.paddleTo(100, 100, 100, 100, 100);
   expect(app.notifiedTitles()).toEqual(['15 minutes left']);
   expect(app.phone.scheduled.has('endingSoon')).toBe(false);
+});
+
+test('each alert is a tone and then words', async () => {
+  await app.paddleTo(420, 520);
+  expect(app.phone.sounds).toEqual([
+    'warning',
+    'You are near the limit. Turn towards the locker.',
+    'alarm',
+    'Turn back now. You are past the limit.',
+  ]);
+});
+
+test('a red flag repeats each minute even with no fixes', async () => {
+  await world.beach.setFlag('red');
+  await app.paddleTo(200);
+  await app.letTimePass(MINUTE);
+  await app.letTimePass(MINUTE);
+  expect(app.notifiedTitles().filter((title) => /red flag/i.test(title))).toHaveLength(3);
+});
+
+test('range notifications leave the tray when the renter is back', async () => {
+  await app.paddleTo(420, 520, 300);
+  expect([...app.phone.tray.keys()]).toEqual([]);
+});
+
+test.each([
+  ['an hour', HOUR],
+  ['1,024 weeks', 1024 * 7 * DAY],
+])('fixes that are dated %s back sound the alarm and are stored', async (_name, behindMs) => {
+  app.phone.fixOffsetMs = -behindMs;
+  await app.paddleTo(700, 800);
+  expect(app.phone.alarms).toBe(1);
+  expect(await distancesHeld()).toEqual([35, 800]);
+});
+
+test('the background task does not wait for an upload that stalls', async () => {
+  const gate = createGate();
+  app.link.beforeRequest = gate.pass;
+  app.timeouts.backgroundUploadMs = 50;
+  await app.paddleTo(100);
+  expect(await distancesHeld()).toEqual([35]);
+  gate.open();
+});
+
+test('a token that is refused after the end does not stop the alarm', async () => {
+  world.clock.advance(2 * HOUR);
+  await world.renter.delete('/tokens/current');
+  await app.paddleTo(300, 310, 520);
+  expect(app.phone.alarms).toBe(1);
+});
+
+test('the operator learns the battery level', async () => {
+  app.phone.battery = 0.2;
+  await app.paddleTo(100);
+  expect(await world.operator.get(`/rentals/${booking.id}`)).toMatchObject({
+    watch: { battery: 0.2, distanceControl: true },
+  });
 });

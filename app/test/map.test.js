@@ -1,7 +1,7 @@
 import { addBeach, addLocker, addRenter, goOut } from '@paddlehatch/dev';
+import { pointFrom } from '@paddlehatch/rules';
 import { screen } from '@testing-library/react-native';
 
-import { pointFrom } from '../../dev/standIns/pointFrom';
 import { freshApp } from './support/freshApp';
 import { expectText, findButton, goTo, tap } from './support/gestures';
 

@@ -1,5 +1,5 @@
-import { eventually, pointFrom } from '@paddlehatch/dev';
-import { HOUR, MINUTE } from '@paddlehatch/rules';
+import { eventually } from '@paddlehatch/dev';
+import { HOUR, MINUTE, pointFrom } from '@paddlehatch/rules';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
@@ -87,7 +87,7 @@ test('after a restart with no signal, the app opens on the rental and can call f
   app.launch();
 
   await expectText('No signal');
-  await tap('Get help');
+  await tap('Help');
   await expectText('39.5011 N, 2.7524 E');
   await tap('Call 112');
   await tap('Call the operator');

@@ -1,7 +1,8 @@
-import { book } from '@paddlehatch/dev';
-import { MINUTE } from '@paddlehatch/rules';
+import { book, eventually } from '@paddlehatch/dev';
+import { MINUTE, SECOND } from '@paddlehatch/rules';
 import { screen } from '@testing-library/react-native';
 
+import { openLocker } from './support/flows';
 import { freshApp } from './support/freshApp';
 import { expectNoText, expectText, findButton, goTo, tap, type } from './support/gestures';
 
@@ -123,4 +124,26 @@ test('with no connection, opening says so and changes nothing', async () => {
 
   await expectText('No connection — try again.');
   expect(await booking.reload()).toMatchObject({ state: 'reserved' });
+});
+
+test('opens when the phone’s clock is 20 s fast and its fixes carry satellite time', async () => {
+  app.phone.now = () => world.clock.now().getTime() + 20 * SECOND;
+  app.phone.fixOffsetMs = -20 * SECOND;
+  await app.launchWithBooking();
+  await openLocker();
+  await expectText('Take your kit');
+});
+
+test('a battery under 30% is warned of before opening', async () => {
+  app.phone.battery = 0.22;
+  await app.launchWithBooking();
+  await expectText('Your battery is at 22%');
+});
+
+test('the sound can be tested before launching', async () => {
+  await app.launchWithBooking();
+  await openLocker();
+  await tap('Test the sound');
+  await eventually(() => app.phone.sounds.length === 2);
+  expect(app.phone.sounds).toEqual(['warning', 'This is how we will warn you.']);
 });

@@ -40,7 +40,7 @@ test('a tick of the countdown redraws only the countdown', async () => {
 
 test('Android’s back button closes a sheet and stays on the screen', async () => {
   await app.launchAfloat();
-  await tap('Get help');
+  await tap('Help');
   act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
 
   await expectNoText('Stay with your board');

@@ -15,10 +15,17 @@ export class StandInPhone {
   isOnline = true;
   isTracking = false;
   canTrack = true;
+  battery = 0.8;
+  heading = null;
+  /** How far the receiver's stamps are from the phone's own clock. */
+  fixOffsetMs = 0;
 
   notified = [];
   scheduled = new Map();
-  alarms = 0;
+  tray = new Map();
+  /** Each tone that was played and each text that was spoken. */
+  sounds = [];
+  shared = [];
   haptics = [];
   dialled = [];
   pagesOpened = [];
@@ -50,7 +57,7 @@ export class StandInPhone {
   }
 
   currentFix() {
-    return this.position && { accuracyM: 8, ...this.position, at: this.now() };
+    return this.position && { accuracyM: 8, ...this.position, at: this.now() + this.fixOffsetMs };
   }
 
   /** Resolves when the app has dealt with the fix. */
@@ -77,15 +84,27 @@ export class StandInPhone {
   notify(notification) {
     if (this.permissions.notifications !== 'granted') return;
     this.notified.push(notification);
+    this.tray.set(notification.id, notification);
     this.onNotification?.(notification);
   }
 
   fireDueNotifications() {
     for (const [id, notification] of this.scheduled) {
       if (notification.at > this.now()) continue;
-      this.scheduled.delete(id);
+      if (notification.everySeconds) {
+        notification.at = this.now() + notification.everySeconds * 1000;
+      } else this.scheduled.delete(id);
       this.notify(notification);
     }
+  }
+
+  /** As on Android, timers run only while the app is on screen. */
+  async runTimers() {
+    if (this.isScreenOn) await this.tell('timer');
+  }
+
+  get alarms() {
+    return this.sounds.filter((sound) => sound === 'alarm').length;
   }
 
   tapNotification({ link }) {

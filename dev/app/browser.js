@@ -39,6 +39,7 @@ const phone = new StandInPhone({
   // Reloading the page is restarting the app.
   disk: sessionStorage,
   photo: drawPhoto(),
+  heading: 290,
   onNotification: showBanner,
   onOpenPage: (url) => window.open(url.replace(new URL(url).hostname, window.location.hostname)),
 });
@@ -50,7 +51,10 @@ followPanel(originAt(query.get('panel') ?? 4100), ({ position, doorLink, isOnlin
   clockAhead = ahead;
   phone.doorLink = doorLink;
   phone.setOnline(isOnline);
-  phone.moveTo(position).then(() => phone.fireDueNotifications());
+  phone
+    .moveTo(position)
+    .then(() => phone.runTimers())
+    .then(() => phone.fireDueNotifications());
 });
 
 const timeouts = { ...DEFAULT_TIMEOUTS };

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Text } from 'react-native';
 
+import { StandInAreaMap } from './StandInAreaMap';
 import { StandInMap } from './StandInMap';
 
 /** The shape of app/src/device, acting on a StandInPhone. */
@@ -40,7 +41,16 @@ export function standInDevice(phone) {
     secrets: onDisk('secrets/'),
     browser: { open: openPage, openBankCheck: openPage },
     camera: { ...permission('camera'), Viewfinder },
-    alarm: { sound: async () => void (phone.alarms += 1), async finished() {}, silence() {} },
+    AreaMapCanvas: StandInAreaMap,
+    alarm: { play: async (tone) => void phone.sounds.push(tone), silence() {} },
+    speech: { say: async (text) => void phone.sounds.push(text), stop() {} },
+    battery: { level: async () => phone.battery },
+    compass: {
+      async watch(onHeading) {
+        onHeading(phone.heading);
+        return phone.listen('heading', onHeading);
+      },
+    },
     haptics: {
       success: async () => void phone.haptics.push('success'),
       warning: async () => void phone.haptics.push('warning'),
@@ -83,10 +93,20 @@ export function standInDevice(phone) {
       ...permission('notifications'),
       async prepare() {},
       async show(notification) {
-        if (notification.at) phone.scheduled.set(notification.id, notification);
+        const {
+          id,
+          everySeconds,
+          at = everySeconds && phone.now() + everySeconds * 1000,
+        } = notification;
+        // As on iOS.
+        if (everySeconds < 60) throw new Error('A notification repeats once a minute at most');
+        if (at) phone.scheduled.set(id, { ...notification, at });
         else phone.notify(notification);
       },
-      withdraw: async (id) => void phone.scheduled.delete(id),
+      async withdraw(id) {
+        phone.scheduled.delete(id);
+        phone.tray.delete(id);
+      },
       withdrawAll: async () => phone.scheduled.clear(),
       launchLink: () => undefined,
       watchTaps: (onTap) => phone.listen('tap', onTap),
@@ -95,6 +115,8 @@ export function standInDevice(phone) {
     system: {
       now: () => phone.now(),
       newId: () => phone.newId(),
+      every: (_intervalMs, onTick) => phone.listen('timer', onTick),
+      share: (message) => phone.shared.push(message),
       call: (number) => phone.dialled.push(number),
       openSettings: () => (phone.settingsOpened += 1),
       preferences: () => ({

@@ -1,18 +1,26 @@
 const RATE = 16_000;
-const SECONDS = 6;
-const WHOOPS_PER_SECOND = 2;
-
-// A phone's speaker is loudest in this range, and the sea is not.
-const [LOW_HZ, HIGH_HZ] = [1500, 3200];
-
-/** A rising whoop, as 16-bit mono WAV. */
+/** A rising whoop, twice a second. A phone's speaker is loudest in this range, and the sea is not. */
 export function alarmWav() {
-  const samples = Buffer.alloc(RATE * SECONDS * 2);
+  return toneWav({ seconds: 6, beatsPerSecond: 2, hertzAt: (progress) => 1500 + 1700 * progress });
+}
+
+/** Level beeps, which cannot be taken for the alarm. */
+export function warningWav() {
+  return toneWav({
+    seconds: 2,
+    beatsPerSecond: 1.5,
+    hertzAt: (progress) => (progress < 0.4 ? 2000 : 1600),
+  });
+}
+
+/** 16-bit mono. `hertzAt` takes how far a beat has got, from 0 to 1. */
+function toneWav({ seconds, beatsPerSecond, hertzAt }) {
+  const samples = Buffer.alloc(RATE * seconds * 2);
   let phase = 0;
-  for (let index = 0; index < RATE * SECONDS; index += 1) {
-    const progress = ((index * WHOOPS_PER_SECOND) / RATE) % 1;
+  for (let index = 0; index < RATE * seconds; index += 1) {
+    const progress = ((index * beatsPerSecond) / RATE) % 1;
     const volume = Math.max(0, Math.min(1, progress * 50, (0.85 - progress) * 50));
-    phase += (2 * Math.PI * (LOW_HZ + (HIGH_HZ - LOW_HZ) * progress)) / RATE;
+    phase += (2 * Math.PI * hertzAt(progress)) / RATE;
     samples.writeInt16LE(Math.round(32_000 * volume * Math.sin(phase)), index * 2);
   }
 

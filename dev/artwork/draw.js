@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
 import { BRAND, MARK } from '../../server/src/views/brand.js';
-import { alarmWav } from './alarm.js';
+import { alarmWav, warningWav } from './alarm.js';
 import { pinDrawings } from './pins.js';
 
 const asset = (name) => fileURLToPath(new URL(`../../app/assets/${name}`, import.meta.url));
@@ -32,6 +32,7 @@ await saveMark('monochrome-icon.png', { margin: 44, board: BRAND.white });
 await saveMark('splash.png', { width: 512, margin: 10 });
 await saveMark('notification-icon.png', { width: 96, margin: 2, board: BRAND.white });
 await writeFile(asset('alarm.wav'), alarmWav());
+await writeFile(asset('warning.wav'), warningWav());
 
 for (const [name, body] of Object.entries(pinDrawings())) {
   for (const [scale, suffix] of [

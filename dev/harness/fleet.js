@@ -1,4 +1,5 @@
-import { pointFrom } from '../standIns/pointFrom.js';
+import { pointFrom } from '@paddlehatch/rules';
+
 import { SimulatedLocker } from '../standIns/simulatedLocker.js';
 import { eventually } from './waiting.js';
 

@@ -1,10 +1,9 @@
-import { doorLink, MINUTE } from '@paddlehatch/rules';
+import { doorLink, MINUTE, pointFrom } from '@paddlehatch/rules';
 
 import { addSampleBooking } from '../sampleData.js';
-import { pointFrom } from '../standIns/pointFrom.js';
 
 /** What the panel and the screenshots can do to the world. The phone stands at one locker. */
-export function createControls({ world, link }) {
+export function createControls({ world, link, otherRenter }) {
   const settings = { metres: 35, accuracyM: 8, usesOwnGps: false, lockerId: world.locker.id };
   const locker = () => world.lockers.find(({ id }) => id === settings.lockerId);
   let ahead = world.clock.now() - Date.now();
@@ -17,6 +16,7 @@ export function createControls({ world, link }) {
     setOnline: (isOnline) => (isOnline ? link.restore() : link.cut()),
     setDoorClosed: (isClosed) => (isClosed ? locker().relay.shutDoor() : locker().relay.openDoor()),
     setFlag: (flag) => world.operator.put(`/beaches/${locker().beachId}/flag`, { flag }),
+    setOtherRenter: otherRenter.setMode,
     bookAgain: () => addSampleBooking(world),
 
     setBehaviour(behaviour) {
@@ -26,9 +26,11 @@ export function createControls({ world, link }) {
       relay.plugIn();
     },
 
-    skipMinutes(minutes) {
+    async skipMinutes(minutes) {
       ahead += minutes * MINUTE;
-      return world.advanceTimeAndRunJobs(minutes * MINUTE);
+      world.clock.advance(minutes * MINUTE);
+      await otherRenter.upload();
+      await world.runJobs();
     },
   };
 
@@ -49,6 +51,7 @@ export function createControls({ world, link }) {
       setAccuracy: settings.accuracyM,
       setOwnGps: settings.usesOwnGps,
       setOnline: link.isUp,
+      setOtherRenter: otherRenter.mode(),
       setDoorClosed: relay.doorClosed,
       setBehaviour: relay.pluggedIn ? relay.behaviour : 'unplugged',
       setFlag: (await locker().reload()).beach.flag,

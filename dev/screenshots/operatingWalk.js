@@ -10,7 +10,9 @@ export async function walkOperating(app, { world }) {
   const trip = withBookingCalls(world, reserved, world);
   await trip.checkIn();
   await world.locker.shutDoor();
-  await trip.upload(world.locker.positionAt(540));
+  for (const metres of [20, 300, 620, 910]) {
+    await trip.post('positions', { positions: [world.locker.positionAt(metres)], battery: 0.34 });
+  }
 
   await app.signIn('olga@example.com');
   await app.goTo('Operator');
@@ -18,8 +20,12 @@ export async function walkOperating(app, { world }) {
   await app.tap('operator.allAlerts', { alerts: (await world.operator.openAlerts()).length });
   await app.shoot('operator-alerts', 'alerts.unsafe_relay.title');
   await app.tap('common.back');
-  for (const { id } of await world.operator.openAlerts())
+  await app.tapNamed(/^Ana Ruiz/);
+  await app.shoot('operator-rental-adrift', 'operator.onIt');
+  await app.tap('common.back');
+  for (const { id } of await world.operator.openAlerts()) {
     await world.operator.post(`/alerts/${id}/dismiss`);
+  }
 
   await app.choose('rentals.title');
   await app.shoot('operator-afloat', 'phases.out');

@@ -62,6 +62,10 @@ async function paddleOut(app, controls) {
   await app.shoot('near-the-limit', 'water.nearDetail');
   controls.move(540);
   await app.shoot('beyond-the-limit', 'water.headingBack');
+  await app.tap('help.cannotGetBack');
+  await app.shoot('help-asked', 'help.safeNow');
+  await app.tap('help.safeNow');
+  await app.close();
   controls.move(240);
   controls.setAccuracy(80);
   controls.setOnline(false);

@@ -51,8 +51,9 @@ export async function startHyperswitchPeer() {
   route('post', '/payments/:id/confirm', (id, body) => {
     const payment = payments.get(id);
     if (!payment) return missing;
-    if (Object.keys(body).some((key) => !CONFIRM_FIELDS.includes(key)))
+    if (Object.keys(body).some((key) => !CONFIRM_FIELDS.includes(key))) {
       return refusal(400, 'IR_06');
+    }
     if (payment.status !== 'requires_payment_method') return refusal(400, 'IR_16');
     payment.status = STATUS_BY_CARD[body.payment_method_data.card.card_number] ?? 'succeeded';
     payment.next_action = {

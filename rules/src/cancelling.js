@@ -23,8 +23,9 @@ export function lockerProblem(booking, now) {
 
 export function switchRefusal(booking, now) {
   const isStuck = booking.phase === 'opening' && isBefore(now, booking.endAt);
-  if (!lockerProblem(booking, now) && !isStuck && !hasKitClaim(booking, now))
+  if (!lockerProblem(booking, now) && !isStuck && !hasKitClaim(booking, now)) {
     return { code: 'cannot_switch' };
+  }
   return booking.hasUsedSwitch ? { code: 'switched_already' } : null;
 }
 

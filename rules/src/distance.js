@@ -27,3 +27,12 @@ export function compassPointTo(from, to) {
   const eighths = Math.round(bearingTo(from, to) / (Math.PI / 4));
   return COMPASS_POINTS[(eighths + 8) % 8];
 }
+
+/** The point that lies this far from `origin` on a compass bearing. It is exact only nearby. */
+export function pointFrom(origin, metres, bearingDegrees = 60) {
+  const degrees = (metres / EARTH_RADIUS_M) * (180 / Math.PI);
+  return {
+    lat: origin.lat + degrees * Math.cos(radians(bearingDegrees)),
+    lon: origin.lon + (degrees * Math.sin(radians(bearingDegrees))) / Math.cos(radians(origin.lat)),
+  };
+}

@@ -29,8 +29,9 @@ export function presenceRefusal({ locker, position, lockerCode, now, allowCodeOn
     const distanceM = Math.round(metresBetween(locker, position));
     // A poor fix cannot show that the renter is near, but it can show that they are not.
     const nearestM = isUsable ? distanceM : distanceM - position.accuracyM;
-    if (nearestM > OPENING_RADIUS_M)
+    if (nearestM > OPENING_RADIUS_M) {
       return { code: 'too_far', values: { distanceM, radiusM: OPENING_RADIUS_M } };
+    }
     if (isUsable) return null;
   }
 

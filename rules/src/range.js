@@ -49,8 +49,9 @@ export function advanceRange(range, fix, { locker, maxDistanceM }) {
 function beyondLimit(range) {
   const alarmed = { ...range, level: 'beyond', alarmedAt: range.fix.at };
   if (range.level !== 'beyond') return { range: alarmed, alert: 'alarm' };
-  if (range.fix.at - range.alarmedAt >= ALARM_REPEATS_AFTER_MS)
+  if (range.fix.at - range.alarmedAt >= ALARM_REPEATS_AFTER_MS) {
     return { range: alarmed, alert: 'repeat' };
+  }
   return { range, alert: null };
 }
 

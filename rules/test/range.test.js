@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
-import { pointFrom } from '@paddlehatch/dev/standIns/pointFrom.js';
-import { advanceRange, RANGE_AT_LOCKER, SECOND } from '../src/index.js';
+import { advanceRange, pointFrom, RANGE_AT_LOCKER, SECOND } from '../src/index.js';
 
 const limit = { locker: { lat: 39.5, lon: 2.75 }, maxDistanceM: 500 };
 const out = (metres, changes) => ({ ...pointFrom(limit.locker, metres), accuracyM: 8, ...changes });

@@ -16,8 +16,9 @@ const wait = (minutes) => world.advanceTimeAndRunJobs(minutes * MINUTE);
 const setBehaviour = (behaviour) => (world.locker.relay.behaviour = behaviour);
 
 async function resolveReports() {
-  for (const { id } of await world.operator.openReports())
+  for (const { id } of await world.operator.openReports()) {
     await world.operator.post(`/reports/${id}/resolve`);
+  }
   await world.locker.setOutOfService(false);
 }
 

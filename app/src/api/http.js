@@ -8,6 +8,8 @@ class ApiError extends Error {
     super(response?.data?.code ? response.data.message : refusalText(t, { code }));
     this.code = code;
     this.isRefusal = Boolean(response?.data?.code) && response.status < 500;
+    // Sending the same again later would get the same answer.
+    this.isFinal = this.isRefusal && code !== 'signed_out' && code !== 'too_many_requests';
   }
 }
 

@@ -1,6 +1,7 @@
 export const operatorCalls = (http) => ({
   today: () => http.get('/today'),
   alerts: (params) => http.get('/alerts', { params }),
+  acknowledgeAlert: (id) => http.post(`/alerts/${id}/acknowledge`),
   dismissAlert: (id) => http.post(`/alerts/${id}/dismiss`),
   reports: (params) => http.get('/reports', { params }),
   resolveReport: (id) => http.post(`/reports/${id}/resolve`),

@@ -2,9 +2,15 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
 import { Vibration } from 'react-native';
 
-const SOUND_DURATION_MS = 6000;
-let player;
-let playing = Promise.resolve();
+const TONES = {
+  alarm: {
+    file: require('../../assets/alarm.wav'),
+    durationMs: 6000,
+    vibration: [0, 800, 300, 800, 300, 800],
+  },
+  warning: { file: require('../../assets/warning.wav'), durationMs: 2000, vibration: [0, 400] },
+};
+const players = new Map();
 
 export const haptics = {
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
@@ -13,24 +19,24 @@ export const haptics = {
 
 /** Played as audio as well as notified, because a muted iPhone silences notifications. */
 export const alarm = {
-  async sound() {
-    Vibration.vibrate([0, 800, 300, 800, 300, 800]);
+  /** Resolves when the tone, 'alarm' or 'warning', has ended. */
+  async play(tone) {
+    const { file, durationMs, vibration } = TONES[tone];
+    Vibration.vibrate(vibration);
     // iOS refuses to start audio off screen unless it mixes with others.
     await setAudioModeAsync({
       playsInSilentMode: true,
       shouldPlayInBackground: true,
       interruptionMode: 'mixWithOthers',
     });
-    player ??= createAudioPlayer(require('../../assets/alarm.wav'));
-    await player.seekTo(0);
-    player.play();
-    playing = new Promise((resolve) => setTimeout(resolve, SOUND_DURATION_MS));
+
+    if (!players.has(tone)) players.set(tone, createAudioPlayer(file));
+    await players.get(tone).seekTo(0);
+    players.get(tone).play();
+    await new Promise((resolve) => setTimeout(resolve, durationMs));
   },
-
-  finished: () => playing,
-
   silence() {
     Vibration.cancel();
-    player?.pause();
+    for (const player of players.values()) player.pause();
   },
 };

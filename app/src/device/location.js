@@ -65,7 +65,21 @@ export const location = {
   },
 
   async stopTracking() {
-    if (await TaskManager.isTaskRegisteredAsync(TASK))
+    if (await TaskManager.isTaskRegisteredAsync(TASK)) {
       await Location.stopLocationUpdatesAsync(TASK);
+    }
+  },
+};
+
+const LOWEST_USABLE_ACCURACY = 2;
+
+export const compass = {
+  /** Gives where the phone points in degrees from north, or null if unsure. Resolves with `stop`. */
+  async watch(onHeading) {
+    const watcher = await Location.watchHeadingAsync(({ trueHeading, accuracy }) => {
+      const isUsable = trueHeading >= 0 && accuracy >= LOWEST_USABLE_ACCURACY;
+      onHeading(isUsable ? Math.round(trueHeading) : null);
+    });
+    return () => watcher.remove();
   },
 };

@@ -21,6 +21,12 @@ const URGENCIES = {
   },
 };
 
+function triggerFor({ at, everySeconds }) {
+  const { DATE, TIME_INTERVAL } = Notifications.SchedulableTriggerInputTypes;
+  if (at) return { type: DATE, date: at };
+  return everySeconds ? { type: TIME_INTERVAL, seconds: everySeconds, repeats: true } : {};
+}
+
 // The system would otherwise report the same tap again at the next start.
 function takeLink(response) {
   Notifications.clearLastNotificationResponse();
@@ -43,14 +49,16 @@ export const notifications = {
   access: async () => permissionState(await Notifications.getPermissionsAsync()),
   ask: () => Notifications.requestPermissionsAsync(),
 
-  /** Shows it now, or `at` that time on the phone's clock. It replaces any with the same id. */
-  show({ id, title, body, urgency, link, at }) {
+  /**
+   * Shows it now, or `at` that time on the phone's clock, or again and again `everySeconds`.
+   * It replaces any with the same id.
+   */
+  show({ id, title, body, urgency, link, ...when }) {
     const { channelId, content } = URGENCIES[urgency];
-    const when = at && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at };
     return Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { ...content, title, body, data: { link } },
-      trigger: { channelId, ...when },
+      trigger: { channelId, ...triggerFor(when) },
     });
   },
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Linking from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as WebBrowser from 'expo-web-browser';
-import { AppState } from 'react-native';
+import { AppState, Share } from 'react-native';
 
 export const screen = {
   // iOS is 'inactive' under its own prompts, while the app is still there to be seen.
@@ -25,6 +25,12 @@ export const browser = {
 export const system = {
   now: () => Date.now(),
   newId: () => randomUUID(),
+  /** Returns `stop`. Android stops timers while the app is off screen. */
+  every(intervalMs, onTick) {
+    const timer = setInterval(onTick, intervalMs);
+    return () => clearInterval(timer);
+  },
+  share: (message) => Share.share({ message }),
   call: (number) => Linking.openURL(`tel:${number}`),
   openSettings: () => Linking.openSettings(),
 

@@ -7,6 +7,7 @@ import { CurrentBookingBar } from '../components/bookings/CurrentBookingBar';
 import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { Typography } from '../components/ui/Typography';
+import { useToday } from '../queries/today';
 import { colors, radius, size, space } from '../theme';
 
 const ICONS = {
@@ -46,10 +47,27 @@ export function TabBar({ state, navigation, insets }) {
               <Typography variant="tab" color={color}>
                 {t(`tabs.${name}`)}
               </Typography>
+              {name === 'Operator' && <UrgentBadge />}
             </Touchable>
           );
         })}
       </View>
+    </View>
+  );
+}
+
+function UrgentBadge() {
+  const { t } = useTranslation();
+  const count = useToday().data?.urgentAlerts;
+  if (!count) return null;
+  return (
+    <View style={styles.badge}>
+      <Typography
+        aria-label={t('operator.urgentAlerts', { count })}
+        variant="tab"
+        color={colors.textOnPrimary}>
+        {count}
+      </Typography>
     </View>
   );
 }
@@ -68,6 +86,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radius.hero,
     backgroundColor: colors.primary,
+  },
+  badge: {
+    position: 'absolute',
+    top: space.sm,
+    left: '55%',
+    minWidth: 20,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.danger,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -9,3 +9,8 @@ export function useDismissAlert(id) {
   const { api } = useServices();
   return useOperatorMutation(() => api.operator.dismissAlert(id));
 }
+
+export function useAcknowledgeAlert(id) {
+  const { api } = useServices();
+  return useOperatorMutation(() => api.operator.acknowledgeAlert(id));
+}

@@ -1,9 +1,8 @@
 import { useServices } from '../stores/services';
 import { useOperatorMutation, useOperatorPages, useOperatorQuery } from './operator';
 
-export function useBeaches(filter, options) {
+export function useBeaches(filter) {
   return useOperatorPages({
-    ...options,
     field: 'beaches',
     filter,
     load: useServices().api.operator.beaches,

@@ -6,7 +6,11 @@ import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../stores/services';
 import { freshPosition } from '../tracking/freshPosition';
 
-const deviceKeys = { permissions: ['permissions'], reducedMotion: ['reducedMotion'] };
+const deviceKeys = {
+  battery: ['battery'],
+  permissions: ['permissions'],
+  reducedMotion: ['reducedMotion'],
+};
 
 export async function readPermissions({ location, notifications, camera }) {
   return {
@@ -82,4 +86,10 @@ export function useReducedMotion() {
     queryFn: () => AccessibilityInfo.isReduceMotionEnabled(),
   });
   return Boolean(data);
+}
+
+/** From 0 to 1, or null while it is not known. */
+export function useBatteryLevel() {
+  const { device } = useServices();
+  return useQuery({ queryKey: deviceKeys.battery, queryFn: device.battery.level }).data ?? null;
 }

@@ -2,9 +2,8 @@
 import { useServices } from '../stores/services';
 import { useOperatorMutation, useOperatorPages, useOperatorQuery } from './operator';
 
-export function useFleet(filter, options) {
+export function useFleet(filter) {
   return useOperatorPages({
-    ...options,
     field: 'lockers',
     filter,
     load: useServices().api.operator.lockers,

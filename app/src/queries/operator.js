@@ -14,9 +14,8 @@ export function useOperatorQuery({ key, queryFn }) {
   });
 }
 
-export function useOperatorPages({ field, filter, load, ...options }) {
+export function useOperatorPages({ field, filter, load }) {
   return usePages({
-    ...options,
     queryKey: [...operatorKeys.all, field, filter],
     field,
     loadPage: (page) => load({ ...filter, page }),

@@ -2,9 +2,8 @@
 import { useServices } from '../stores/services';
 import { useOperatorMutation, useOperatorPages, useOperatorQuery } from './operator';
 
-export function useRentals(filter, options) {
+export function useRentals(filter) {
   return useOperatorPages({
-    ...options,
     field: 'rentals',
     filter,
     load: useServices().api.operator.rentals,

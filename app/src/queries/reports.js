@@ -17,9 +17,8 @@ export function useSendReport({ onSuccess }) {
   });
 }
 
-export function useOpenReports(options) {
+export function useOpenReports() {
   return useOperatorPages({
-    ...options,
     field: 'reports',
     load: useServices().api.operator.reports,
   });

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { EmergencyCallButton } from '../components/rental/HelpSheet';
 import { Button } from '../components/ui/Button';
-import { CallButton } from '../components/ui/CallButton';
 import { StatusView } from '../components/ui/StatusView';
 import { useRental } from '../stores/services';
 import { colors, space } from '../theme';
 
 export function CrashScreen({ onRestart }) {
   const { t } = useTranslation();
-  const beach = useRental((rental) => rental.booking?.beach);
+  const booking = useRental((rental) => rental.booking);
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -20,9 +20,9 @@ export function CrashScreen({ onRestart }) {
         <StatusView
           icon="lifebuoy"
           title={t('crash.title')}
-          body={t(beach ? 'crash.bodyAfloat' : 'crash.body')}>
+          body={t(booking ? 'crash.bodyAfloat' : 'crash.body')}>
           <Button icon="restart" label={t('crash.restart')} onPress={onRestart} />
-          {beach && <CallButton number={beach.emergencyPhone} />}
+          {booking && <EmergencyCallButton variant="outline" booking={booking} />}
         </StatusView>
       </ScrollView>
     </SafeAreaView>

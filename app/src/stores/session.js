@@ -1,5 +1,4 @@
 import { DAY, SECOND } from '@paddlehatch/rules';
-import { isBefore } from 'date-fns/isBefore';
 import { jwtDecode } from 'jwt-decode';
 import { createStore } from 'zustand/vanilla';
 
@@ -47,13 +46,12 @@ export function createSession({ device, api, tokens, clock, tracker, queryCache,
     hold(renewal.token);
   }
 
-  /** The token is no longer good. A renter whose time is still running keeps their alarm. */
+  /** The token is no longer good. A renter whose board is out keeps their alarm. */
   async function lapse() {
     await tokens.clear();
     store.setState({ status: 'signedOut', token: null, claims: null });
     await queryCache.clear();
-    const isTimeRunning = isBefore(clock.now(), trackedBooking()?.endAt);
-    if (!isTimeRunning) await tracker.forget();
+    if (!trackedBooking()) await tracker.forget();
   }
 
   async function clearPhone() {

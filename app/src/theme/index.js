@@ -9,6 +9,7 @@ export const colors = {
   primary: '#173B6C',
   primaryRaised: '#30507C',
   primaryDark: '#0F2A50',
+  primaryTint: 'rgba(23, 59, 108, 0.08)',
   textOnPrimary: '#FFFFFF',
   textOnPrimaryMuted: '#C9D7EC',
   overlayOnPrimary: 'rgba(255, 255, 255, 0.14)',

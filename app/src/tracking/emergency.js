@@ -1,7 +1,7 @@
 import { OPENING_RADIUS_M, rangeZone } from '@paddlehatch/rules';
 
 export function zoneOf({ booking, range }) {
-  return booking ? rangeZone(range, booking.beach.maxDistanceM) : 'inside';
+  return booking ? rangeZone(range, booking.maxDistanceM) : 'inside';
 }
 
 /** Why the renter must turn back now: 'recalled', 'beyond' or null. */

@@ -1,6 +1,7 @@
 import { isUsablePosition, SECOND } from '@paddlehatch/rules';
 
 import { toPosition } from './positionQueue';
+import { watchFixes } from './watchFixes';
 
 const FRESH_WITHIN_MS = 5 * SECOND;
 
@@ -9,22 +10,22 @@ const FRESH_WITHIN_MS = 5 * SECOND;
  * is both new and precise. If none comes in time, it returns the last new one, or null.
  */
 export async function freshPosition({ device, clock, timeouts }) {
-  const askedAt = device.system.now();
-  let settle;
-  const found = new Promise((resolve) => (settle = resolve));
-  let latest = null;
-  const timer = setTimeout(() => settle(latest), timeouts.fixMs);
+  const askedAt = clock.now();
+  let stopWatching;
+  let timer;
 
-  const watching = device.location
-    .watch((fix) => {
+  const position = await new Promise((resolve) => {
+    let latest = null;
+    function take(fix) {
       if (fix.at < askedAt - FRESH_WITHIN_MS) return;
-      latest = toPosition({ ...fix, at: clock.fromPhone(fix.at) });
-      if (isUsablePosition(latest, clock.now())) settle(latest);
-    })
-    .catch(() => settle(null));
+      latest = toPosition(fix);
+      if (isUsablePosition(latest, clock.now())) resolve(latest);
+    }
+    timer = setTimeout(() => resolve(latest), timeouts.fixMs);
+    stopWatching = watchFixes({ device, clock }, take, () => resolve(null));
+  });
 
-  const position = await found;
   clearTimeout(timer);
-  watching.then((stop) => stop?.());
+  stopWatching();
   return position;
 }

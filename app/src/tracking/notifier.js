@@ -4,7 +4,7 @@ import { links } from '../utils/routes';
 export function createNotifier({ device, clock, t }) {
   return function notify(
     id,
-    { values = {}, urgency = 'reminder', at, link = links.rental() } = {},
+    { values = {}, urgency = 'reminder', at, everySeconds, link = links.rental() } = {},
   ) {
     const title = t(`notifications.${id}.title`);
     const body = t(`notifications.${id}.body`, values);
@@ -14,6 +14,7 @@ export function createNotifier({ device, clock, t }) {
       body,
       urgency,
       link,
+      everySeconds,
       at: at && clock.toPhone(at),
     });
   };

@@ -7,9 +7,19 @@ export function toPosition({ lat, lon, accuracyM, at }) {
 }
 
 /** Positions wait here, through restarts, until the server has them. */
-export function createPositionQueue({ storage, api, onReply }) {
+export function createPositionQueue({ storage, api, readStatus, onReply }) {
   const queue = createSavedState({ storage, key: 'positions', initial: { waiting: [] } });
   let uploading = null;
+
+  async function send(bookingId, positions) {
+    return api.bookings.sendPositions(bookingId, { ...(await readStatus()), positions });
+  }
+
+  /** A red flag must get through even when there is no position to send. */
+  async function askForNews(bookingId) {
+    const reply = await send(bookingId, []).catch(() => null);
+    if (reply) await onReply(bookingId, reply);
+  }
 
   async function sendBatch() {
     const { waiting } = queue.get();
@@ -19,9 +29,9 @@ export function createPositionQueue({ storage, api, onReply }) {
       .slice(0, MAX_POSITIONS_PER_UPLOAD);
     const positions = batch.map((entry) => entry.position);
 
-    const reply = await api.bookings.sendPositions(bookingId, positions).catch((error) => {
+    const reply = await send(bookingId, positions).catch((error) => {
       // What the server will never take must not block what is behind it.
-      if (!error.isRefusal || error.code === 'signed_out') throw error;
+      if (!error.isFinal) throw error;
     });
     await queue.change({ waiting: queue.get().waiting.filter((entry) => !batch.includes(entry)) });
     if (reply) await onReply(bookingId, reply);
@@ -41,6 +51,7 @@ export function createPositionQueue({ storage, api, onReply }) {
     add: (bookingId, fix) =>
       queue.change({ waiting: [...queue.get().waiting, { bookingId, position: toPosition(fix) }] }),
     upload: () => (uploading ??= sendAll().finally(() => (uploading = null))),
+    askForNews,
     clear: () => queue.change({ waiting: [] }),
   };
 }

@@ -18,7 +18,7 @@ export function createRecall({ rental, alerts, api, clock }) {
     await Promise.all([alerts.flag(flag), saved]);
   }
 
-  async function report() {
+  async function tellServer() {
     const { booking, recall, reportedRecall } = rental.get();
     if (recall === reportedRecall) return;
     try {
@@ -29,5 +29,5 @@ export function createRecall({ rental, alerts, api, clock }) {
     }
   }
 
-  return { announce, report };
+  return { announce, tellServer };
 }

@@ -1,4 +1,4 @@
-import { RANGE_AT_LOCKER } from '@paddlehatch/rules';
+import { NO_FIX_CLOCK, RANGE_AT_LOCKER } from '@paddlehatch/rules';
 
 import { createSavedState } from './savedState';
 
@@ -6,6 +6,7 @@ export const NO_RENTAL = {
   booking: null,
   range: RANGE_AT_LOCKER,
   trail: [],
+  fixClock: NO_FIX_CLOCK,
   // Whether distance control works with the phone locked. Null until that is known.
   hasBackgroundTracking: null,
   isHeadingBack: false,
@@ -45,7 +46,14 @@ function upgradeBooking({ lastUnlockAt, ...booking }) {
     answeredAt: lastUnlockAt,
     openedAt: booking.locker.doorClosed === false ? lastUnlockAt : null,
   };
-  return { phase, unlock, revision: 0, kitReports: [], ...booking };
+  return {
+    phase,
+    unlock,
+    revision: 0,
+    kitReports: [],
+    maxDistanceM: booking.beach.maxDistanceM,
+    ...booking,
+  };
 }
 
 /** What the phone knows of the active rental, kept through restarts. */

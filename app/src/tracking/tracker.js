@@ -1,24 +1,42 @@
-import { isAtOrAfter, MINUTE } from '@paddlehatch/rules';
+import { isAtOrAfter, MINUTE, SECOND } from '@paddlehatch/rules';
 
+import { waitAtMost } from '../utils/waitAtMost';
 import { createDoorAlerts } from './doorAlerts';
+import { createHelpCall } from './helpCall';
 import { createLocationFeed } from './locationFeed';
 import { createPositionQueue } from './positionQueue';
 import { createRecall } from './recall';
 import { createRentalAlerts } from './rentalAlerts';
 import { createSavedRental, NO_RENTAL } from './savedRental';
-import { takeFix } from './takeFix';
+import { takeFixes } from './takeFixes';
+
+const WATCH_EVERY_MS = 5 * SECOND;
 
 /** Watches over the active rental. It runs without React, from the background task too. */
-export function createTracker({ device, api, clock, t }) {
+export function createTracker({ device, api, clock, voice, timeouts, t }) {
   const rental = createSavedRental(device.storage);
-  const queue = createPositionQueue({ storage: device.storage, api, onReply: handleUploadReply });
-  const alerts = createRentalAlerts({ device, clock, t });
+  const queue = createPositionQueue({
+    storage: device.storage,
+    api,
+    readStatus,
+    onReply: handleUploadReply,
+  });
+  const alerts = createRentalAlerts({ device, clock, voice, t });
   const doorAlerts = createDoorAlerts({ device, clock, t });
   const feed = createLocationFeed({ device, t, onFix: (fix) => receiveFixes([fix]) });
   const recall = createRecall({ rental, alerts, api, clock });
+  const help = createHelpCall({ device, api, rental, onBooking: follow });
   const ready = Promise.all([rental.loaded, queue.loaded, clock.loaded]);
   let syncing = ready;
+  let stopTimer = null;
   let calledServerAt = 0;
+
+  async function readStatus() {
+    return {
+      battery: await device.battery.level(),
+      distanceControl: rental.get().hasBackgroundTracking,
+    };
+  }
 
   /** The one place where tracking and reminders are brought in line with the booking. */
   function syncTracking() {
@@ -29,13 +47,19 @@ export function createTracker({ device, api, clock, t }) {
   async function startOrStop() {
     const { booking, hasBackgroundTracking: hadBackgroundTracking } = rental.get();
     if (!booking) {
-      await Promise.all([alerts.withdraw(), feed.stop()]);
+      stopTimer?.();
+      stopTimer = null;
+      await Promise.all([alerts.withdrawAll(), feed.stop()]);
       return;
     }
+
+    stopTimer ??= device.system.every(WATCH_EVERY_MS, () => receiveFixes([]));
     await alerts.remindOfEnd(booking);
     const hasBackgroundTracking = await feed.start(hadBackgroundTracking);
     if (hadBackgroundTracking === null) await alerts.expectNextFix(hasBackgroundTracking);
-    await rental.change({ hasBackgroundTracking });
+    if (hasBackgroundTracking !== hadBackgroundTracking) {
+      await rental.change({ hasBackgroundTracking });
+    }
   }
 
   /** Takes any of the renter's bookings, as often as the server sends one. */
@@ -55,9 +79,9 @@ export function createTracker({ device, api, clock, t }) {
     }
 
     if (isTracked) {
-      await rental.change({
-        booking: { ...booking, beach: newerOf(tracked.beach, booking.beach) },
-      });
+      const updated = { ...booking, beach: newerOf(tracked.beach, booking.beach) };
+      if (JSON.stringify(updated) === JSON.stringify(tracked)) return;
+      await rental.change({ booking: updated });
     } else {
       await rental.change({
         ...NO_RENTAL,
@@ -66,7 +90,7 @@ export function createTracker({ device, api, clock, t }) {
       });
     }
     await Promise.all([
-      recall.announce().then(recall.report),
+      recall.announce().then(recall.tellServer),
       doorAlerts.follow(booking),
       syncTracking(),
     ]);
@@ -78,73 +102,72 @@ export function createTracker({ device, api, clock, t }) {
     if (!device.screen.isOn()) await alerts.ended(id);
   }
 
-  async function handleBeachUpdate(news) {
+  async function handleBeachUpdate(beach) {
     await ready;
     const { booking } = rental.get();
-    if (booking?.beach.id !== news.id) return;
-    await rental.change({ booking: { ...booking, beach: newerOf(booking.beach, news) } });
+    if (booking?.beach.id !== beach.id) return;
+    await rental.change({ booking: { ...booking, beach: newerOf(booking.beach, beach) } });
     await recall.announce();
-    await recall.report();
+    await recall.tellServer();
   }
 
-  async function handleUploadReply(bookingId, reply) {
+  /** A locked phone keeps no socket, so this is how it learns of the flag and the door. */
+  async function handleUploadReply(bookingId, { state, revision, flag, flagSince, flagUpdatedAt }) {
     const { booking } = rental.get();
     if (booking?.id !== bookingId) return;
-    if (reply.state !== 'active') return finish({ id: bookingId, revision: reply.revision });
-    const { flag, flagSince, flagUpdatedAt, maxDistanceM } = reply;
-    await handleBeachUpdate({ ...booking.beach, flag, flagSince, flagUpdatedAt, maxDistanceM });
-    // A locked phone keeps no socket, so this is how it learns what the door has done.
-    if (reply.revision > booking.revision)
-      await api.bookings.show(bookingId).then(follow, () => {});
+    if (state !== 'active') {
+      await finish({ id: bookingId, revision });
+      return;
+    }
+    if (flagUpdatedAt !== booking.beach.flagUpdatedAt) {
+      await handleBeachUpdate({ ...booking.beach, flag, flagSince, flagUpdatedAt });
+    }
+    await recall.tellServer();
+    if (revision > booking.revision) await api.bookings.show(bookingId).then(follow, () => {});
   }
 
   /** Alerts first and uploads second, so that no alarm waits for the network. */
   async function receiveFixes(fixes) {
     await ready;
-    if (!rental.get().booking) return syncTracking();
+    const { booking } = rental.get();
+    if (!booking) return syncTracking();
 
-    const corrected = fixes.map((fix) => ({ ...fix, at: clock.fromPhone(fix.at) }));
-    const kept = await Promise.all(
-      corrected.map((fix) => takeFix({ rental, alerts, queue, clock }, fix)),
-    );
-    const isSampled = kept.includes(true);
-    if (!isSampled && clock.now() - calledServerAt < MINUTE) return;
-    calledServerAt = clock.now();
-
-    // Location may have been switched back on without the app leaving the screen.
-    if (!rental.get().hasBackgroundTracking) await syncTracking();
+    const isSampled = await takeFixes({ rental, alerts, queue, clock, device }, fixes);
     await recall.announce();
-    await (isSampled ? queue.upload() : askForNews());
-  }
+    const calls = [help.send()];
 
-  /** A red flag must get through even when there is no position to send. */
-  async function askForNews() {
-    const id = rental.get().booking?.id;
-    const reply = id && (await api.bookings.sendPositions(id, []).catch(() => null));
-    if (reply) await handleUploadReply(id, reply);
+    if (isSampled || clock.now() - calledServerAt >= MINUTE) {
+      calledServerAt = clock.now();
+      // Location may have been switched back on without the app leaving the screen.
+      if (!rental.get().hasBackgroundTracking) await syncTracking();
+      calls.push(isSampled ? queue.upload() : queue.askForNews(booking.id));
+    }
+    // Android counts the background task's time against a daily quota.
+    await waitAtMost(timeouts.backgroundUploadMs, Promise.all(calls));
   }
 
   async function headBack() {
-    device.alarm.silence();
+    voice.silence();
     const isRecalled = Boolean(rental.get().recall);
     await rental.change({ isHeadingBack: true, recall: isRecalled ? 'acknowledged' : null });
-    await recall.report();
+    await Promise.all([alerts.recallAnswered(), recall.tellServer()]);
   }
 
   async function forget() {
     await ready;
-    await Promise.all([rental.change(NO_RENTAL), queue.clear()]);
+    await Promise.all([rental.change(NO_RENTAL), queue.clear(), help.clear()]);
     await syncTracking();
   }
 
   return {
     store: rental.store,
     ready,
+    help,
     follow,
     handleBeachUpdate,
     receiveFixes,
     syncTracking,
-    catchUp: () => queue.upload().then(recall.report),
+    catchUp: () => Promise.all([help.send(), queue.upload().then(recall.tellServer)]),
     headBack,
     leaveDoor: () => rental.change({ doorLeftFor: rental.get().booking.unlock.id }),
     finishBriefing: () => rental.change({ needsBriefing: false }),

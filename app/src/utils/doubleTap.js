@@ -10,8 +10,9 @@ export function createDoubleTapGuard(timeouts) {
   return function isSecondTap({ pageX, pageY }) {
     const at = performance.now();
     const isSoon = last !== null && at - last.at < timeouts.doubleTapMs;
-    if (isSoon && Math.hypot(pageX - last.pageX, pageY - last.pageY) < SAME_PLACE_POINTS)
+    if (isSoon && Math.hypot(pageX - last.pageX, pageY - last.pageY) < SAME_PLACE_POINTS) {
       return true;
+    }
     last = { at, pageX, pageY };
     return false;
   };

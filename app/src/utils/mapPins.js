@@ -1,4 +1,4 @@
-import { metresBetween } from '@paddlehatch/rules';
+import { metresBetween, pointFrom } from '@paddlehatch/rules';
 import Supercluster from 'supercluster';
 
 const CLOSE_UP_DEGREES = 0.008;
@@ -42,16 +42,26 @@ function pictureFor(lockers) {
   return `${lockers.length > 1 ? 'group' : 'locker'}-${availability}-${lockers[0].beach.flag}`;
 }
 
-export function regionAround(places) {
+function regionHolding(places, { margin, smallest }) {
   const span = (values) => [Math.min(...values), Math.max(...values)];
   const [south, north] = span(places.map((place) => place.lat));
   const [west, east] = span(places.map((place) => place.lon));
   return {
     latitude: (south + north) / 2,
     longitude: (west + east) / 2,
-    latitudeDelta: Math.min(Math.max((north - south) * 2, CLOSE_UP_DEGREES), 120),
-    longitudeDelta: Math.min(Math.max((east - west) * 1.5, CLOSE_UP_DEGREES), 180),
+    latitudeDelta: Math.min(Math.max((north - south) * margin, smallest), 120),
+    longitudeDelta: Math.min(Math.max((east - west) * margin, smallest), 180),
   };
+}
+
+/** With room for what floats over the whole-screen map. */
+export function regionAround(places) {
+  return regionHolding(places, { margin: 2, smallest: CLOSE_UP_DEGREES });
+}
+
+export function regionAroundCircle({ centre, radiusM, others }) {
+  const rim = [0, 90, 180, 270].map((bearing) => pointFrom(centre, radiusM, bearing));
+  return regionHolding([...rim, ...others], { margin: 1.2, smallest: 0 });
 }
 
 /** The nearest locker that is in service, with its `distanceM`. */

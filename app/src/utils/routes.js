@@ -3,6 +3,7 @@ export const APP_SCHEME = 'paddlehatch://';
 /** Links into the app. navigation/linking.js says which screen each one opens. */
 export const links = {
   rental: () => `${APP_SCHEME}rental`,
+  recall: () => `${APP_SCHEME}rental?answer=headingBack`,
   booking: (bookingId) => `${APP_SCHEME}bookings/${bookingId}`,
   alert: (alert) => APP_SCHEME + alertPath(alert),
 };

@@ -1,4 +1,11 @@
-import { calendarDateOf, DAY, inOffsetOf, isoWithOffset, MINUTE } from '@paddlehatch/rules';
+import {
+  calendarDateOf,
+  compassPointTo,
+  DAY,
+  inOffsetOf,
+  isoWithOffset,
+  MINUTE,
+} from '@paddlehatch/rules';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { parseISO } from 'date-fns/parseISO';
@@ -49,4 +56,19 @@ export function joinWithDots(...parts) {
 /** A failed call's message is written for people. Any other error's is not. */
 export function errorText(t, error) {
   return 'isRefusal' in error ? error.message : t('common.wentWrong');
+}
+
+/** "540 m north-east of Cala Serena" */
+export function bearingText(t, { locker, beach }, position) {
+  const direction = t(`compass.${compassPointTo(locker, position)}`);
+  return t('help.bearing', { distanceM: position.distanceM, direction, place: beach.name });
+}
+
+/** "52 min" or "1 h 09", for where there is little room. */
+export function shortSpanText(t, minutes) {
+  if (minutes <= 60) return t('time.minutes', { minutes });
+  return t('time.hoursShort', {
+    hours: Math.floor(minutes / 60),
+    minutes: String(minutes % 60).padStart(2, '0'),
+  });
 }

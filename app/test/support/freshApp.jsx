@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { BEACH, book, eventually, freshWorld, goOut } from '@paddlehatch/dev';
 import { StandInPhone } from '@paddlehatch/dev/app/StandInPhone';
-import { SECOND } from '@paddlehatch/rules';
+import { pointFrom, SECOND } from '@paddlehatch/rules';
 import { render, screen } from '@testing-library/react-native';
 
 import { startMobileLink } from '../../../dev/standIns/mobileLink';
-import { pointFrom } from '../../../dev/standIns/pointFrom';
 import { createTokenStorage } from '../../src/api/tokenStorage';
 import { DEFAULT_TIMEOUTS } from '../../src/config/timeouts';
 import { startApp } from '../../src/startApp';
@@ -70,6 +69,7 @@ export function freshApp(world = freshWorld()) {
     letTimePass(milliseconds) {
       world.clock.advance(milliseconds);
       app.phone.fireDueNotifications();
+      return app.phone.runTimers();
     },
 
     setOnline(isOnline) {
@@ -85,6 +85,7 @@ export function freshApp(world = freshWorld()) {
     app.timeouts = {
       ...DEFAULT_TIMEOUTS,
       fixMs: 1000,
+      backgroundUploadMs: 15_000,
       typingPauseMs: 10,
       tickMs: 100,
       pollMs: 500,

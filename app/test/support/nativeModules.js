@@ -20,6 +20,7 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: jest.fn(async () => true),
   getForegroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
@@ -60,6 +61,8 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'de', regionCode: null }, { languageTag: 'en-GB' }],
   getCalendars: () => [{ timeZone: 'Europe/Berlin' }],
 }));
+jest.mock('expo-battery', () => ({ getBatteryLevelAsync: async () => -1 }));
+jest.mock('expo-speech', () => ({ speak: (_text, { onDone }) => onDone(), stop: jest.fn() }));
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => {

@@ -34,6 +34,13 @@ const GROUPS = {
       ['its own GPS', true],
     ],
   },
+  'Ben, whom the operator watches': {
+    setOtherRenter: [
+      ['rests', 'resting'],
+      ['goes out, drifts and comes back', 'trip'],
+      ['has a dead phone', 'dead'],
+    ],
+  },
   'Skip ahead': { skipMinutes: inUnits('min', 1, 5, 15, 60) },
   'Start over': { bookAgain: [['Book Locker 2 for Ana, from now', null]] },
 };

@@ -84,8 +84,9 @@ function followFixes(watch, { fixes, booking, now }) {
   for (const fix of inOrder) {
     const next = advanceRange(range, fix, limit);
     if (next.range !== range) fixHeardAt = now;
-    if (next.range.fix !== range.fix && !isWeakFix(fix))
+    if (next.range.fix !== range.fix && !isWeakFix(fix)) {
       trend = advanceTrend(trend, next.range.fix);
+    }
     if (next.alert === 'alarm') exitCount += 1;
     range = next.range;
   }

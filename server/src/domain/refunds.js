@@ -41,8 +41,9 @@ export async function refundTheRest(scope, { reason, needsApproval }) {
 
 export async function refundTimeWaited(scope) {
   const amountCents = Math.min(waitingRefundCents(scope.booking), refundableCents(scope.booking));
-  if (amountCents > 0)
+  if (amountCents > 0) {
     await addRefund(scope, { id: randomUUID(), amountCents, reason: 'board_late' });
+  }
 }
 
 export async function refundByOperator(scope, { requestId, amountCents }) {

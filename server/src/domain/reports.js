@@ -43,8 +43,9 @@ export async function fileReport(scope, { id, userId, cause, jpeg, ...fields }) 
   const content = contentOf(fields);
 
   const earlier = await findReport(tx, id);
-  if (earlier && (earlier.userId !== userId || earlier.bookingId !== bookingId))
+  if (earlier && (earlier.userId !== userId || earlier.bookingId !== bookingId)) {
     throw new Refusal('request_id_used');
+  }
 
   if (!earlier || !isDeepStrictEqual(contentOf(earlier), content)) {
     const unusableSince = isKitUnusable(content) ? (earlier?.unusableSince ?? now) : null;
@@ -70,8 +71,9 @@ async function actOnReport(scope, { reportId, content }) {
 
   const kind = alertKindFor(content);
   if (kind) await raiseUnlessOpen(scope, { kind, reportId });
-  if (scope.booking?.state === 'active' && isKitUnusable(content))
+  if (scope.booking?.state === 'active' && isKitUnusable(content)) {
     await withdrawFaultyLocker(scope);
+  }
 }
 
 /** Files the fault in the renter's name, once for each cause at each locker. */

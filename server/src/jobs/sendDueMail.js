@@ -43,7 +43,8 @@ export async function sendDueMail(context) {
 async function deliver({ db, mailer, publicUrl }, { id, kind, aboutId, email, language }) {
   const { load, write, isOutdated } = MAIL_KINDS[kind];
   const about = await load(db, aboutId);
-  if (email && !isOutdated?.(about))
+  if (email && !isOutdated?.(about)) {
     await mailer.send({ to: email, ...write(language, { ...about, publicUrl }) });
+  }
   await deleteMail(db, id);
 }

@@ -30,8 +30,9 @@ export function startLiveEvents({ db, clock, hub, cache, listener, logger, timeo
     gatherTimer = null;
     try {
       if (bookingIds.length > 0) {
-        for (const row of await findBookings(db, bookingIds))
+        for (const row of await findBookings(db, bookingIds)) {
           hub.sendTo([row.userId], 'booking', bookingView(row));
+        }
       }
       if (lockerIds.length > 0) {
         const rows = await findLockers(db, lockerIds);

@@ -42,8 +42,9 @@ export function handleRelaySettings(context, relay, unsafeSettings) {
 async function recordAbsence({ tx, locker, now }) {
   const { id: lockerId, lastSeenAt } = locker;
   await doubtUnwatchedUnlocks(tx, { lockerId, watchedUntil: lastSeenAt });
-  if (!locker.onlineSince)
+  if (!locker.onlineSince) {
     await insertOutage(tx, { lockerId, startedAt: lastSeenAt, endedAt: now });
+  }
 }
 
 export function handleDoorState(context, relay, state) {

@@ -21,9 +21,9 @@ export async function sendUnlock(context, { unlockId, lockerId, bookingId, conne
     throw new Refusal('locker_not_responding');
   }
 
-  if (bookingId)
+  if (bookingId) {
     await withBooking(context, { bookingId }, (scope) => followAnswer(scope, unlockId));
-  else await markUnlockAnswered(db, { unlockId, now: clock.now() });
+  } else await markUnlockAnswered(db, { unlockId, now: clock.now() });
 }
 
 /** For a renter whose things may be inside: if they stay locked out, the operator hears of it. */

@@ -14,8 +14,9 @@ function headline(t, booking, now) {
     t(`booking.headline.${name}`, { span: spanText(t, now, Date.parse(until)) });
 
   if (booking.state === 'reserved') {
-    if (cannotUseLocker(booking, now))
+    if (cannotUseLocker(booking, now)) {
       return t(`booking.problems.${lockerProblem(booking, now).code}`);
+    }
     const { closesAt } = checkInWindow(booking);
     return (
       countdown('startsIn', booking.startAt) ||

@@ -2,7 +2,7 @@ import { checkInWindow, OPENING_RADIUS_M, windowRefusal } from '@paddlehatch/rul
 import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../../hooks/useClockValue';
-import { useDistanceTo } from '../../hooks/useDistanceTo';
+import { useDistanceTo } from '../../hooks/useOwnPosition';
 import { flagLooks, tones } from '../../theme';
 import { momentText } from '../../utils/texts';
 import { Card } from '../ui/Card';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useClockValue } from '../../hooks/useClockValue';
 import { cannotUseLocker } from '../../utils/bookingStatus';
 import { WeatherWarnings } from '../beach/WeatherWarnings';
+import { LowBatteryNotice } from '../rental/LaunchChecks';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { CancelButton } from './CancelSheet';
@@ -45,6 +46,7 @@ export function ReservationDetails({ booking }) {
           body={t('booking.boardBackDetail', { amount: waited })}
         />
       )}
+      {isDue && <LowBatteryNotice />}
       <WeatherWarnings beach={booking.beach} />
       {!isLockerUnusable && <ConditionsCard booking={booking} />}
       {!problem && canCancel && (isGreen || !isDue) && (

@@ -27,8 +27,9 @@ export function WayOutButton({ booking, disabledReason }) {
   const [isChoosing, setIsChoosing] = useState(false);
 
   if (isLoading) return <Button busy label={t('switch.looking')} />;
-  if (lockers.length === 0)
+  if (lockers.length === 0) {
     return <CancelButton booking={booking} disabledReason={disabledReason} />;
+  }
   return (
     <>
       <Button

@@ -2,7 +2,7 @@ import { checkInWindow, inOffsetOf, OPENING_RADIUS_M } from '@paddlehatch/rules'
 import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../../hooks/useClockValue';
-import { useDistanceTo } from '../../hooks/useDistanceTo';
+import { useDistanceTo } from '../../hooks/useOwnPosition';
 import { Notice } from '../ui/Notice';
 
 /** For someone who books "Start now" without being seen at the locker. */

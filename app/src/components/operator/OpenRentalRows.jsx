@@ -6,8 +6,9 @@ import { renterName } from './rentalTexts';
 
 export function OpenRentalRows({ rentals, onChoose }) {
   const { t } = useTranslation();
-  if (rentals.length === 0)
+  if (rentals.length === 0) {
     return <Typography variant="small">{t('lockers.noBookings')}</Typography>;
+  }
 
   return rentals.map((rental) => (
     <ListItem

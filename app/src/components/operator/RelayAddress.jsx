@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 
+import { useServices } from '../../stores/services';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Typography } from '../ui/Typography';
 
 export function RelayAddress({ relayUrl, onDone }) {
   const { t } = useTranslation();
+  const { device } = useServices();
   return (
     <>
       <Typography>{t('lockers.relayAddressDetail')}</Typography>
@@ -18,7 +19,7 @@ export function RelayAddress({ relayUrl, onDone }) {
         variant="outline"
         icon="content-copy"
         label={t('lockers.copy')}
-        onPress={() => Share.share({ message: relayUrl })}
+        onPress={() => device.system.share(relayUrl)}
       />
       <Button label={t('common.done')} onPress={onDone} />
     </>

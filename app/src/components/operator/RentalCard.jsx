@@ -1,15 +1,16 @@
 import { placeText } from '@paddlehatch/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../../hooks/useClockValue';
-import { slotText } from '../../utils/texts';
+import { joinWithDots, slotText } from '../../utils/texts';
 import { BookingStatePill } from '../bookings/BookingStatePill';
 import { Card } from '../ui/Card';
 import { ListItem } from '../ui/ListItem';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { CallRenterButton } from './CallRenterButton';
-import { lastHeardText, renterName } from './rentalTexts';
+import { renterName, troubleOf, whereaboutsText } from './rentalTexts';
 
 const RECALL_LOOKS = {
   not_reached: { tone: 'danger', icon: 'cellphone-off' },
@@ -17,27 +18,46 @@ const RECALL_LOOKS = {
   acknowledged: { tone: 'success', icon: 'check-all' },
 };
 
-export function RentalCard({ rental, onPress, children }) {
+export function RentalCard({ rental }) {
   const { t } = useTranslation();
-  const { recall, renter, state } = rental;
-  const detail = useClockValue((now) =>
-    [slotText(t, rental, now), state === 'active' && lastHeardText(t, rental, now)]
-      .filter(Boolean)
-      .join('\n'),
-  );
+  const navigation = useNavigation();
+  const { renter, adults, children } = rental;
+  const detail = useClockValue((now) => {
+    const where = joinWithDots(placeText(rental), slotText(t, rental, now));
+    return rental.state === 'active' ? `${whereaboutsText(t, rental, now)}\n${where}` : where;
+  });
 
   return (
-    <Card title={placeText(rental)}>
-      <ListItem title={renterName(t, renter)} detail={detail} onPress={onPress} />
-      <Row apart>
-        {recall ? (
-          <Pill {...RECALL_LOOKS[recall]} label={t(`rentals.recall.${recall}`)} />
-        ) : (
-          <BookingStatePill booking={rental} />
+    <Card>
+      <ListItem
+        title={joinWithDots(
+          renterName(t, renter),
+          t('rentals.people', { count: adults + children }),
         )}
-        <CallRenterButton renter={renter} isUrgent={Boolean(recall) && recall !== 'acknowledged'} />
-      </Row>
-      {children}
+        detail={detail}
+        onPress={() => navigation.navigate('Rental', { id: rental.id })}
+        action={<CallRenterButton renter={renter} isUrgent={Boolean(troubleOf(rental))} />}
+      />
+      <RentalPills rental={rental} />
     </Card>
+  );
+}
+
+export function RentalPills({ rental }) {
+  const { t } = useTranslation();
+  const { recall, state, watch } = rental;
+  const trouble = troubleOf(rental);
+  return (
+    <Row>
+      {trouble ? (
+        <Pill tone="danger" icon="alert" label={t(`alerts.${trouble}.title`)} />
+      ) : (
+        <BookingStatePill booking={rental} />
+      )}
+      {recall && <Pill {...RECALL_LOOKS[recall]} label={t(`rentals.recall.${recall}`)} />}
+      {state === 'active' && watch?.distanceControl === false && (
+        <Pill tone="warning" icon="map-marker-off-outline" label={t('water.controlOff')} />
+      )}
+    </Row>
   );
 }

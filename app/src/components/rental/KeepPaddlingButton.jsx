@@ -1,5 +1,7 @@
+import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
 
+import { useClockValue } from '../../hooks/useClockValue';
 import { useCallReturnOff } from '../../queries/bookings';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
@@ -7,13 +9,16 @@ import { ErrorNotice } from '../ui/ErrorNotice';
 export function KeepPaddlingButton({ booking }) {
   const { t } = useTranslation();
   const callOff = useCallReturnOff(booking.id);
+  const mayPaddle = useClockValue(
+    (now) => booking.beach.flag === 'green' && isBefore(now, booking.endAt),
+  );
   return (
     <>
       <ErrorNotice error={callOff.error} />
       <Button
         variant="outline"
-        icon="waves"
-        label={t('return.keepPaddling')}
+        icon={mayPaddle ? 'waves' : 'undo'}
+        label={t(mayPaddle ? 'return.keepPaddling' : 'return.notYet')}
         busy={callOff.isPending}
         onPress={callOff.mutate}
       />

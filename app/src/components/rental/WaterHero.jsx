@@ -1,6 +1,7 @@
-import { distanceText } from '@paddlehatch/rules';
+import { distanceText, MINUTE } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { isAfter } from 'date-fns/isAfter';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,12 +9,14 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useRental } from '../../stores/services';
 import { colors, space } from '../../theme';
+import { zoneOf } from '../../tracking/emergency';
+import { shortSpanText } from '../../utils/texts';
 import { FlagPill } from '../beach/FlagPill';
 import { Hero } from '../ui/Hero';
 import { RoundButton } from '../ui/RoundButton';
 import { Row } from '../ui/Row';
 import { Typography } from '../ui/Typography';
-import { RangeDial } from './RangeDial';
+import { WayFinder } from './WayFinder';
 
 export function WaterHero({ booking, emergency, color }) {
   const { t } = useTranslation();
@@ -40,9 +43,9 @@ export function WaterHero({ booking, emergency, color }) {
         </View>
         {!emergency && <FlagPill flag={booking.beach.flag} />}
       </Row>
-      <RangeDial booking={booking} color={color} isUrgent={Boolean(emergency)} />
+      <WayFinder booking={booking} isEmergency={Boolean(emergency)} />
       <View style={styles.figures}>
-        <DistanceFigure limitM={booking.beach.maxDistanceM} />
+        <DistanceFigure limitM={booking.maxDistanceM} />
         <TimeFigure endAt={booking.endAt} />
       </View>
     </Hero>
@@ -52,23 +55,25 @@ export function WaterHero({ booking, emergency, color }) {
 function DistanceFigure({ limitM }) {
   const { t, i18n } = useTranslation();
   const distanceM = useRental((rental) => rental.range.fix?.distanceM);
+  const isBeyond = useRental((rental) => zoneOf(rental) === 'beyond');
   if (distanceM === undefined) return <HeroFigure figure="–" caption={t('water.finding')} />;
 
-  const caption =
-    distanceM > limitM ? t('water.past', { pastM: distanceM - limitM }) : t('water.fromLocker');
+  const caption = isBeyond ? t('water.past', { pastM: distanceM - limitM }) : t('water.fromLocker');
   return <HeroFigure figure={distanceText(distanceM, i18n.language)} caption={caption} />;
 }
 
 function TimeFigure({ endAt }) {
   const { t } = useTranslation();
-  const minutesLeft = useClockValue((now) =>
-    differenceInMinutes(endAt, now, { roundingMethod: 'ceil' }),
+  const isOver = useClockValue((now) => isAfter(now, endAt));
+  // Rounded away from the end, so that it never reads "0 min".
+  const minutes = useClockValue(
+    (now) => Math.ceil(Math.abs(differenceInMilliseconds(endAt, now)) / MINUTE) || 1,
   );
   return (
     <HeroFigure
       atEnd
-      figure={t('time.minutes', { minutes: Math.abs(minutesLeft) })}
-      caption={t(minutesLeft > 0 ? 'water.left' : 'water.over', { endAt })}
+      figure={shortSpanText(t, minutes)}
+      caption={t(isOver ? 'water.over' : 'water.left', { endAt })}
     />
   );
 }

@@ -21,6 +21,8 @@ function isLockedOut({ phase, unlock }) {
 export function WaterNotices({ booking }) {
   const { t } = useTranslation();
   const isNear = useRental((rental) => zoneOf(rental) === 'near');
+  // A poor fix can lie past the limit without being far enough to sound the alarm.
+  const mayBePast = useRental(({ range }) => range.fix?.distanceM > booking.maxDistanceM);
   const isOverdue = useClockValue((now) => isAfter(now, booking.endAt));
   const isYellow = booking.beach.flag === 'yellow';
   useAnnouncement(isNear && t('water.near'));
@@ -35,7 +37,13 @@ export function WaterNotices({ booking }) {
           body={t('water.comeIn.yellow')}
         />
       )}
-      {isNear && <Notice icon="radar" title={t('water.near')} body={t('water.nearDetail')} />}
+      {isNear && (
+        <Notice
+          icon="radar"
+          title={t(mayBePast ? 'water.mayBePast' : 'water.near')}
+          body={t('water.nearDetail')}
+        />
+      )}
       {isOverdue && (
         <Notice
           icon="clock-alert-outline"

@@ -1,53 +1,41 @@
 import { reopenRefusal } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useClockValue } from '../../hooks/useClockValue';
-import { colors, radius, shadow, space, tones } from '../../theme';
+import { colors, radius, shadow, space } from '../../theme';
 import { Grid } from '../ui/Grid';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
-import { HelpSheet } from './HelpSheet';
 
 export function WaterTiles({ booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [needsHelp, setNeedsHelp] = useState(false);
   const canReopen = useClockValue((now) => !reopenRefusal(booking, now));
   const bookingId = booking.id;
 
   return (
-    <>
-      <Grid>
-        {canReopen && (
-          <Tile
-            icon="lock-open-variant-outline"
-            label={t(booking.beach.flag === 'green' ? 'water.openAgain' : 'water.getThings')}
-            onPress={() => navigation.navigate('Unlock', { bookingId, purpose: 'reopen' })}
-          />
-        )}
+    <Grid>
+      {canReopen && (
         <Tile
-          icon="lifebuoy"
-          label={t('briefing.tips')}
-          onPress={() => navigation.navigate('Briefing', { bookingId })}
+          icon="lock-open-variant-outline"
+          label={t(booking.beach.flag === 'green' ? 'water.openAgain' : 'water.getThings')}
+          onPress={() => navigation.navigate('Unlock', { bookingId, purpose: 'reopen' })}
         />
-        <Tile
-          icon="message-alert-outline"
-          label={t('report.title')}
-          onPress={() => navigation.navigate('Report', { bookingId })}
-        />
-        <Tile
-          icon="phone-alert-outline"
-          label={t('help.title')}
-          color={tones.danger.text}
-          onPress={() => setNeedsHelp(true)}
-        />
-      </Grid>
-      {needsHelp && <HelpSheet booking={booking} onClose={() => setNeedsHelp(false)} />}
-    </>
+      )}
+      <Tile
+        icon="lifebuoy"
+        label={t('briefing.tips')}
+        onPress={() => navigation.navigate('Briefing', { bookingId })}
+      />
+      <Tile
+        icon="message-alert-outline"
+        label={t('report.title')}
+        onPress={() => navigation.navigate('Report', { bookingId })}
+      />
+    </Grid>
   );
 }
 

@@ -8,6 +8,12 @@ import { Typography } from './Typography';
 const VARIANTS = {
   main: { fill: colors.accent, text: colors.text, isLarge: true },
   danger: { fill: colors.danger, text: colors.textOnPrimary, isLarge: true },
+  dangerSoft: {
+    fill: tones.danger.tint,
+    text: tones.danger.text,
+    edge: tones.danger.edge,
+    isLarge: true,
+  },
   outline: { fill: colors.surface, text: colors.primary, edge: colors.borderStrong },
   quiet: { fill: colors.transparent, text: colors.primary },
 };
@@ -67,5 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
   },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
 });

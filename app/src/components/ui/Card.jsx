@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, shadow, space } from '../../theme';
+import { colors, radius, shadow, space, tones } from '../../theme';
 import { Typography } from './Typography';
 
-export function Card({ title, children }) {
+export function Card({ title, tone, children }) {
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, tone && { borderColor: tones[tone].text }]}>
       {title && (
         <Typography role="heading" variant="capitals" color={colors.accentText}>
           {title}

@@ -2,15 +2,17 @@ import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator } from 'react-native';
 
 import { useScrollProps } from '../../hooks/useScrollProps';
+import { useUiState } from '../../stores/services';
 import { colors } from '../../theme';
 import { Column } from './Column';
-import { ErrorNotice } from './ErrorNotice';
+import { OutdatedNotice } from './OutdatedNotice';
 import { QueryStatus } from './QueryStatus';
 
 /** A query's entries as a list that pages, refreshes, and shows when it is empty or has failed. */
-export function CardList({ query, entries, header, footer, empty, renderCard }) {
+export function CardList({ query, entries, hero, header, footer, empty, renderCard }) {
   const scrollProps = useScrollProps({ onRefresh: query.refetch });
-  const isOutdated = Boolean(query.data && query.error) && !entries;
+  const isOnline = useUiState((state) => state.isOnline);
+  const isOutdated = Boolean(query.data) && (Boolean(query.error) || !isOnline) && !entries;
 
   return (
     <FlashList
@@ -22,12 +24,13 @@ export function CardList({ query, entries, header, footer, empty, renderCard }) 
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
       ListHeaderComponent={
         <>
-          {header}
+          {hero}
           {isOutdated && (
             <Column>
-              <ErrorNotice error={query.error} />
+              <OutdatedNotice query={query} />
             </Column>
           )}
+          {header}
         </>
       }
       ListEmptyComponent={<Column>{query.data ? empty : <QueryStatus query={query} />}</Column>}

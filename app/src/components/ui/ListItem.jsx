@@ -6,8 +6,23 @@ import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-/** A picture, a title and a detail, which a screen reader takes as one. `end` is never a control. */
-export function ListItem({ icon, tone, picture, title, detail, end, onPress, ...props }) {
+/**
+ * A picture, a title and a detail, which a screen reader takes as one. `end` is never a control.
+ * `action` is one, and stands beside the rest.
+ */
+export function ListItem({ action, ...item }) {
+  if (!action) return <Item {...item} />;
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <Item end={false} {...item} />
+      </View>
+      {action}
+    </View>
+  );
+}
+
+function Item({ icon, tone, picture, title, detail, end, onPress, ...props }) {
   const content = (
     <>
       {picture ?? (icon && <IconTile icon={icon} tone={tone} />)}
@@ -19,14 +34,17 @@ export function ListItem({ icon, tone, picture, title, detail, end, onPress, ...
     </>
   );
 
-  return onPress ? (
+  if (!onPress) {
+    return (
+      <View accessible style={styles.row} {...props}>
+        {content}
+      </View>
+    );
+  }
+  return (
     <Touchable onPress={onPress} style={[styles.row, styles.target]} {...props}>
       {content}
     </Touchable>
-  ) : (
-    <View accessible style={styles.row} {...props}>
-      {content}
-    </View>
   );
 }
 

@@ -3,10 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { BeachDrawing } from '../../components/drawings/BeachDrawing';
 import { Button } from '../../components/ui/Button';
+import { CallButton } from '../../components/ui/CallButton';
 import { Headline } from '../../components/ui/Headline';
 import { ListItem } from '../../components/ui/ListItem';
+import { Notice } from '../../components/ui/Notice';
+import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
+import { useRental, useServices } from '../../stores/services';
 import { colors, radius, space } from '../../theme';
+import { hasUnansweredEmergency } from '../../tracking/emergency';
 
 const PROMISES = {
   find: 'map-marker-radius-outline',
@@ -26,11 +31,14 @@ export function WelcomeScreen({ navigation }) {
     </View>
   );
   const footer = (
-    <Button
-      icon="email-outline"
-      label={t('welcome.continue')}
-      onPress={() => navigation.navigate('Email')}
-    />
+    <>
+      <StillAfloatNotice />
+      <Button
+        icon="email-outline"
+        label={t('welcome.continue')}
+        onPress={() => navigation.navigate('Email')}
+      />
+    </>
   );
 
   return (
@@ -44,6 +52,31 @@ export function WelcomeScreen({ navigation }) {
         />
       ))}
     </Screen>
+  );
+}
+
+/** For a renter whose token was refused while their board is out. */
+function StillAfloatNotice() {
+  const { t } = useTranslation();
+  const { tracker } = useServices();
+  const beach = useRental((rental) => rental.booking?.beach);
+  const needsAnswer = useRental(hasUnansweredEmergency);
+  if (!beach) return null;
+
+  return (
+    <Notice title={t('signOut.boardOut')} body={t('welcome.stillAfloat')}>
+      <Row>
+        <CallButton grow number={beach.emergencyPhone} />
+        {needsAnswer && (
+          <Button
+            grow
+            variant="outline"
+            label={t('water.headingBack')}
+            onPress={tracker.headBack}
+          />
+        )}
+      </Row>
+    </Notice>
   );
 }
 

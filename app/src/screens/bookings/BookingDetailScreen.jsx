@@ -7,8 +7,8 @@ import { ContactButtons } from '../../components/bookings/ContactButtons';
 import { ReservationDetails } from '../../components/bookings/ReservationDetails';
 import { PaymentCard } from '../../components/payments/PaymentCard';
 import { DoorNotice } from '../../components/rental/DoorNotice';
-import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { Notice } from '../../components/ui/Notice';
+import { OutdatedNotice } from '../../components/ui/OutdatedNotice';
 import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
 import { Screen } from '../../components/ui/Screen';
 import { useClockValue } from '../../hooks/useClockValue';
@@ -35,7 +35,7 @@ export function BookingDetailScreen({ route }) {
       onRefresh={query.refetch}
       footer={<BookingAction booking={booking} />}>
       <BookingSceneCard booking={booking} />
-      <ErrorNotice error={query.error} />
+      <OutdatedNotice query={query} />
       {endReason && (
         <Notice
           {...(endReason === 'returned' ? ENDED_WELL : ENDED_OTHERWISE)}

@@ -53,7 +53,7 @@ export function BookingListScreen({ navigation }) {
     <ScreenLayout heroColor={colors.primary}>
       <CardList
         query={query}
-        header={<Hero eyebrow="Paddlehatch" title={t('bookings.title')} />}
+        hero={<Hero eyebrow="Paddlehatch" title={t('bookings.title')} />}
         empty={empty}
         renderCard={renderCard}
       />

@@ -11,7 +11,7 @@ export function LockerDetailScreen({ route }) {
   const { query, isOffline } = useLockerMap();
   const locker = query.data?.lockers.find(({ code }) => code === route.params.code);
 
-  if (locker)
+  if (locker) {
     return (
       <LockerOfferView
         key={locker.id}
@@ -19,8 +19,10 @@ export function LockerDetailScreen({ route }) {
         offlineSince={isOffline && query.data.asOf}
       />
     );
-  if (query.isFetching || query.isError)
+  }
+  if (query.isFetching || query.isError) {
     return <QueryStatusScreen title={t('locker.title')} query={query} />;
+  }
   return (
     <Screen title={t('locker.title')} onRefresh={query.refetch}>
       <StatusView

@@ -13,13 +13,11 @@ import { Screen } from '../../components/ui/Screen';
 import { Typography } from '../../components/ui/Typography';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useSlotChoice } from '../../hooks/useSlotChoice';
-import { useServices } from '../../stores/services';
 import { flagLooks, space } from '../../theme';
 import { joinWithDots, momentText, windText } from '../../utils/texts';
 
 export function LockerOfferView({ locker, offlineSince }) {
   const { t } = useTranslation();
-  const { queryCache } = useServices();
   const { width } = useWindowDimensions();
   const { beach } = locker;
   const choice = useSlotChoice(locker);
@@ -29,7 +27,7 @@ export function LockerOfferView({ locker, offlineSince }) {
   return (
     <Screen
       title={lockerText(locker)}
-      onRefresh={() => queryCache.refetch('map', 'slots')}
+      onRefresh={choice.query.refetch}
       footer={<SlotAction locker={locker} choice={choice} isOffline={Boolean(offlineSince)} />}>
       {offlineSince && <OfflineNotice asOf={offlineSince} />}
       <Notice

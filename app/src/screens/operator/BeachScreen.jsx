@@ -59,12 +59,7 @@ export function BeachScreen({ navigation, route }) {
         header={header}
         footer={footer}
         empty={<Notice tone="info" icon="waves" body={t('rentals.empty')} />}
-        renderCard={(rental) => (
-          <RentalCard
-            rental={rental}
-            onPress={() => navigation.navigate('Rental', { id: rental.id })}
-          />
-        )}
+        renderCard={(rental) => <RentalCard rental={rental} />}
       />
     </ScreenLayout>
   );

@@ -10,6 +10,7 @@ import { Card } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { DividedList } from '../../components/ui/DividedList';
 import { ListItem } from '../../components/ui/ListItem';
+import { OutdatedNotice } from '../../components/ui/OutdatedNotice';
 import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
 import { Screen } from '../../components/ui/Screen';
 import { useLocker, useOpenRemotely } from '../../queries/fleet';
@@ -36,6 +37,7 @@ export function LockerScreen({ navigation, route }) {
   const labelUrl = `${doorLink(serverUrl, locker.code)}/label.pdf`;
   return (
     <Screen title={t('locker.title')} onRefresh={query.refetch}>
+      <OutdatedNotice query={query} />
       <LockerStatusCard locker={locker} />
       <Card>
         <DividedList>

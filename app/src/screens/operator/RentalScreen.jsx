@@ -1,21 +1,20 @@
-import {
-  coordinatesText,
-  partyText,
-  phoneText,
-  priceOf,
-  refundableCents,
-} from '@paddlehatch/rules';
+import { partyText, phoneText, placeText, priceOf, refundableCents } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HistoryCard } from '../../components/operator/HistoryCard';
 import { RefundDecision } from '../../components/operator/RefundDecision';
 import { RefundSheet } from '../../components/operator/RefundSheet';
-import { RentalCard } from '../../components/operator/RentalCard';
+import { RentalActions } from '../../components/operator/RentalActions';
+import { RentalPills } from '../../components/operator/RentalCard';
+import { renterName, urgentAlertOf } from '../../components/operator/rentalTexts';
+import { WhereaboutsCard } from '../../components/operator/WhereaboutsCard';
 import { PaymentCard } from '../../components/payments/PaymentCard';
 import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { ListItem } from '../../components/ui/ListItem';
+import { OutdatedNotice } from '../../components/ui/OutdatedNotice';
 import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
 import { Screen } from '../../components/ui/Screen';
 import { useCloseRental, useRentalRecord } from '../../queries/rentals';
@@ -33,12 +32,23 @@ export function RentalScreen({ navigation, route }) {
 
   const { renter, lastPosition, refunds } = rental;
   const toApprove = refunds.find((refund) => refund.status === 'awaiting_approval');
-  const footer = rental.state === 'active' && (
-    <Button label={t('rentals.close')} onPress={() => setSheet('close')} />
-  );
+  const isActive = rental.state === 'active';
+  const footer = (isActive || urgentAlertOf(rental)) && <RentalActions rental={rental} />;
+
   return (
-    <Screen title={t('rentals.rental')} onRefresh={query.refetch} footer={footer}>
-      <RentalCard rental={rental}>
+    <Screen title={renterName(t, renter)} onRefresh={query.refetch} footer={footer}>
+      <OutdatedNotice query={query} />
+      <RentalPills rental={rental} />
+      {lastPosition && <WhereaboutsCard rental={rental} />}
+      <Card>
+        {isActive && !lastPosition && (
+          <ListItem icon="crosshairs-question" title={t('rentals.notHeard')} />
+        )}
+        <ListItem
+          icon="account-multiple-outline"
+          title={partyText(t, rental)}
+          detail={t('time.slot.other', rental)}
+        />
         {renter.phone && (
           <ListItem
             icon="card-account-phone-outline"
@@ -46,21 +56,16 @@ export function RentalScreen({ navigation, route }) {
             detail={renter.email}
           />
         )}
-        <ListItem icon="account-multiple-outline" title={partyText(t, rental)} />
-        {lastPosition && (
-          <ListItem
-            icon="crosshairs-gps"
-            title={coordinatesText(lastPosition)}
-            detail={t('rentals.lastPosition', lastPosition)}
-          />
-        )}
         <ListItem
           icon="locker"
-          title={rental.locker.name}
+          title={placeText(rental)}
           detail={t(`lockers.states.${rental.locker.state}`)}
           onPress={() => navigation.navigate('Locker', { id: rental.lockerId })}
         />
-      </RentalCard>
+        {isActive && (
+          <Button variant="outline" label={t('rentals.close')} onPress={() => setSheet('close')} />
+        )}
+      </Card>
       <PaymentCard amount={priceOf(rental)} card={rental.card} refunds={refunds}>
         {toApprove && <RefundDecision refund={toApprove} />}
         {refundableCents(rental) > 0 && (

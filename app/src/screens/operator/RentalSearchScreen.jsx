@@ -9,7 +9,7 @@ import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { StatusView } from '../../components/ui/StatusView';
 import { useRentals } from '../../queries/rentals';
 
-export function RentalSearchScreen({ navigation }) {
+export function RentalSearchScreen() {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const query = useRentals({ search });
@@ -31,12 +31,7 @@ export function RentalSearchScreen({ navigation }) {
             body={t('rentals.searchHint')}
           />
         }
-        renderCard={(rental) => (
-          <RentalCard
-            rental={rental}
-            onPress={() => navigation.navigate('Rental', { id: rental.id })}
-          />
-        )}
+        renderCard={(rental) => <RentalCard rental={rental} />}
       />
     </ScreenLayout>
   );

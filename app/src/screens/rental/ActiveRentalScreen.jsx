@@ -26,11 +26,11 @@ function chooseView(rental, now) {
   if (hasKitClaim(booking, now)) return 'unusableKit';
   if (booking.phase === 'collecting') return booking.kitUnusableSince ? 'unusableKit' : 'collect';
   if (doorActivity(booking, now) && rental.doorLeftFor !== booking.unlock.id) return 'door';
-  return rental.needsBriefing ? 'briefing' : 'water';
+  return rental.needsBriefing && booking.unlock.purpose !== 'return' ? 'briefing' : 'water';
 }
 
 /** Shows only what the tracker has saved, so all of it works without a connection. */
-export function ActiveRentalScreen({ navigation }) {
+export function ActiveRentalScreen({ navigation, route }) {
   const { tracker } = useServices();
   const booking = useRental((rental) => rental.booking);
   const endedId = useRental((rental) => rental.endedId);
@@ -42,6 +42,14 @@ export function ActiveRentalScreen({ navigation }) {
     if (endedId) navigation.reset(overBookings('BookingDetail', { bookingId: endedId }));
     else navigation.popToTop();
   }, [booking, endedId, isFocused, navigation]);
+
+  // The recall's notification promises that tapping it answers it.
+  const answer = route.params?.answer;
+  useEffect(() => {
+    if (!answer) return;
+    tracker.headBack();
+    navigation.setParams({ answer: undefined });
+  }, [answer, tracker, navigation]);
 
   switch (view) {
     case 'doorShut':

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { WeatherWarnings } from '../../components/beach/WeatherWarnings';
 import { KitDrawing } from '../../components/drawings/KitDrawing';
 import { JacketNotice } from '../../components/party/JacketNotice';
+import { SoundTestItem } from '../../components/rental/LaunchChecks';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { DividedList } from '../../components/ui/DividedList';
@@ -28,7 +29,7 @@ export function BriefingScreen({ navigation, route }) {
 
 export function BriefingView({ booking, onDone }) {
   const { t } = useTranslation();
-  const limitM = booking.beach.maxDistanceM;
+  const limitM = booking.maxDistanceM;
   const distances = { limitM, warningM: WARNING_SHARE * limitM };
 
   return (
@@ -48,6 +49,7 @@ export function BriefingView({ booking, onDone }) {
               detail={t(`briefing.${name}.detail`, distances)}
             />
           ))}
+          <SoundTestItem />
         </DividedList>
       </Card>
     </Screen>

@@ -2,9 +2,11 @@ import { itemsReportedMissing, KIT_ITEMS, kitWithout } from '@paddlehatch/rules'
 import { useTranslation } from 'react-i18next';
 
 import { KitDrawing } from '../../components/drawings/KitDrawing';
+import { LowBatteryNotice, SoundTestItem } from '../../components/rental/LaunchChecks';
 import { KitProblemItem } from '../../components/report/KitProblemItem';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { DividedList } from '../../components/ui/DividedList';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { ListItem } from '../../components/ui/ListItem';
 import { PageTitle } from '../../components/ui/PageTitle';
@@ -39,6 +41,7 @@ export function CollectView({ booking }) {
         title={t('collect.title')}
         lead={t(confirm.isError ? 'collect.goOnAnyway' : 'collect.lead')}
       />
+      <LowBatteryNotice />
       <Card>
         {KIT_ITEMS.map((item) => (
           <ListItem
@@ -50,7 +53,10 @@ export function CollectView({ booking }) {
         ))}
       </Card>
       <Card>
-        <KitProblemItem booking={booking} />
+        <DividedList>
+          <KitProblemItem booking={booking} />
+          <SoundTestItem />
+        </DividedList>
       </Card>
     </Screen>
   );

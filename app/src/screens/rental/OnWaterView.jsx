@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { HelpStatusNotice } from '../../components/rental/HelpSheet';
+import { PositionItem } from '../../components/rental/PositionItem';
 import { WaterAction } from '../../components/rental/WaterAction';
 import { WaterHero } from '../../components/rental/WaterHero';
 import { WaterNotices } from '../../components/rental/WaterNotices';
 import { WaterTiles } from '../../components/rental/WaterTiles';
-import { WayBack } from '../../components/rental/WayBack';
 import { KitProblemItem } from '../../components/report/KitProblemItem';
-import { CallButton } from '../../components/ui/CallButton';
 import { Card } from '../../components/ui/Card';
 import { ListItem } from '../../components/ui/ListItem';
 import { Screen } from '../../components/ui/Screen';
@@ -24,6 +24,7 @@ export function OnWaterView({ booking }) {
       heroColor={color}
       hero={<WaterHero booking={booking} emergency={emergency} color={color} />}
       footer={<WaterAction booking={booking} emergency={emergency} />}>
+      <HelpStatusNotice booking={booking} />
       {emergency && (
         <Card>
           {emergency === 'recalled' && (
@@ -34,8 +35,13 @@ export function OnWaterView({ booking }) {
               detail={t('water.comeIn.red')}
             />
           )}
-          <WayBack locker={booking.locker} tone="danger" />
-          <CallButton number={booking.beach.operatorPhone} label={t('help.callUs')} />
+          <ListItem
+            icon="weather-windy"
+            tone="danger"
+            title={t('help.kneel')}
+            detail={t('help.kneelDetail')}
+          />
+          <PositionItem booking={booking} tone="danger" />
         </Card>
       )}
       <WaterNotices booking={booking} />

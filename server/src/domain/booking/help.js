@@ -13,8 +13,9 @@ export async function recordHelpCall(scope, requestId) {
   await recordBookingEvent(scope, 'help_asked');
   // A call that follows one which was seen or ended needs an operator's eyes again.
   const isWaiting = booking.help !== null && booking.help.seenAt === null;
-  if (!isWaiting)
+  if (!isWaiting) {
     await markAlertsOfKindCleared(tx, { kind: 'help_asked', bookingId: booking.id, now });
+  }
   await raiseUnlessOpen(scope, { kind: 'help_asked' });
 }
 

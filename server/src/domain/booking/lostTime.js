@@ -27,8 +27,9 @@ export async function couldNotHaveStarted(scope) {
 /** For how many milliseconds after the start the server, the database or the locker was down. */
 async function downtimeInWindow({ tx, booking, locker, now }) {
   const outages = await listOutagesSince(tx, { lockerId: locker.id, since: booking.startAt });
-  if (!locker.onlineSince)
+  if (!locker.onlineSince) {
     outages.push({ startedAt: locker.lastSeenAt ?? new Date(0), endedAt: now });
+  }
   outages.sort((one, other) => compareAsc(one.startedAt, other.startedAt));
 
   // Outages can overlap, and each moment counts once.

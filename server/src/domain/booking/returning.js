@@ -65,8 +65,9 @@ async function accountForKit(scope, { items, report }) {
     if (earlier) await markReportRetracted(tx, earlier.id);
     return;
   }
-  if (!report && !missing.every((item) => earlier?.items.includes(item)))
+  if (!report && !missing.every((item) => earlier?.items.includes(item))) {
     throw new Refusal('items_unaccounted');
+  }
   await fileReport(scope, {
     id: earlier?.id ?? randomUUID(),
     userId: booking.userId,

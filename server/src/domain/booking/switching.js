@@ -80,8 +80,9 @@ export async function switchToLocker(tx, { bookingId, userId, lockerId, clock })
   if (!target) throw new Refusal('slot_taken');
 
   await moveToLocker(scope, { lockerId, startAt: target.startAt, endAt: target.endAt });
-  if (isAtOrAfter(now, booking.startAt))
+  if (isAtOrAfter(now, booking.startAt)) {
     await markTurnedAway(tx, { bookingId, lockerFailed: false });
+  }
   if (booking.state === 'active') await giveUpRental(scope);
   await leaveLocker(scope);
   await recordBookingEvent(scope, 'switched', { locker: target.name });

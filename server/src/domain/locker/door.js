@@ -27,9 +27,9 @@ export async function recordDoorState(scope, { doorClosed, isFirstState }) {
 
   // A new locker's first state is no movement.
   if (!locker.doorMovedAt) return;
-  if (doorClosed === null)
+  if (doorClosed === null) {
     await doubtUnwatchedUnlocks(tx, { lockerId: locker.id, watchedUntil: now });
-  else if (doorClosed) await handleShutting(scope);
+  } else if (doorClosed) await handleShutting(scope);
   else await handleOpening(scope, { isFirstState });
 }
 
@@ -100,8 +100,9 @@ async function handleShutting(lockerScope) {
     if (scope.booking.lockerId === locker.id) await followShutting(scope);
     else await recordLockerEvent(lockerScope, 'door_closed');
   }
-  if (bookingIds.size === 0 && locker.doorClosed === false)
+  if (bookingIds.size === 0 && locker.doorClosed === false) {
     await recordMovement(lockerScope, 'door_closed');
+  }
 }
 
 /** Records it on the locker's rental if there is one, so that its phone hears. Returns that rental. */

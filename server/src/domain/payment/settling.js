@@ -88,6 +88,7 @@ async function announceBooking(tx, { payment, locker, now }) {
   });
 
   await queueMail(tx, { kind: 'receipt', userId, aboutId: bookingId, now });
-  if (!locker.inService)
+  if (!locker.inService) {
     await queueMail(tx, { kind: 'locker_closed', userId, aboutId: bookingId, now });
+  }
 }
