@@ -1,4 +1,5 @@
 // What tests and bench/ import as @paddlehatch/dev.
+export * from './gateway/contract.js';
 export * from './harness/apiCaller.js';
 export * from './harness/bookings.js';
 export * from './harness/databases.js';
@@ -10,6 +11,7 @@ export * from './harness/World.js';
 export * from './jest/freshWorld.js';
 export * from './jest/releasedWorld.js';
 export * from './standIns/cameraPhoto.js';
+export * from './standIns/hyperswitch/refusal.js';
 export * from './standIns/hyperswitchPeer.js';
 export * from './standIns/mailInbox.js';
 export * from './standIns/mobileLink.js';

@@ -42,3 +42,9 @@ export function cancelGround(booking, now) {
   }
   return null;
 }
+
+/** The refusal for a booking that has no `cancelGround`. */
+export function tooLateToCancel(booking) {
+  if (booking.state !== 'reserved') return { code: 'cannot_cancel' };
+  return { code: 'cannot_cancel', values: { cause: 'deadline', at: freeCancelDeadline(booking) } };
+}

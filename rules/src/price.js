@@ -6,6 +6,11 @@ export const RENTAL_HOURS = [1, 2, 3];
 const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
+/** Hyperswitch counts these three in other decimals, so it would charge a hundred times off. */
+export function isCurrencySupported(currency) {
+  return !['IRR', 'ISK', 'MGA'].includes(currency);
+}
+
 export function currencyDecimals(currency) {
   if (NO_DECIMALS.includes(currency)) return 0;
   return THREE_DECIMALS.includes(currency) ? 3 : 2;

@@ -9,6 +9,7 @@ import {
   dayText,
   distanceText,
   moneyText,
+  namedPlaceText,
 } from './wording.js';
 
 const DEFAULT_LOCALE = 'en-GB';
@@ -51,13 +52,13 @@ export function createTranslator(strings, locale = DEFAULT_LOCALE) {
 }
 
 export function refusalText(t, { code, values }) {
-  return t(`refusals.${code}`, { replace: values ?? {} });
+  return t(`refusals.${code}`, { replace: values ?? {}, context: values?.cause });
 }
 
 export function alertText(t, { kind, details, position, beachName, lockerName }) {
   return {
     title: t(`alerts.${kind}.title`),
-    place: [beachName, lockerName].filter(Boolean).join(' · '),
+    place: namedPlaceText({ beachName, lockerName }),
     advice: t(`alerts.${kind}.advice`, { replace: details, context: details.cause }),
     lastPosition: position && t('alerts.lastPosition', { position }),
   };

@@ -90,7 +90,8 @@
  * @property {string} currency
  * @property {string} paymentId
  * @property {{brand: string, last4: string}} card
- * @property {{id: string, amountCents: number, reason: string, status: string}[]} refunds
+ * @property {{id: string, amountCents: number, currency: string, card: object}[]} payments
+ * @property {{id: string, amountCents: number, reason: string, status: string, needsRetry: boolean}[]} refunds
  * @property {?string} refundId The newest refund that was not turned down
  * @property {?string} checkedInAt
  * @property {?Unlock} unlock The newest at its present locker

@@ -64,6 +64,10 @@ export function placeText({ beach, locker }) {
   return `${beach.name} · ${locker.name}`;
 }
 
+export function namedPlaceText({ beachName, lockerName }) {
+  return [beachName, lockerName].filter(Boolean).join(' · ');
+}
+
 export function lockerText(locker) {
   return placeText({ beach: locker.beach, locker });
 }
@@ -74,4 +78,9 @@ export function cardText({ brand, last4 }) {
 
 export function phoneText(number) {
   return formatIncompletePhoneNumber(number);
+}
+
+/** What people quote of a payment's or a refund's id, in the app and in mail alike. */
+export function referenceOf(id) {
+  return id.slice(0, 8).toUpperCase();
 }

@@ -162,3 +162,7 @@ test('the card number reaches neither the database nor the log', async () => {
   await book(world);
   expect((await everythingStored(world.db)) + world.logLines).not.toContain(CARD.number);
 });
+
+test.each(['ISK', 'IRR', 'MGA'])('a beach cannot charge in %s', async (currency) => {
+  expect(await refusalOf(world.beach.edit({ currency }))).toBe('currency_unsupported');
+});

@@ -54,6 +54,7 @@ describe('a database of version 1', () => {
 
   test('pays the refund that was waiting, once it is approved', async () => {
     const { refundId, paymentId } = RELEASED.renters.refundToApprove.booking;
+    world.gateway.payments.set(paymentId, { status: 'paid', amountCents: 1200 });
     await world.operator.post(`/refunds/${refundId}/decision`, { approved: true });
     await world.runJobs();
     expect(world.gateway.refunded).toMatchObject([{ paymentId, amountCents: 1200 }]);

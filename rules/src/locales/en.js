@@ -84,6 +84,12 @@ export const en = {
     switched_already: 'You have already switched once. You can cancel for a refund.',
     items_not_chosen: 'Mark what is missing or damaged.',
     safety_not_answered: 'Say whether it is safe to use.',
+    payment_unsettled:
+      'Your last payment is still unconfirmed, so nothing more was charged. Try again in a few minutes.',
+    refund_already_sent:
+      'Your refund of {{amount, money}} has already gone through. Nothing more was sent.',
+    currency_unsupported: 'The payment gateway cannot charge in ISK, IRR or MGA.',
+    cannot_cancel_deadline: 'Free cancelling ended at {{at, clock}}',
   },
   alerts: {
     lastPosition:
@@ -129,6 +135,11 @@ export const en = {
     refund_failing: {
       title: 'Refund is stuck',
       advice: 'The gateway has not paid it after several tries. Look it up there.',
+      advice_unreachable:
+        '{{amount, money}} is owed, but the gateway does not answer. We keep trying.',
+      advice_refused:
+        'The gateway has refused {{amount, money}} {{failures}} times. Mend the cause there, then retry. {{code}}',
+      advice_waiting: '{{amount, money}} has waited at the gateway for a day. Look it up there.',
     },
     unlock_unconfirmed: {
       title: 'Unlock not confirmed',

@@ -84,6 +84,12 @@ export const es = {
     switched_already: 'Ya has cambiado una vez. Puedes cancelar con reembolso.',
     items_not_chosen: 'Marca lo que falta o está dañado.',
     safety_not_answered: 'Indica si se puede usar con seguridad.',
+    payment_unsettled:
+      'Tu último pago sigue sin confirmarse, así que no se ha cobrado nada más. Prueba en unos minutos.',
+    refund_already_sent:
+      'Tu reembolso de {{amount, money}} ya se ha tramitado. No se ha enviado nada más.',
+    currency_unsupported: 'La pasarela de pago no puede cobrar en ISK, IRR ni MGA.',
+    cannot_cancel_deadline: 'La cancelación gratuita terminó a las {{at, clock}}',
   },
   alerts: {
     lastPosition:
@@ -130,6 +136,11 @@ export const es = {
     refund_failing: {
       title: 'Un reembolso está atascado',
       advice: 'La pasarela no lo ha pagado tras varios intentos. Revísalo allí.',
+      advice_unreachable:
+        'Se deben {{amount, money}}, pero la pasarela no responde. Seguimos intentándolo.',
+      advice_refused:
+        'La pasarela ha rechazado {{amount, money}} {{failures}} veces. Corrige allí la causa y reinténtalo. {{code}}',
+      advice_waiting: '{{amount, money}} llevan un día esperando en la pasarela. Revísalo allí.',
     },
     unlock_unconfirmed: {
       title: 'Apertura sin confirmar',

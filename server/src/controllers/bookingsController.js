@@ -12,10 +12,12 @@ import { recordRecallStatus } from '../domain/booking/recall.js';
 import { beginReturn, callReturnOff, failAttemptIfExpired } from '../domain/booking/returning.js';
 import { findAlternatives, switchToLocker } from '../domain/booking/switching.js';
 import { loadOwnBooking, withOwnBooking } from '../domain/booking/withBooking.js';
+import { holdSlot } from '../domain/payment/holding.js';
 import { recordUpload } from '../domain/positions.js';
 import { listBookingIdsOfUsers } from '../models/bookingLists.js';
 import { findBookings } from '../models/bookings.js';
 import { findWatchedBooking } from '../models/watches.js';
+import { browserOf } from '../utils/browser.js';
 import { pageBounds, paged } from '../utils/paging.js';
 import { orNotFound } from '../utils/Refusal.js';
 import { bookingView } from '../views/booking.js';
@@ -35,7 +37,12 @@ export async function listBookings(req, res) {
 }
 
 export async function bookAndPay(req, res) {
-  const payment = await payForOrder(req.context, { order: req.input, userId: req.user.id });
+  const payment = await payForOrder(req.context, {
+    order: req.input,
+    userId: req.user.id,
+    browser: browserOf(req),
+    hold: holdSlot,
+  });
   const { status, body } = await replyForPayment(req.context.db, payment);
   res.status(status).json(body);
 }

@@ -1,11 +1,12 @@
 import { closeAccount, loadUser } from '../domain/accounts.js';
 import { recordTermsAcceptance } from '../domain/terms.js';
 import { listPaymentsOfUser } from '../models/payments.js';
+import { deleteSavedCard, listSavedCards } from '../models/savedCards.js';
 import { updateLanguage, updateProfile } from '../models/users.js';
 import { localeOf } from '../utils/locale.js';
 import { pageBounds, paged } from '../utils/paging.js';
-import { Refusal } from '../utils/Refusal.js';
-import { paymentView } from '../views/payment.js';
+import { orNotFound, Refusal } from '../utils/Refusal.js';
+import { paymentView, savedCardView } from '../views/payment.js';
 import { afterUnlockSettles } from '../workflows/unlocking.js';
 
 /** The app asks for this at each start, which keeps mail in the phone's language. */
@@ -55,4 +56,17 @@ export async function listPayments(req, res) {
     ...pageBounds(page),
   });
   res.json(paged('payments', rows.map(paymentView), page));
+}
+
+export async function listCards(req, res) {
+  const cards = await listSavedCards(req.context.db, req.user.id);
+  res.json({ cards: cards.map(savedCardView) });
+}
+
+export async function removeCard(req, res) {
+  const { db, clock } = req.context;
+  orNotFound(
+    await deleteSavedCard(db, { cardId: req.input.id, userId: req.user.id, now: clock.now() }),
+  );
+  res.status(204).end();
 }

@@ -1,6 +1,7 @@
 import { withBooking } from '../domain/booking/withBooking.js';
 import { recordRefundDecision } from '../domain/refunds.js';
-import { findRefund } from '../models/refunds.js';
+import { publishMessage } from '../models/messages.js';
+import { findRefund, markRefundDue } from '../models/refunds.js';
 import { orNotFound } from '../utils/Refusal.js';
 
 export async function decideRefund(req, res) {
@@ -9,5 +10,13 @@ export async function decideRefund(req, res) {
   await withBooking(req.context, { bookingId: payment.bookingId, actorId: req.user.id }, (scope) =>
     recordRefundDecision(scope, { refundId, approved }),
   );
+  res.status(204).end();
+}
+
+export async function retryRefund(req, res) {
+  const { db, clock } = req.context;
+  const { id: refundId } = orNotFound(await findRefund(db, req.input.id));
+  await markRefundDue(db, { refundId, now: clock.now() });
+  await publishMessage(db, 'changed');
   res.status(204).end();
 }

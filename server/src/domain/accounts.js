@@ -3,6 +3,7 @@ import { chooseLocale } from '@paddlehatch/rules';
 import { listOpenBookingIdsOfUser } from '../models/bookingLists.js';
 import { lockLockersOfUser } from '../models/lockerLocks.js';
 import { publishMessage } from '../models/messages.js';
+import { deleteSavedCardsOf } from '../models/savedCards.js';
 import { revokeSessionsOf } from '../models/sessions.js';
 import {
   findOrInsertUser,
@@ -13,7 +14,7 @@ import {
 } from '../models/users.js';
 import { orNotFound, Refusal } from '../utils/Refusal.js';
 import { userView } from '../views/user.js';
-import { endBooking } from './booking/ending.js';
+import { endForDeletion } from './booking/ending.js';
 import { releaseHoldsOfUser } from './booking/lifecycle.js';
 import { lockBooking } from './booking/withBooking.js';
 
@@ -37,7 +38,7 @@ export async function lockRenter(tx, userId) {
   return userView(row);
 }
 
-/** Refunds what is booked and signs out everywhere. A job erases the personal data later. */
+/** Ends what is booked and signs out everywhere. A job erases the personal data later. */
 export async function closeAccount(tx, { userId, clock }) {
   await lockUser(tx, userId);
   await lockLockersOfUser(tx, userId);
@@ -45,11 +46,12 @@ export async function closeAccount(tx, { userId, clock }) {
   for (const bookingId of await listOpenBookingIdsOfUser(tx, userId)) {
     const scope = await lockBooking(tx, { bookingId, actorId: userId, clock });
     if (scope.booking.state === 'active') throw new Refusal('board_out');
-    await endBooking(scope, 'deletion');
+    await endForDeletion(scope);
   }
   await releaseHoldsOfUser(tx, userId);
 
   await markForDeletion(tx, { userId, now: clock.now() });
+  await deleteSavedCardsOf(tx, { userId, now: clock.now() });
   await revokeSessionsOf(tx, userId);
   await publishMessage(tx, 'revoked', { userId });
 }

@@ -1,4 +1,8 @@
-import { DEFAULT_EMERGENCY_PHONE, DEFAULT_MAX_DISTANCE_M } from '@paddlehatch/rules';
+import {
+  DEFAULT_EMERGENCY_PHONE,
+  DEFAULT_MAX_DISTANCE_M,
+  isCurrencySupported,
+} from '@paddlehatch/rules';
 import { isAfter } from 'date-fns/isAfter';
 
 import { insertBeach, lockBeach, updateBeach, updateFlag } from '../models/beaches.js';
@@ -13,6 +17,9 @@ function withKnownZoneAndCurrency(beach) {
   if (!timeZone) throw new InputRefusal('time_zone_unknown', { field: 'timeZone' });
   if (!Intl.supportedValuesOf('currency').includes(beach.currency)) {
     throw new InputRefusal('currency_unknown', { field: 'currency' });
+  }
+  if (!isCurrencySupported(beach.currency)) {
+    throw new InputRefusal('currency_unsupported', { field: 'currency' });
   }
   return { ...beach, timeZone };
 }

@@ -3,10 +3,20 @@ import { randomUUID } from 'node:crypto';
 
 import { refundableCents, waitingRefundCents } from '@paddlehatch/rules';
 
-import { insertRefund, markRefundDecided } from '../models/refunds.js';
+import { queueMail } from '../models/mails.js';
+import { findPaymentWithPurchase } from '../models/payments.js';
+import { findRefund, insertRefund, markRefundDecided } from '../models/refunds.js';
 import { Refusal } from '../utils/Refusal.js';
+import { paymentView, refundView } from '../views/payment.js';
 import { raiseAlertAbout } from './alerts/raising.js';
 import { recordBookingEvent } from './events.js';
+
+/** A refund, with the payment that it goes back to. */
+export async function loadRefund(db, refundId) {
+  const refund = await findRefund(db, refundId);
+  const payment = paymentView(await findPaymentWithPurchase(db, refund.paymentId));
+  return { ...refundView(refund), currency: payment.currency, payment };
+}
 
 async function addRefund(scope, { id, amountCents, reason, needsApproval }) {
   const { tx, booking, now } = scope;
@@ -48,7 +58,13 @@ export async function refundTimeWaited(scope) {
 
 export async function refundByOperator(scope, { requestId, amountCents }) {
   const { booking } = scope;
-  if (booking.refunds.some((refund) => refund.id === requestId)) return;
+  const earlier = booking.refunds.find((refund) => refund.id === requestId);
+  if (earlier?.amountCents === amountCents) return;
+  if (earlier) {
+    throw new Refusal('refund_already_sent', {
+      amount: { amountCents: earlier.amountCents, currency: booking.currency },
+    });
+  }
 
   const left = { amountCents: refundableCents(booking), currency: booking.currency };
   if (amountCents > left.amountCents) throw new Refusal('refund_too_large', { left });
@@ -56,12 +72,21 @@ export async function refundByOperator(scope, { requestId, amountCents }) {
 }
 
 export async function recordRefundDecision(scope, { refundId, approved }) {
-  const status = approved ? 'pending' : 'rejected';
-  if (await markRefundDecided(scope.tx, { refundId, status })) {
+  const { tx, booking, now } = scope;
+  const decision = approved ? { status: 'pending', approvedAt: now } : { status: 'rejected' };
+  if (await markRefundDecided(tx, { refundId, ...decision })) {
     await recordBookingEvent(scope, approved ? 'refund_approved' : 'refund_rejected');
+    if (!approved) {
+      await queueMail(tx, {
+        kind: 'refund_rejected',
+        userId: booking.userId,
+        aboutId: refundId,
+        now,
+      });
+    }
     return;
   }
-  const earlier = scope.booking.refunds.find((refund) => refund.id === refundId);
+  const earlier = booking.refunds.find((refund) => refund.id === refundId);
   const wasApproved = earlier.status !== 'rejected';
   if (wasApproved !== approved) throw new Refusal('refund_decided');
 }

@@ -12,6 +12,11 @@ export async function forEachRow({ logger }, rows, work) {
   }
 }
 
+/** The same for all rows at once, where the work mostly waits for the outside. */
+export async function forAllRows(context, rows, work) {
+  await Promise.all(rows.map((row) => forEachRow(context, [row], work)));
+}
+
 /** Runs `work(scope)` on each of these bookings, in a transaction of its own. */
 export function forEachBooking(context, bookingIds, work) {
   return forEachRow(context, bookingIds, (bookingId) =>

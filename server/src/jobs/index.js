@@ -12,6 +12,7 @@ import { payDueRefunds } from './payDueRefunds.js';
 import { purgeOldData } from './purgeOldData.js';
 import { raiseDueAlerts } from './raiseDueAlerts.js';
 import { recoverOverduePayments } from './recoverOverduePayments.js';
+import { removeCardsAtGateway } from './removeCardsAtGateway.js';
 import { repeatUrgentMail } from './repeatUrgentMail.js';
 import { sendDueMail } from './sendDueMail.js';
 import { tellOfLateBoards } from './tellOfLateBoards.js';
@@ -27,6 +28,7 @@ const JOBS = [
   { run: withdrawUnopenedLockers, everyMs: 5 * SECOND },
   { run: recoverOverduePayments, everyMs: 5 * SECOND },
   { run: payDueRefunds, everyMs: SECOND },
+  { run: removeCardsAtGateway, everyMs: SECOND },
   { run: lowerUnconfirmedFlags, everyMs: 5 * SECOND },
   { run: raiseDueAlerts, everyMs: 5 * SECOND },
   { run: clearFinishedAlerts, everyMs: SECOND },

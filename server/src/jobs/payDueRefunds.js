@@ -1,23 +1,46 @@
+import { recordAndPublish } from '../domain/events.js';
 import { queueMail } from '../models/mails.js';
-import { publishMessage } from '../models/messages.js';
-import { claimDueRefunds, markRefundPaid, markRefundTryFailed } from '../models/refunds.js';
+import {
+  claimDueRefunds,
+  markRefundDelayed,
+  markRefundPaid,
+  markRefundTryFailed,
+} from '../models/refunds.js';
+import { forAllRows } from './forEachRow.js';
+
+// The gateway refuses a payment's refunds for good after ten, failed ones included.
+const AUTOMATIC_TRIES = 3;
 
 export async function payDueRefunds(context) {
   const refunds = await claimDueRefunds(context.db, context.clock.now());
-  const logFailure = (err) => context.logger.warn({ err }, 'refund not paid yet');
-  await Promise.all(refunds.map((refund) => payRefund(context, refund).catch(logFailure)));
+  await forAllRows(context, refunds, (refund) => payRefund(context, refund));
 }
 
-async function payRefund({ db, gateway, clock }, refund) {
+async function payRefund({ db, gateway, clock, logger }, refund) {
   const { id: refundId, gatewayId, paymentId, amountCents, userId, bookingId } = refund;
-  const outcome = await gateway.refund({ refundId: gatewayId, paymentId, amountCents });
+  const { status, code } = await gateway
+    .refund({ refundId: gatewayId, paymentId, amountCents })
+    .catch((error) => ({ status: 'unknown', code: error.code }));
 
-  if (outcome === 'failed') await markRefundTryFailed(db, { refundId, gatewayId });
-  if (outcome !== 'succeeded') return;
+  if (status === 'succeeded') {
+    await db.transaction(async (tx) => {
+      if (!(await markRefundPaid(tx, refundId))) return;
+      const now = clock.now();
+      await queueMail(tx, { userId, kind: 'refund', aboutId: refundId, now });
+      await recordAndPublish(tx, { kind: 'refund_paid', userId, bookingId, now });
+    });
+    return;
+  }
 
-  await db.transaction(async (tx) => {
-    if (!(await markRefundPaid(tx, refundId))) return;
-    await queueMail(tx, { userId, kind: 'refund', aboutId: refundId, now: clock.now() });
-    await publishMessage(tx, 'changed', { userId, bookingId });
-  });
+  logger.warn({ refundId, status, code }, 'refund not paid yet');
+  if (status === 'failed') {
+    const dueAt = refund.failures + 1 < AUTOMATIC_TRIES ? refund.dueAt : null;
+    await markRefundTryFailed(db, { refundId, gatewayId, code, dueAt });
+  } else {
+    await markRefundDelayed(db, {
+      refundId,
+      problem: status === 'pending' ? 'waiting' : 'unreachable',
+      code,
+    });
+  }
 }

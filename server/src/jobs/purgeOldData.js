@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
+import { purgeAbandonedRequests } from '../models/abandonedRequests.js';
 import { purgeOutages } from '../models/outages.js';
 import { eraseSamplesOf, purgeSamples } from '../models/positionSamples.js';
 import { eraseReportsOf } from '../models/reports.js';
@@ -26,6 +27,7 @@ export async function purgeOldData({ db, clock }) {
   await purgeSamples(db, subDays(now, POSITIONS_KEPT_DAYS));
   await purgeWatches(db, subDays(now, POSITIONS_KEPT_DAYS));
   await purgeOutages(db, subDays(now, 1));
+  await purgeAbandonedRequests(db, subDays(now, 1));
   await purgeSignInCodes(db, now);
   await purgeSessions(db, now);
 }

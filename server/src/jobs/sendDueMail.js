@@ -1,7 +1,7 @@
 import { loadAlert } from '../domain/alerts/handling.js';
 import { loadBooking } from '../domain/booking/withBooking.js';
+import { loadRefund } from '../domain/refunds.js';
 import { claimDueMails, deleteMail } from '../models/mails.js';
-import { findRefund } from '../models/refunds.js';
 import {
   alertMail,
   boardBackMail,
@@ -9,13 +9,15 @@ import {
   lockerClosedMail,
   receiptMail,
   refundMail,
+  refundRejectedMail,
 } from '../views/mails.js';
 
 const MAILS_AT_ONCE = 10;
 
 const MAIL_KINDS = {
   receipt: { load: loadBooking, write: receiptMail },
-  refund: { load: findRefund, write: refundMail },
+  refund: { load: loadRefund, write: refundMail },
+  refund_rejected: { load: loadRefund, write: refundRejectedMail },
   alert: { load: loadAlert, write: alertMail, isOutdated: (alert) => alert.clearedAt !== null },
   board_late: {
     load: loadBooking,

@@ -24,6 +24,18 @@ export const en = {
     refund: {
       title: 'We have refunded {{amount, money}}',
       body: 'It is on its way to your card. Your bank may take a few days to show it.',
+      reasons: {
+        early: 'You cancelled in good time.',
+        deletion: 'Your booking was cancelled when you deleted your account.',
+        flag: 'You cancelled because the flag was not green.',
+        locker: 'You cancelled because our locker let you down.',
+        could_not_start: 'The flag or the locker kept you from starting.',
+        door_stuck: 'The locker’s door would not open.',
+        kit: 'The kit was not fit to use.',
+        board_late: 'It is for the time that you waited for your board.',
+        operator: 'The operator has granted it for this booking.',
+        not_booked: 'Your payment came through too late, and bought nothing.',
+      },
     },
     lockerClosed: {
       title: 'Your locker is out of service',
@@ -38,6 +50,12 @@ export const en = {
       body: 'Open the locker by {{closesAt, clock}}, and we refund the time that you have lost. If you no longer want it, you get everything back.',
     },
     party: 'Party',
+    paymentReference: 'Payment reference',
+    refundReference: 'Refund reference',
+    refundRejected: {
+      title: 'Your refund of {{amount, money}} was turned down',
+      body: 'The operator did not approve it. If you think that this is wrong, call them from your booking in the app.',
+    },
   },
   pages: {
     openApp: 'Open Paddlehatch',

@@ -24,6 +24,18 @@ export const es = {
     refund: {
       title: 'Te hemos reembolsado {{amount, money}}',
       body: 'Va de camino a tu tarjeta. Tu banco puede tardar unos días en mostrarlo.',
+      reasons: {
+        early: 'Cancelaste a tiempo.',
+        deletion: 'Tu reserva se canceló al eliminar tu cuenta.',
+        flag: 'Cancelaste porque la bandera no era verde.',
+        locker: 'Cancelaste porque nuestra taquilla te falló.',
+        could_not_start: 'La bandera o la taquilla te impidieron empezar.',
+        door_stuck: 'La puerta de la taquilla no se abría.',
+        kit: 'El equipo no se podía usar.',
+        board_late: 'Es por el tiempo que esperaste tu tabla.',
+        operator: 'El operador lo ha concedido por esta reserva.',
+        not_booked: 'Tu pago llegó demasiado tarde y no compró nada.',
+      },
     },
     lockerClosed: {
       title: 'Tu taquilla está fuera de servicio',
@@ -38,6 +50,12 @@ export const es = {
       body: 'Abre la taquilla antes de las {{closesAt, clock}} y te reembolsaremos el tiempo perdido. Si ya no la quieres, te lo devolvemos todo.',
     },
     party: 'Grupo',
+    paymentReference: 'Referencia del pago',
+    refundReference: 'Referencia del reembolso',
+    refundRejected: {
+      title: 'Se ha denegado tu reembolso de {{amount, money}}',
+      body: 'El operador no lo ha aprobado. Si crees que es un error, llámale desde tu reserva en la app.',
+    },
   },
   pages: {
     openApp: 'Abrir Paddlehatch',

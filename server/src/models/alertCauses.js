@@ -80,11 +80,17 @@ export function listLapsedFlags(db) {
   );
 }
 
-export function listStuckRefunds(db, { failures, owedSince }) {
+/** Those that wait for an operator, and those that have been owed for too long. */
+export function listStuckRefunds(db, { unreachableSince, waitingSince }) {
   return db.rows(
-    `SELECT refund.id AS refund_id, payment.booking_id, payment.beach_id
+    `SELECT refund.id AS refund_id, payment.booking_id, payment.beach_id,
+       jsonb_build_object('cause', problem, 'code', problem_code, 'failures', failures, 'amount',
+         jsonb_build_object('amount_cents', refund.amount_cents, 'currency', currency)) AS details
      FROM refunds refund JOIN payments payment ON payment.id = refund.payment_id
-     WHERE refund.status = 'pending' AND (refund.failures >= $1 OR refund.created_at <= $2)`,
-    [failures, owedSince],
+     WHERE refund.status = 'pending'
+       AND (refund.due_at IS NULL
+         OR problem = 'unreachable' AND approved_at <= $1
+         OR problem = 'waiting' AND approved_at <= $2)`,
+    [unreachableSince, waitingSince],
   );
 }

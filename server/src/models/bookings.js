@@ -35,6 +35,10 @@ export function findBooking(db, bookingId) {
   ]);
 }
 
+export function findHold(db, bookingId) {
+  return db.row(`SELECT start_at FROM bookings WHERE id = $1 AND state = 'held'`, [bookingId]);
+}
+
 /** In the order of the ids. */
 export function findBookings(db, bookingIds) {
   return db.rows(

@@ -1,14 +1,26 @@
 /** Returns undefined if the id is taken. */
 export function insertPayment(
   tx,
-  { id, userId, bookingId, beachId, amountCents, currency, card, now, dueAt },
+  { id, userId, bookingId, beachId, amountCents, currency, card, cardExpiry, now, dueAt },
 ) {
   return tx.row(
     `INSERT INTO payments (id, user_id, booking_id, beach_id, amount_cents, currency,
-       card_brand, card_last4, created_at, due_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       card_brand, card_last4, card_expiry, created_at, due_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
      ON CONFLICT (id) DO NOTHING RETURNING *`,
-    [id, userId, bookingId, beachId, amountCents, currency, card.brand, card.last4, now, dueAt],
+    [
+      id,
+      userId,
+      bookingId,
+      beachId,
+      amountCents,
+      currency,
+      card.brand,
+      card.last4,
+      cardExpiry,
+      now,
+      dueAt,
+    ],
   );
 }
 
@@ -59,22 +71,37 @@ export function claimOverduePayments(db, { now, retryAt }) {
   );
 }
 
-export async function countDeclines(db, { userId, since }) {
-  const { count } = await db.row(
-    `SELECT count(*)::int FROM payments
-     WHERE user_id = $1 AND created_at > $2 AND status = 'declined'`,
-    [userId, since],
+/** What of the renter's earlier payments bears on a new order. */
+export function findPaymentStanding(tx, { userId, requestId, declinesSince }) {
+  return tx.row(
+    `SELECT
+       (SELECT to_jsonb(payment) FROM payments payment WHERE id = $2 AND user_id = $1) AS repeated,
+       (SELECT to_jsonb(payment) FROM payments payment
+        WHERE user_id = $1 AND status = 'pending' LIMIT 1) AS pending,
+       (SELECT count(*)::int FROM payments
+        WHERE user_id = $1 AND created_at > $3 AND status = 'declined') AS declines,
+       EXISTS (SELECT FROM abandoned_requests WHERE user_id = $1 AND request_id = $2) AS is_abandoned`,
+    [userId, requestId, declinesSince],
   );
-  return count;
+}
+
+const SELECT_WITH_PURCHASE = `
+  SELECT payment.*, beach.name AS beach_name, beach.time_zone, locker.name AS locker_name,
+    booking.start_at, booking.end_at,
+    ARRAY(SELECT to_jsonb(refund) FROM refunds refund
+          WHERE payment_id = payment.id ORDER BY created_at) AS refunds
+  FROM payments payment
+  JOIN beaches beach ON beach.id = payment.beach_id
+  LEFT JOIN bookings booking ON booking.id = payment.booking_id
+  LEFT JOIN lockers locker ON locker.id = booking.locker_id`;
+
+export function findPaymentWithPurchase(db, paymentId) {
+  return db.row(`${SELECT_WITH_PURCHASE} WHERE payment.id = $1`, [paymentId]);
 }
 
 export function listPaymentsOfUser(db, { userId, limit, offset }) {
   return db.rows(
-    `SELECT payment.*, beach.name AS beach_name, beach.time_zone,
-       ARRAY(SELECT to_jsonb(refund) FROM refunds refund
-             WHERE payment_id = payment.id ORDER BY created_at) AS refunds
-     FROM payments payment JOIN beaches beach ON beach.id = payment.beach_id
-     WHERE payment.user_id = $1 AND payment.status = 'paid'
+    `${SELECT_WITH_PURCHASE} WHERE payment.user_id = $1 AND payment.status = 'paid'
      ORDER BY payment.created_at DESC, payment.id LIMIT $2 OFFSET $3`,
     [userId, limit, offset],
   );

@@ -2,9 +2,9 @@
 export function insertRefund(tx, { id, paymentId, amountCents, reason, status, now }) {
   return tx.row(
     `INSERT INTO refunds (id, gateway_id, payment_id, amount_cents, reason, status,
-       created_at, due_at)
-     VALUES ($1, $1, $2, $3, $4, $5, $6, $6) ON CONFLICT DO NOTHING RETURNING id`,
-    [id, paymentId, amountCents, reason, status, now],
+       created_at, due_at, approved_at)
+     VALUES ($1, $1, $2, $3, $4, $5, $6, $6, $7) ON CONFLICT DO NOTHING RETURNING id`,
+    [id, paymentId, amountCents, reason, status, now, status === 'pending' ? now : null],
   );
 }
 
@@ -18,28 +18,45 @@ export function findRefund(db, refundId) {
 }
 
 /** Returns undefined if the refund was no longer awaiting approval. */
-export function markRefundDecided(tx, { refundId, status }) {
+export function markRefundDecided(tx, { refundId, status, approvedAt }) {
   return tx.row(
-    `UPDATE refunds SET status = $2 WHERE id = $1 AND status = 'awaiting_approval' RETURNING id`,
-    [refundId, status],
+    `UPDATE refunds SET status = $2, approved_at = $3
+     WHERE id = $1 AND status = 'awaiting_approval' RETURNING id`,
+    [refundId, status, approvedAt],
   );
 }
 
 /** Returns undefined if the refund was no longer pending. */
 export function markRefundPaid(tx, refundId) {
   return tx.row(
-    `UPDATE refunds SET status = 'succeeded' WHERE id = $1 AND status = 'pending' RETURNING id`,
+    `UPDATE refunds SET status = 'succeeded', problem = NULL, problem_code = NULL
+     WHERE id = $1 AND status = 'pending' RETURNING id`,
     [refundId],
   );
 }
 
 /** Only the first to learn that this try has failed gives the refund its new gateway id. */
-export async function markRefundTryFailed(db, { refundId, gatewayId }) {
+export async function markRefundTryFailed(db, { refundId, gatewayId, code, dueAt }) {
   await db.rows(
-    `UPDATE refunds SET gateway_id = gen_random_uuid(), failures = failures + 1
+    `UPDATE refunds SET gateway_id = gen_random_uuid(), failures = failures + 1,
+       problem = 'refused', problem_code = $3, due_at = $4
      WHERE id = $1 AND gateway_id = $2`,
-    [refundId, gatewayId],
+    [refundId, gatewayId, code, dueAt],
   );
+}
+
+export async function markRefundDelayed(db, { refundId, problem, code }) {
+  await db.rows(
+    `UPDATE refunds SET problem = $2, problem_code = $3 WHERE id = $1 AND status = 'pending'`,
+    [refundId, problem, code],
+  );
+}
+
+export async function markRefundDue(db, { refundId, now }) {
+  await db.rows(`UPDATE refunds SET due_at = $2 WHERE id = $1 AND status = 'pending'`, [
+    refundId,
+    now,
+  ]);
 }
 
 /** Takes due refunds for this process. Each comes due again after 1 to 60 minutes. */

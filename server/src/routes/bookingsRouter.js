@@ -1,5 +1,4 @@
 import {
-  cardInput,
   freeText,
   KIT_ITEMS,
   MAX_POSITIONS_PER_UPLOAD,
@@ -30,18 +29,25 @@ import {
 } from '../controllers/bookingsController.js';
 import { requireUser } from '../middleware/auth.js';
 import { validate } from '../middleware/validate.js';
-import { idInput, idSchema, pageSchema, positionInput, timeInput } from './schemas.js';
+import {
+  idInput,
+  idSchema,
+  pageSchema,
+  paymentFields,
+  positionInput,
+  timeInput,
+  withOneCard,
+} from './schemas.js';
 
-const orderSchema = withParty({
-  requestId: idInput,
-  lockerId: idInput,
-  startAt: timeInput.nullable(),
-  hours: z.literal(RENTAL_HOURS),
-  weightConfirmed: z.literal(true, 'weight_unconfirmed'),
-  priceCents: z.int().positive(),
-  currency: z.string().length(3).optional(),
-  card: cardInput,
-});
+const orderSchema = withOneCard(
+  withParty({
+    lockerId: idInput,
+    startAt: timeInput.nullable(),
+    hours: z.literal(RENTAL_HOURS),
+    weightConfirmed: z.literal(true, 'weight_unconfirmed'),
+    ...paymentFields,
+  }),
+);
 const unlockSchema = idSchema.extend({
   position: positionInput.nullish(),
   lockerCode: freeText(3000, 'invalid_input').nullish(),

@@ -6,13 +6,15 @@ import {
   acceptTerms,
   deleteAccount,
   editProfile,
+  listCards,
   listPayments,
   register,
+  removeCard,
   showProfile,
 } from '../controllers/meController.js';
 import { requireUser } from '../middleware/auth.js';
 import { validate } from '../middleware/validate.js';
-import { pageSchema } from './schemas.js';
+import { idSchema, pageSchema } from './schemas.js';
 
 const termsVersion = z.string('terms_not_accepted').pipe(freeText(40, 'terms_outdated'));
 const profileSchema = (region) => withParty(profileFields(region));
@@ -26,3 +28,6 @@ meRouter.delete('/', requireUser, deleteAccount);
 meRouter.put('/registration', requireUser, validate(registrationSchema), register);
 meRouter.put('/terms', requireUser, validate(z.object({ termsVersion })), acceptTerms);
 meRouter.get('/payments', requireUser, validate(pageSchema), listPayments);
+
+meRouter.get('/cards', requireUser, listCards);
+meRouter.delete('/cards/:id', requireUser, validate(idSchema), removeCard);

@@ -1,7 +1,7 @@
 import express from 'express';
 import { z } from 'zod';
 
-import { decideRefund } from '../controllers/refundsController.js';
+import { decideRefund, retryRefund } from '../controllers/refundsController.js';
 import { requireOperator } from '../middleware/auth.js';
 import { validate } from '../middleware/validate.js';
 import { idSchema } from './schemas.js';
@@ -11,3 +11,5 @@ const decisionSchema = idSchema.extend({ approved: z.boolean() });
 export const refundsRouter = express.Router();
 
 refundsRouter.post('/:id/decision', requireOperator, validate(decisionSchema), decideRefund);
+
+refundsRouter.post('/:id/retry', requireOperator, validate(idSchema), retryRefund);

@@ -1,5 +1,5 @@
 // The parts of requests that only the server reads. Those of forms are in rules/.
-import { freeText } from '@paddlehatch/rules';
+import { cardInput, cvcInput, freeText } from '@paddlehatch/rules';
 import { z } from 'zod';
 
 export const idInput = z.guid().toLowerCase();
@@ -15,6 +15,29 @@ export const positionInput = z.object({
   accuracyM: z.number().min(0).max(20_000_000),
   at: timeInput,
 });
+
+/** What every order says of its payment. */
+export const paymentFields = {
+  requestId: idInput,
+  priceCents: z.int().positive(),
+  currency: z.string().length(3).optional(),
+  card: cardInput.optional(),
+  rememberCard: z.boolean().default(false),
+  savedCard: z.object({ id: idInput, cvc: cvcInput }).optional(),
+  device: z
+    .object({
+      screenWidth: z.int().min(1).max(20_000),
+      screenHeight: z.int().min(1).max(20_000),
+      timeZoneOffset: z.int().min(-900).max(900),
+    })
+    .default({ screenWidth: 390, screenHeight: 844, timeZoneOffset: 0 }),
+};
+
+export function withOneCard(orderSchema) {
+  return orderSchema.refine(({ card, savedCard }) => Boolean(card) !== Boolean(savedCard), {
+    path: ['card'],
+  });
+}
 
 export const idSchema = z.object({ id: idInput });
 export const pageSchema = z.object({

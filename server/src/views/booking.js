@@ -3,7 +3,7 @@ import { isAtOrAfter } from '@paddlehatch/rules';
 import { beachTime } from '../utils/beachTime.js';
 import { beachView } from './beach.js';
 import { lockerView } from './locker.js';
-import { cardView, refundView } from './payment.js';
+import { cardView, paidView, refundView } from './payment.js';
 import { positionView, watchView } from './position.js';
 import { renterView } from './user.js';
 
@@ -35,6 +35,7 @@ export function bookingView(row) {
     currency: row.currency,
     paymentId: row.payment.id,
     card: cardView(row.payment),
+    payments: [row.payment].map(paidView),
     refunds: row.refunds.map(refundView),
     refundId: row.refunds.findLast((refund) => refund.status !== 'rejected')?.id ?? null,
 

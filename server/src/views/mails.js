@@ -3,14 +3,15 @@ import {
   cardText,
   checkInWindow,
   moneyText,
+  namedPlaceText,
   partyText,
   phoneText,
   placeText,
   priceOf,
+  referenceOf,
 } from '@paddlehatch/rules';
 
 import { letterHtml, letterText } from './letter.js';
-import { cardView } from './payment.js';
 import { translatorFor } from './translate.js';
 
 /** `compose(t, about, locale)` gives a letter. Its title is the subject unless it has its own. */
@@ -38,18 +39,34 @@ export const receiptMail = mail((t, booking, locale) => ({
     ...whereAndWhen(t, booking),
     [t('mail.paid'), moneyText(priceOf(booking), locale)],
     [t('mail.card'), cardText(booking.card)],
-    [t('mail.reference'), booking.paymentId],
+    [t('mail.reference'), referenceOf(booking.paymentId)],
     [t('mail.help'), phoneText(booking.beach.operatorPhone)],
   ],
 }));
 
-export const refundMail = mail((t, { id, amountCents, payment }) => ({
-  title: t('mail.refund.title', { amount: { amountCents, currency: payment.currency } }),
-  paragraphs: [t('mail.refund.body')],
-  facts: [
-    [t('mail.card'), cardText(cardView(payment))],
-    [t('mail.reference'), id],
-  ],
+function refundFacts(t, { id, payment }) {
+  return [
+    [t('mail.where'), namedPlaceText(payment)],
+    [
+      t('mail.when'),
+      payment.startAt ? t('mail.slot', payment) : t('mail.moment', { at: payment.createdAt }),
+    ],
+    [t('mail.card'), cardText(payment.card)],
+    [t('mail.paymentReference'), referenceOf(payment.id)],
+    [t('mail.refundReference'), referenceOf(id)],
+  ];
+}
+
+export const refundMail = mail((t, refund) => ({
+  title: t('mail.refund.title', { amount: refund }),
+  paragraphs: [t(`mail.refund.reasons.${refund.reason}`), t('mail.refund.body')],
+  facts: refundFacts(t, refund),
+}));
+
+export const refundRejectedMail = mail((t, refund) => ({
+  title: t('mail.refundRejected.title', { amount: refund }),
+  paragraphs: [t('mail.refundRejected.body')],
+  facts: refundFacts(t, refund),
 }));
 
 export const lockerClosedMail = mail((t, booking) => ({

@@ -4,23 +4,37 @@ export function cardView(payment) {
   return { brand: payment.cardBrand, last4: payment.cardLast4 };
 }
 
-export function refundView({ id, amountCents, reason, status }) {
-  return { id, amountCents, reason, status };
+export function savedCardView({ id, brand, last4, expMonth, expYear }) {
+  return { id, brand, last4, expMonth, expYear };
+}
+
+export function refundView({ id, amountCents, reason, status, dueAt }) {
+  return { id, amountCents, reason, status, needsRetry: status === 'pending' && dueAt === null };
+}
+
+export function paidView(row) {
+  return { id: row.id, amountCents: row.amountCents, currency: row.currency, card: cardView(row) };
 }
 
 export function paymentView(row) {
   return {
-    id: row.id,
+    ...paidView(row),
     bookingId: row.bookingId,
-    amountCents: row.amountCents,
-    currency: row.currency,
     createdAt: beachTime(row.createdAt, row.timeZone),
     beachName: row.beachName,
-    card: cardView(row),
+    lockerName: row.lockerName,
+    startAt: beachTime(row.startAt, row.timeZone),
+    endAt: beachTime(row.endAt, row.timeZone),
     refunds: row.refunds.map(refundView),
   };
 }
 
 export function pendingPaymentView(row) {
-  return { status: 'pending', paymentId: row.id, actionUrl: row.actionUrl };
+  const { amountCents, currency, beachName, lockerName, startAt, endAt } = paymentView(row);
+  return {
+    status: 'pending',
+    paymentId: row.id,
+    actionUrl: row.actionUrl,
+    purchase: { amountCents, currency, beachName, lockerName, startAt, endAt },
+  };
 }

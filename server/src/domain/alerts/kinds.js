@@ -111,9 +111,14 @@ export const ALERT_KINDS = {
   unsafe_kit: { urgent: false, isOver: isReportResolved },
   refund_failing: {
     urgent: false,
-    findDue: (db, now) => listStuckRefunds(db, { failures: 3, owedSince: subHours(now, 24) }),
-    dedupeKey: ({ refundId }) => refundId,
-    isOver: ({ refund }) => refund.status === 'succeeded',
+    findDue: (db, now) =>
+      listStuckRefunds(db, {
+        unreachableSince: subMinutes(now, 30),
+        waitingSince: subHours(now, 24),
+      }),
+    dedupeKey: ({ refundId, details }) => `${refundId} ${details.cause} ${details.failures}`,
+    isOver: ({ alert, refund }) =>
+      refund.problem !== alert.details.cause || refund.failures !== alert.details.failures,
   },
   unsafe_relay: { urgent: false, isOver: ({ locker }) => locker.unsafeSettings.length === 0 },
   locker_offline: {

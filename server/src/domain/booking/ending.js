@@ -1,7 +1,14 @@
-import { activeRefusal, cancelGround, checkInRefusal, refundOnEnding } from '@paddlehatch/rules';
+import {
+  activeRefusal,
+  cancelGround,
+  checkInRefusal,
+  refundOnEnding,
+  tooLateToCancel,
+} from '@paddlehatch/rules';
+import { isBefore } from 'date-fns/isBefore';
 
 import { deleteReturnAttempts } from '../../models/returnAttempts.js';
-import { Refusal, throwIfRefused } from '../../utils/Refusal.js';
+import { throwIfRefused } from '../../utils/Refusal.js';
 import { withdrawFaultyLocker } from '../locker/service.js';
 import { refundTheRest } from '../refunds.js';
 import { fileDoorFault } from '../reports.js';
@@ -50,7 +57,7 @@ export async function cancelByRenter(scope) {
   if (['cancelled', 'refunded_cancel'].includes(booking.state)) return;
 
   const ground = cancelGround(booking, now);
-  if (!ground) throw new Refusal('cannot_cancel');
+  if (!ground) throwIfRefused(tooLateToCancel(booking));
   await endBooking(scope, ground);
 }
 
@@ -66,4 +73,12 @@ export async function closeIfMissed(scope) {
   if (checkInRefusal(booking, now)?.code !== 'too_late') return;
   const reason = (await couldNotHaveStarted(scope)) ? 'could_not_start' : 'no_show';
   await endBooking(scope, reason);
+}
+
+/** Deleting the account is no way to a refund of a booking that has begun. */
+export async function endForDeletion(scope) {
+  const { booking, now } = scope;
+  if (isBefore(now, booking.startAt)) return endBooking(scope, 'deletion');
+  const isOurFault = cancelGround(booking, now) || (await couldNotHaveStarted(scope));
+  return endBooking(scope, isOurFault ? 'could_not_start' : 'no_show');
 }

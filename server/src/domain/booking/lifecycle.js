@@ -2,8 +2,10 @@
 
 import assert from 'node:assert';
 
+import { isAtOrAfter } from '@paddlehatch/rules';
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { findHold } from '../../models/bookings.js';
 import {
   deleteHold,
   deleteHoldsOfUser,
@@ -57,6 +59,11 @@ export async function createHold(tx, { slot, ...details }) {
   const { startAt, endAt } = slot.times;
   const hold = await insertHold(tx, { ...details, startAt, endAt, freeAt: lockerFreeAt(endAt) });
   return hold.id;
+}
+
+export async function canReserveHold(db, { bookingId, now }) {
+  const hold = await findHold(db, bookingId);
+  return isAtOrAfter(hold?.startAt, subMinutes(now, CONFIRM_WITHIN_MINUTES));
 }
 
 /** Returns false if the hold has gone, or if its slot began too long ago. */

@@ -10,18 +10,22 @@ import {
   markPaymentUnpaid,
 } from '../../models/payments.js';
 import { insertRefund } from '../../models/refunds.js';
-import { releaseHold, reserveHold } from '../booking/lifecycle.js';
+import { saveCard } from '../../models/savedCards.js';
+import { cardView } from '../../views/payment.js';
+import { canReserveHold, releaseHold, reserveHold } from '../booking/lifecycle.js';
 import { lockHold } from '../booking/withBooking.js';
 import { recordAndPublish } from '../events.js';
 
 const BANK_CHECK_MINUTES = 10;
+
+const isOver = (outcome) => ['declined', 'closed'].includes(outcome.status);
 
 /** What to do with a payment, given what the gateway now says of it. */
 function chooseSettlement({ payment, outcome, giveUpHold }) {
   // Money that turns up is never ignored, even on a payment that we had given up.
   if (outcome.status === 'paid' && payment.status !== 'paid') return settleAsPaid;
   if (payment.status !== 'pending') return leaveAsItIs;
-  if (outcome.status !== 'pending' || giveUpHold) return settleAsUnpaid;
+  if (isOver(outcome) || giveUpHold) return settleAsUnpaid;
   return outcome.actionUrl && !payment.actionUrl ? waitForBankCheck : leaveAsItIs;
 }
 
@@ -32,8 +36,27 @@ function chooseSettlement({ payment, outcome, giveUpHold }) {
 export async function settlePayment(tx, { paymentId, bookingId, outcome, giveUpHold, now }) {
   const locker = await lockHold(tx, bookingId);
   const payment = await lockPayment(tx, paymentId);
+  if (outcome.savedCardId && payment.status === 'pending') {
+    await rememberCard(tx, { payment, outcome, now });
+  }
   const settle = chooseSettlement({ payment, outcome, giveUpHold });
   return settle({ tx, payment, locker, outcome, now });
+}
+
+async function rememberCard(tx, { payment, outcome, now }) {
+  if (!payment.cardExpiry) return;
+  await saveCard(tx, {
+    ...cardView(payment),
+    ...payment.cardExpiry,
+    userId: payment.userId,
+    gatewayId: outcome.savedCardId,
+    now,
+  });
+}
+
+/** Whether the payment would still buy what it was for. Only then is its money taken. */
+export async function doesHoldStand(db, { payment, now }) {
+  return canReserveHold(db, { bookingId: payment.bookingId, now });
 }
 
 function leaveAsItIs({ payment }) {
@@ -48,7 +71,7 @@ function waitForBankCheck({ tx, payment, outcome, now }) {
 async function settleAsUnpaid({ tx, payment, locker, outcome }) {
   const { id: paymentId, bookingId } = payment;
   if (bookingId) await releaseHold(tx, { bookingId, lockerId: locker.id });
-  return markPaymentUnpaid(tx, { paymentId, status: outcome.status });
+  return markPaymentUnpaid(tx, { paymentId, status: isOver(outcome) ? outcome.status : 'pending' });
 }
 
 /** Money that was taken buys the held slot, or goes straight back. */
