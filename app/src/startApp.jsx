@@ -8,7 +8,10 @@ import { App } from './App';
 import { DEFAULT_TIMEOUTS } from './config/timeouts';
 import en from './locales/en.json';
 import es from './locales/es.json';
+import { storeBooking } from './queries/bookingCache';
+import { refetchOffers } from './queries/payments';
 import { createQueryCache } from './queries/queryCache';
+import { createCheckout } from './stores/checkout';
 import { createDrafts } from './stores/drafts';
 import { createSession } from './stores/session';
 import { createTicker } from './stores/ticker';
@@ -30,7 +33,23 @@ export function startApp({ device, serverUrl, timeouts = DEFAULT_TIMEOUTS }) {
   const tracker = createTracker({ device, api, clock, voice, timeouts, t });
   const queryCache = createQueryCache(device);
   const drafts = createDrafts({ storage: device.storage, timeouts });
-  const session = createSession({ device, drafts, api, tokens, clock, tracker, queryCache });
+  const checkout = createCheckout({
+    device,
+    api,
+    t,
+    onPaid: (booking) => storeBooking({ queryCache, tracker }, booking),
+    onRefused: () => refetchOffers(queryCache.client),
+  });
+  const session = createSession({
+    device,
+    drafts,
+    checkout,
+    api,
+    tokens,
+    clock,
+    tracker,
+    queryCache,
+  });
   const uiStore = createUiStore();
 
   // Android may end the app as soon as the task is done, which would cut an alarm short.
@@ -51,6 +70,7 @@ export function startApp({ device, serverUrl, timeouts = DEFAULT_TIMEOUTS }) {
     session,
     uiStore,
     drafts,
+    checkout,
     voice,
     ticker: createTicker({ clock, timeouts }),
     isSecondTap: createDoubleTapGuard(timeouts),

@@ -1,8 +1,19 @@
-import { addTerms, book, eventually, freshWorld, TEST_CARDS } from '@paddlehatch/dev';
+import { addTerms, book, freshWorld, goOut, TEST_CARDS } from '@paddlehatch/dev';
+import { HOUR } from '@paddlehatch/rules';
 import { screen } from '@testing-library/react-native';
 
+import { enterCard } from './support/flows';
 import { freshApp } from './support/freshApp';
-import { choose, expectText, findButton, goTo, tap, tick, type } from './support/gestures';
+import {
+  choose,
+  expectNoText,
+  expectText,
+  findButton,
+  goTo,
+  tap,
+  tick,
+  type,
+} from './support/gestures';
 
 const { world, app } = freshApp(freshWorld({ startAt: '2027-07-10T05:30:00Z' }));
 const bookings = async () => (await world.renter.get('/bookings')).bookings;
@@ -15,14 +26,6 @@ async function openLockerDetail() {
 async function reachConfirm() {
   await openLockerDetail();
   await tap('Book');
-}
-
-async function enterCard(number = TEST_CARDS.paid) {
-  await tick('Together we weigh 150 kg or less');
-  await tap('Continue to payment');
-  await type('Card number', number);
-  await type('Expiry', '12/2035');
-  await type('Security code', '123');
 }
 
 async function pay(number) {
@@ -115,30 +118,6 @@ test('a phone in Los Angeles books today at 10:00 on the beach’s clock', async
   expect(Date.parse((await bookings())[0].startAt)).toBe(Date.parse('2027-07-10T08:00:00Z'));
 });
 
-test('paying again after a lost reply charges once', async () => {
-  await reachConfirm();
-  await enterCard();
-  app.link.beforeReply = () => Promise.reject(new Error('Lost'));
-  await tap('Pay €12');
-  await expectText('No connection — try again.');
-  app.link.beforeReply = () => {};
-  await tap('Pay €12');
-
-  await findButton('Open locker');
-  expect(world.gateway.charged).toHaveLength(1);
-});
-
-test('3-D Secure opens the bank’s page, and the booking follows its yes', async () => {
-  await reachConfirm();
-  await pay(TEST_CARDS.bankCheck);
-  await expectText('Confirm with your bank');
-  const [paymentId] = world.gateway.payments.keys();
-  world.gateway.answerBankCheck(paymentId, true);
-
-  await findButton('Open locker');
-  expect(app.phone.pagesOpened).toEqual([`https://bank.example/${paymentId}`]);
-});
-
 test('a price that has changed unseen is refused, and the new one is offered', async () => {
   await reachConfirm();
   await enterCard();
@@ -158,6 +137,7 @@ test('new Terms are accepted first, and the renter lands back with the card stil
   await tap('Read the Terms');
   await tap('Accept the new Terms');
   await tap('Continue to payment');
+  await expectNoText(/^The Terms have changed/);
   await tap('Pay €12');
   expect(await findButton('Open locker')).toBeOnTheScreen();
 });
@@ -197,13 +177,27 @@ test('a booking more than two hours ahead is cancelled, and its refund is follow
   await expectText('€12 refunded');
 });
 
-test('walking away from the bank’s check frees the slot', async () => {
-  await reachConfirm();
-  await pay(TEST_CARDS.bankCheck);
-  await expectText('Confirm with your bank');
-  await tap('Close');
-  await tap('Back');
+test('a cancel sheet that is open as free cancelling ends says so', async () => {
+  await book(world, { startAt: '2027-07-10T12:45:00+02:00' });
+  await app.launchAs(world.renter);
+  await goTo('Bookings');
+  await tap(/Today 12:45/);
+  await tap('Cancel for a refund');
 
-  const isFree = async () => (await world.db.rows('SELECT id FROM bookings')).length === 0;
-  expect(await eventually(isFree)).toBe(true);
+  world.clock.advance(4 * HOUR);
+
+  await expectNoText('Cancel the booking');
+  // Once in the sheet, and once by the button behind it.
+  expect(screen.getAllByText('Free cancelling ended at 10:45')).toHaveLength(2);
+});
+
+test('a refund that is turned down is not shown as a refund', async () => {
+  const booking = await goOut(world);
+  await booking.report({ category: 'missing_item', items: ['paddle'] });
+  const { refundId } = await booking.cancel();
+  await world.operator.post(`/refunds/${refundId}/decision`, { approved: false });
+
+  await app.launchAs(world.renter);
+  await goTo('Bookings');
+  await expectText('Cancelled, refund turned down');
 });

@@ -39,9 +39,16 @@ export async function walkBooking(app, { controls }) {
   await app.tap('confirm.toPayment');
   await payWith(app, TEST_CARDS.declined);
   await app.shoot('card-declined', 'refusals.card_declined');
+  await app.tick('card.remember');
   await payWith(app, TEST_CARDS.bankCheck);
   const bank = await app.page.waitForEvent('popup');
-  await app.shoot('bank-check', 'card.bank.title');
+  await app.shoot('bank-check', 'payment.bank.detail');
+  controls.setOnline(false);
+  await app.shoot('payment-unknown', 'payment.offline.detail');
+  await app.tap('common.back');
+  await app.shoot('order-locked', 'payment.locksOrder');
+  await app.tap('payment.show');
+  controls.setOnline(true);
   await bank.getByText('Approve').click();
 
   await app.see('booking.open');
@@ -64,6 +71,9 @@ export async function walkBooking(app, { controls }) {
   await app.tap('discard.leave');
   await app.tap('payments.title');
   await app.shoot('payments', 'payments.paid', { amount: price });
+  await app.tap('common.back');
+  await app.tap('savedCards.title');
+  await app.shoot('saved-cards', 'savedCards.expires', { expiry: '12/2035' });
   await app.tap('common.back');
   await app.tap('deletion.title');
   await app.shoot('delete-my-data', 'deletion.goes');

@@ -9,5 +9,7 @@ export const accountCalls = (http) => ({
   deleteData: () => http.delete('/me'),
   terms: () => http.get('/terms'),
   acceptTerms: (termsVersion) => http.put('/me/terms', { termsVersion }),
+  cards: () => http.get('/me/cards'),
+  removeCard: (id) => http.delete(`/me/cards/${id}`),
   payments: (params) => http.get('/me/payments', { params }),
 });

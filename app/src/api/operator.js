@@ -10,6 +10,7 @@ export const operatorCalls = (http) => ({
   rental: (id) => http.get(`/rentals/${id}`),
   closeRental: (id) => http.post(`/rentals/${id}/close`),
   refund: (id, refund) => http.post(`/rentals/${id}/refunds`, refund),
+  retryRefund: (id) => http.post(`/refunds/${id}/retry`),
   decideRefund: (id, approved) => http.post(`/refunds/${id}/decision`, { approved }),
 
   beaches: (params) => http.get('/beaches', { params }),

@@ -1,58 +1,57 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { Dimensions, Keyboard } from 'react-native';
 
-import { usePaymentCall } from '../queries/payments';
-import { useServices } from '../stores/services';
-import { useRequestId } from './useRequestId';
+import { isSettled } from '../stores/checkout';
+import { usePayment, useServices } from '../stores/services';
 
-/** Pays for an order, and follows a payment that is `pending` until it is settled. */
-export function useCheckout({ onBooked, onRefused }) {
-  const { api, device, timeouts } = useServices();
-  // Kept until the server has said no, so that sending again can never charge twice.
-  const [requestId, renewRequestId] = useRequestId();
-  const [pending, setPending] = useState(null);
-
-  const {
-    mutate: ask,
-    isPending: isAsking,
-    error,
-  } = usePaymentCall({
-    onPending: setPending,
-    onBooked(booking) {
-      setPending(null);
-      device.haptics.success();
-      onBooked(booking);
-    },
-    onRefused(refusal) {
-      renewRequestId();
-      setPending(null);
-      onRefused(refusal);
-    },
-  });
-
-  const actionUrl = pending?.actionUrl;
-  useEffect(() => {
-    if (actionUrl) device.browser.openBankCheck(actionUrl);
-  }, [device, actionUrl]);
-
-  useEffect(() => {
-    if (!pending || isAsking) return undefined;
-    const look = () => api.checkout.payment(pending.paymentId);
-    const timer = setInterval(() => ask(look), timeouts.paymentPollMs);
-    return () => clearInterval(timer);
-  }, [api, ask, pending, isAsking, timeouts]);
-
-  // Left behind, the hidden hold would keep this renter from booking again until it expires.
-  const abandonIfPending = useEffectEvent(() => {
-    if (pending) api.checkout.abandon(requestId).catch(() => {});
-  });
-  useEffect(() => () => abandonIfPending(), []);
-
+function describeDevice() {
+  const { width, height } = Dimensions.get('screen');
   return {
-    pending,
-    isPaying: isAsking,
-    error,
-    pay: (order) => ask(() => api.checkout.book({ ...order, requestId })),
-    abandon: () => ask(() => api.checkout.abandon(requestId)),
-    reopenBankCheck: () => device.browser.openBankCheck(actionUrl),
+    screenWidth: Math.round(width),
+    screenHeight: Math.round(height),
+    timeZoneOffset: new Date().getTimezoneOffset(),
   };
+}
+
+/**
+ * Pays from a form. A refusal that comes at once stays on the form as `error`. Whatever takes
+ * longer is followed on the Payment screen.
+ */
+export function useCheckout({ onPaid, onRefused, onUnsettled }) {
+  const { checkout, device } = useServices();
+  const navigation = useNavigation();
+  const payment = usePayment();
+  const [error, setError] = useState(null);
+  // Whatever the renter leaves to do, such as accepting new Terms, may be what was refused for.
+  useFocusEffect(useCallback(() => () => setError(null), []));
+
+  /** `send` takes the fields that every order has. */
+  async function pay({ purchase, send }) {
+    setError(null);
+    const { amountCents: priceCents, currency } = purchase;
+    const sent = await checkout.pay({
+      purchase,
+      send: (requestId) => send({ requestId, priceCents, currency, device: describeDevice() }),
+    });
+    if (!sent || !navigation.isFocused()) return;
+
+    Keyboard.dismiss();
+    if (!isSettled(sent)) {
+      onUnsettled();
+      navigation.navigate('Payment');
+      return;
+    }
+
+    checkout.clear();
+    if (sent.stage === 'paid') {
+      device.haptics.success();
+      onPaid(sent.bookingId);
+    } else {
+      setError({ ...sent.refusal, isRefusal: true });
+      onRefused(sent.refusal);
+    }
+  }
+
+  return { payment, isSending: payment?.stage === 'sending', error, pay };
 }

@@ -4,6 +4,7 @@ import { useBooking, useBookingList } from '../queries/bookings';
 import { startLiveUpdates } from '../queries/liveUpdates';
 import { useProfile } from '../queries/profile';
 import { useRental, useServices } from '../stores/services';
+import { usePaymentChecks } from './usePaymentChecks';
 
 /** What goes on behind every screen while someone is signed in. */
 export function useSessionSync() {
@@ -11,6 +12,7 @@ export function useSessionSync() {
   const { session, tracker, queryCache } = services;
 
   useEffect(() => startLiveUpdates(services), [services]);
+  usePaymentChecks();
 
   const { data: profile, dataUpdatedAt } = useProfile();
   useEffect(() => {

@@ -11,12 +11,14 @@ import { EditProfileScreen } from '../screens/account/EditProfileScreen';
 import { EmailScreen } from '../screens/account/EmailScreen';
 import { PaymentsScreen } from '../screens/account/PaymentsScreen';
 import { RegistrationScreen } from '../screens/account/RegistrationScreen';
+import { SavedCardsScreen } from '../screens/account/SavedCardsScreen';
 import { TermsScreen } from '../screens/account/TermsScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { BookingDetailScreen } from '../screens/bookings/BookingDetailScreen';
 import { ReportScreen } from '../screens/bookings/ReportScreen';
 import { BookingConfirmScreen } from '../screens/checkout/BookingConfirmScreen';
 import { LockerDetailScreen } from '../screens/checkout/LockerDetailScreen';
+import { PaymentScreen } from '../screens/checkout/PaymentScreen';
 import { AlertsScreen } from '../screens/operator/AlertsScreen';
 import { BeachFormScreen } from '../screens/operator/BeachFormScreen';
 import { BeachScreen } from '../screens/operator/BeachScreen';
@@ -29,19 +31,24 @@ import { BriefingScreen } from '../screens/rental/BriefingScreen';
 import { KitProblemScreen } from '../screens/rental/KitProblemScreen';
 import { ReturnScreen } from '../screens/rental/ReturnScreen';
 import { UnlockScreen } from '../screens/unlock/UnlockScreen';
-import { useRental, useServices, useSession } from '../stores/services';
+import { useServices, useSession } from '../stores/services';
 import { overBookings } from '../utils/routes';
 import { createLinking } from './linking';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+function whereTheRenterWas({ tracker, checkout }) {
+  if (tracker.store.getState().booking) return overBookings('ActiveRental');
+  return checkout.store.getState().payment ? overBookings('Payment') : undefined;
+}
+
 export function RootNavigator() {
   const services = useServices();
   const [linking] = useState(() => createLinking(services));
   const isSignedIn = useSession((session) => session.status === 'signedIn');
   const isRegistered = Boolean(useProfile().data?.registered);
-  const isAfloat = useRental((rental) => Boolean(rental.booking));
+  const [initialState] = useState(() => whereTheRenterWas(services));
   const animation = useReducedMotion() ? 'none' : 'default';
 
   const container = useNavigationContainerRef();
@@ -54,7 +61,7 @@ export function RootNavigator() {
       linking={linking.options}
       onReady={followWaitingLink}
       onStateChange={followWaitingLink}
-      initialState={isAfloat ? overBookings('ActiveRental') : undefined}>
+      initialState={initialState}>
       {isSignedIn && <SessionSync />}
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         {!isSignedIn && (
@@ -77,6 +84,7 @@ export function RootNavigator() {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="LockerDetail" component={LockerDetailScreen} />
             <Stack.Screen name="BookingConfirm" component={BookingConfirmScreen} />
+            <Stack.Screen name="Payment" component={PaymentScreen} />
             <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
             <Stack.Screen name="Report" component={ReportScreen} />
 
@@ -89,6 +97,7 @@ export function RootNavigator() {
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="Terms" component={TermsScreen} />
             <Stack.Screen name="Payments" component={PaymentsScreen} />
+            <Stack.Screen name="SavedCards" component={SavedCardsScreen} />
             <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
 
             <Stack.Screen name="Alerts" component={AlertsScreen} />

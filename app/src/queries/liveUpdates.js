@@ -14,7 +14,7 @@ function eventHandlers({ device, i18n, queryCache, tracker }) {
   return {
     booking(booking) {
       storeBooking({ queryCache, tracker }, booking);
-      refetch(paymentKeys.all);
+      refetch(paymentKeys.history);
     },
 
     // Every phone hears these two, so the map is patched in place rather than fetched again.

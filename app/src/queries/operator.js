@@ -23,13 +23,15 @@ export function useOperatorPages({ field, filter, load }) {
   });
 }
 
-export function useOperatorMutation(mutationFn, { onSuccess } = {}) {
+export function useOperatorMutation(mutationFn, { onSuccess, onError } = {}) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess(result) {
+    onSuccess: (result) => onSuccess?.(result),
+    onError,
+    // Also after a failure: the change may have been made and only its reply lost.
+    onSettled() {
       queryClient.invalidateQueries({ queryKey: operatorKeys.all });
-      onSuccess?.(result);
     },
   });
 }

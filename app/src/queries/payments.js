@@ -1,42 +1,43 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../stores/services';
-import { storeBooking } from './bookingCache';
 import { lockerKeys } from './lockers';
 import { profileKeys } from './profile';
 import { usePages } from './usePages';
 
-export const paymentKeys = { all: ['payments'] };
+export const paymentKeys = { history: ['payments'], cards: ['cards'] };
 
 export function usePaymentHistory() {
   const { api } = useServices();
   return usePages({
-    queryKey: paymentKeys.all,
+    queryKey: paymentKeys.history,
     field: 'payments',
     loadPage: (page) => api.account.payments({ page }),
   });
 }
 
-/** Runs any call whose answer is a booking or a pending payment. */
-export function usePaymentCall({ onPending, onBooked, onRefused }) {
-  const queryClient = useQueryClient();
-  const services = useServices();
-  return useMutation({
-    mutationFn: (call) => call(),
-    onSuccess(answer) {
-      if (answer.status === 'pending') {
-        onPending(answer);
-        return;
-      }
-      storeBooking(services, answer);
-      onBooked(answer);
-    },
-    onError(error) {
-      if (!error.isRefusal) return;
-      for (const queryKey of [lockerKeys.map, lockerKeys.allSlots, profileKeys.all]) {
-        queryClient.invalidateQueries({ queryKey });
-      }
-      onRefused(error);
-    },
+export function useSavedCards() {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: paymentKeys.cards,
+    queryFn: api.account.cards,
+    select: ({ cards }) => cards,
   });
+}
+
+export function useRemoveCard(cardId, { onSuccess }) {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.account.removeCard(cardId),
+    onSuccess,
+    onSettled: () => queryClient.invalidateQueries({ queryKey: paymentKeys.cards }),
+  });
+}
+
+/** An order was refused, so what the renter was shown may be out of date. */
+export function refetchOffers(queryClient) {
+  for (const queryKey of [lockerKeys.map, lockerKeys.allSlots, profileKeys.all]) {
+    queryClient.invalidateQueries({ queryKey });
+  }
 }

@@ -29,3 +29,8 @@ export function useDecideRefund(refundId) {
   const { api } = useServices();
   return useOperatorMutation((approved) => api.operator.decideRefund(refundId, approved));
 }
+
+export function useRetryRefund(refundId, options) {
+  const { api } = useServices();
+  return useOperatorMutation(() => api.operator.retryRefund(refundId), options);
+}

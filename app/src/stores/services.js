@@ -19,3 +19,8 @@ export function useUiState(select) {
 export function useRental(select) {
   return useStore(useServices().tracker.store, select);
 }
+
+/** The payment that is under way, or whose end the renter has not seen yet. */
+export function usePayment() {
+  return useStore(useServices().checkout.store, (state) => state.payment);
+}

@@ -5,7 +5,16 @@ import { createStore } from 'zustand/vanilla';
 // Tokens last 30 days. Renewing this early means that none can end during a booking.
 const RENEW_WITH_LEFT_MS = 29 * DAY;
 
-export function createSession({ device, api, tokens, clock, tracker, queryCache, drafts }) {
+export function createSession({
+  device,
+  api,
+  tokens,
+  clock,
+  tracker,
+  queryCache,
+  drafts,
+  checkout,
+}) {
   const store = createStore(() => ({ status: 'starting', token: null, claims: null }));
   const trackedBooking = () => tracker.store.getState().booking;
 
@@ -21,6 +30,7 @@ export function createSession({ device, api, tokens, clock, tracker, queryCache,
       queryCache.restore(),
       tracker.ready,
       drafts.loaded,
+      checkout.loaded,
     ]);
     if (token) hold(token);
     else await lapse();
@@ -58,6 +68,7 @@ export function createSession({ device, api, tokens, clock, tracker, queryCache,
     await lapse();
     await tracker.forget();
     await drafts.clear();
+    await checkout.clear();
     await device.notifications.withdrawAll();
   }
 

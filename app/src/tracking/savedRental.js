@@ -1,4 +1,4 @@
-import { NO_FIX_CLOCK, RANGE_AT_LOCKER } from '@paddlehatch/rules';
+import { NO_FIX_CLOCK, priceOf, RANGE_AT_LOCKER } from '@paddlehatch/rules';
 
 import { createSavedState } from './savedState';
 
@@ -51,6 +51,7 @@ function upgradeBooking({ lastUnlockAt, ...booking }) {
     unlock,
     revision: 0,
     kitReports: [],
+    payments: [{ ...priceOf(booking), id: booking.paymentId, card: booking.card }],
     maxDistanceM: booking.beach.maxDistanceM,
     ...booking,
   };

@@ -6,7 +6,16 @@ export function cannotUseLocker(booking, now) {
   return problem !== null && problem.code !== 'locker_unreliable';
 }
 
+export function isRefundTurnedDown({ refunds }) {
+  return refunds.at(-1)?.status === 'rejected';
+}
+
 /** "Reserved", or for an active booking its phase, such as "Door still shut". */
-export function statusText(t, { state, phase }) {
-  return phase ? t(`phases.${phase}`) : t(`bookingStates.${state}`);
+export function statusText(t, booking) {
+  const { state, phase } = booking;
+  if (phase) return t(`phases.${phase}`);
+  if (state === 'refunded_cancel' && isRefundTurnedDown(booking)) {
+    return t('bookingStates.notRefunded');
+  }
+  return t(`bookingStates.${state}`);
 }

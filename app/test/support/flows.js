@@ -1,5 +1,7 @@
 // The few taps that many tests share.
-import { tap } from './gestures';
+import { TEST_CARDS } from '@paddlehatch/dev';
+
+import { tap, tick, type } from './gestures';
 
 export async function openLocker() {
   await tap('Open locker');
@@ -14,4 +16,17 @@ export async function cancelForRefund() {
 export async function switchToLocker(name) {
   await tap(`Use ${name} instead`);
   await tap(name);
+}
+
+export async function typeCard(number = TEST_CARDS.paid) {
+  await type('Card number', number);
+  await type('Expiry', '12/2035');
+  await type('Security code', '123');
+}
+
+/** From Booking Confirm to a card sheet that is filled in. */
+export async function enterCard(number) {
+  await tick(/^Together we weigh 150 kg or less/);
+  await tap('Continue to payment');
+  await typeCard(number);
 }

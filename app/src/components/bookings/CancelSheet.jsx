@@ -1,26 +1,38 @@
-import { cancelGround, refundableCents, refundOnEnding } from '@paddlehatch/rules';
+import {
+  cancelGround,
+  refundableCents,
+  refundOnEnding,
+  refusalText,
+  tooLateToCancel,
+} from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../../hooks/useClockValue';
 import { useCancelForRefund } from '../../queries/bookings';
-import { useServices } from '../../stores/services';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListItem } from '../ui/ListItem';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
 
 /** Shows the amount and the rule first. */
 export function CancelSheet({ booking, onClose }) {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  // Kept from when the sheet opened. If it has passed by the time of the tap, the server says so.
-  const [reason] = useState(() => cancelGround(booking, clock.now()) ?? 'early');
+  const reason = useClockValue((now) => cancelGround(booking, now));
   const needsApproval = useClockValue(
     (now) => refundOnEnding({ booking, reason, now }) === 'if_approved',
   );
   const cancel = useCancelForRefund(booking.id, { onSuccess: onClose });
   const amount = { amountCents: refundableCents(booking), currency: booking.currency };
 
+  if (!reason) {
+    return (
+      <Sheet title={t('cancel.title')} onClose={onClose}>
+        <Notice icon="clock-alert-outline" body={refusalText(t, tooLateToCancel(booking))} />
+      </Sheet>
+    );
+  }
   return (
     <ConfirmSheet
       title={t('cancel.title')}
@@ -42,11 +54,13 @@ export function CancelSheet({ booking, onClose }) {
 export function CancelButton({ booking, ...button }) {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
+  const canCancel = useClockValue((now) => cancelGround(booking, now) !== null);
   return (
     <>
       <Button
         icon="cash-refund"
         label={t('cancel.offer')}
+        disabledReason={!canCancel && refusalText(t, tooLateToCancel(booking))}
         onPress={() => setIsAsking(true)}
         {...button}
       />

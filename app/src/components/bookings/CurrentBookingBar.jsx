@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useClockValue } from '../../hooks/useClockValue';
 import { useBookingList } from '../../queries/bookings';
-import { useRental } from '../../stores/services';
+import { usePayment, useRental } from '../../stores/services';
 import { colors, radius, shadow, size, space } from '../../theme';
 import { emergencyOf } from '../../tracking/emergency';
 import { statusText } from '../../utils/bookingStatus';
@@ -23,12 +23,13 @@ function titleFor(t, { booking, emergency, now }) {
   return booking.phase === 'out' ? t('water.title.calm') : statusText(t, booking);
 }
 
-/** Keeps the active rental, or the booking that can be opened now, one tap from every tab. */
+/** Keeps the active rental, a payment or the booking that can be opened now one tap from every tab. */
 export function CurrentBookingBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const active = useRental((rental) => rental.booking);
   const emergency = useRental(emergencyOf);
+  const payment = usePayment();
   const bookings = useBookingList().data ?? [];
   const readyIndex = useClockValue((now) =>
     bookings.findIndex((booking) => booking.state === 'reserved' && !windowRefusal(booking, now)),
@@ -36,18 +37,37 @@ export function CurrentBookingBar() {
 
   const booking = active ?? bookings[readyIndex];
   const title = useClockValue((now) => booking && titleFor(t, { booking, emergency, now }));
+  if (payment && !active) {
+    const paymentTitle = t(`payment.${payment.stage}.title`);
+    return (
+      <Bar
+        icon="credit-card-outline"
+        title={paymentTitle}
+        label={paymentTitle}
+        onPress={() => navigation.navigate('Payment')}
+      />
+    );
+  }
   if (!booking) return null;
-  const [fill, text] = emergency
-    ? [colors.danger, colors.textOnPrimary]
-    : [colors.surface, colors.primary];
   return (
-    <Touchable
-      aria-label={joinWithDots(title, placeText(booking))}
+    <Bar
+      icon={active ? 'waves' : 'lock-open-variant-outline'}
+      title={title}
+      label={joinWithDots(title, placeText(booking))}
+      isUrgent={Boolean(emergency)}
       onPress={() =>
         navigation.navigate(active ? 'ActiveRental' : 'BookingDetail', { bookingId: booking.id })
       }
-      style={[styles.bar, { backgroundColor: fill }]}>
-      <Icon name={active ? 'waves' : 'lock-open-variant-outline'} color={text} />
+    />
+  );
+}
+
+function Bar({ icon, title, label, isUrgent, onPress }) {
+  const fill = isUrgent ? colors.danger : colors.surface;
+  const text = isUrgent ? colors.textOnPrimary : colors.primary;
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={[styles.bar, { backgroundColor: fill }]}>
+      <Icon name={icon} color={text} />
       <Typography variant="strong" color={text} style={styles.title}>
         {title}
       </Typography>

@@ -1,4 +1,4 @@
-import { cancelGround, lockerProblem, waitingRefundCents, windowRefusal } from '@paddlehatch/rules';
+import { lockerProblem, waitingRefundCents, windowRefusal } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../../hooks/useClockValue';
@@ -18,7 +18,6 @@ export function ReservationDetails({ booking }) {
   const problem = useClockValue((now) => lockerProblem(booking, now)?.code);
   const isLockerUnusable = useClockValue((now) => cannotUseLocker(booking, now));
   const isDue = useClockValue((now) => !windowRefusal(booking, now));
-  const canCancel = useClockValue((now) => cancelGround(booking, now) !== null);
   const isGreen = booking.beach.flag === 'green';
   const waited = { amountCents: waitingRefundCents(booking), currency: booking.currency };
 
@@ -49,9 +48,7 @@ export function ReservationDetails({ booking }) {
       {isDue && <LowBatteryNotice />}
       <WeatherWarnings beach={booking.beach} />
       {!isLockerUnusable && <ConditionsCard booking={booking} />}
-      {!problem && canCancel && (isGreen || !isDue) && (
-        <CancelButton variant="outline" booking={booking} />
-      )}
+      {!problem && (isGreen || !isDue) && <CancelButton variant="outline" booking={booking} />}
       {problem ? (
         <Row>
           <ReportButton booking={booking} category="locker_fault" />

@@ -11,6 +11,7 @@ import { ErrorNotice } from '../ui/ErrorNotice';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { CallRenterButton } from './CallRenterButton';
+import { RetryRefundButton } from './RentalMoneyCard';
 
 export function AlertNotice({ alert }) {
   const { t } = useTranslation();
@@ -18,8 +19,8 @@ export function AlertNotice({ alert }) {
   const { title, place, advice, lastPosition } = alertText(t, alert);
 
   // A refund that is waiting cannot be dismissed: it stays until someone decides on it.
-  const { refundId } = alert.details;
-  const approve = useDecideRefund(refundId);
+  const isToApprove = alert.kind === 'refund_to_approve';
+  const approve = useDecideRefund(alert.refundId);
   const dismiss = useDismissAlert(alert.id);
 
   return (
@@ -29,6 +30,7 @@ export function AlertNotice({ alert }) {
       body={`${joinWithDots(place, alert.renter?.name)}\n${lastPosition ?? advice}`}
       end={<CallRenterButton renter={alert.renter} isUrgent={alert.urgent} />}>
       <ErrorNotice error={approve.error ?? dismiss.error} />
+      {alert.kind === 'refund_failing' && <RetryRefundButton refundId={alert.refundId} />}
       <Row>
         <Button
           grow
@@ -39,9 +41,9 @@ export function AlertNotice({ alert }) {
         <Button
           grow
           variant="outline"
-          label={t(refundId ? 'rentals.approve' : 'operator.dismiss')}
+          label={t(isToApprove ? 'rentals.approve' : 'operator.dismiss')}
           busy={approve.isPending || dismiss.isPending}
-          onPress={() => (refundId ? approve.mutate(true) : dismiss.mutate())}
+          onPress={() => (isToApprove ? approve.mutate(true) : dismiss.mutate())}
         />
       </Row>
     </Notice>

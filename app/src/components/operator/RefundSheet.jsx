@@ -9,7 +9,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useRequestId } from '../../hooks/useRequestId';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useGrantRefund } from '../../queries/rentals';
 import { useServices } from '../../stores/services';
@@ -22,11 +21,10 @@ function suggestedRefund(rental, now) {
   return Math.min(proratedRefund(rental, stoppedAt), refundableCents(rental));
 }
 
-export function RefundSheet({ rental, onClose }) {
+export function RefundSheet({ rental, requestId, onAnswered, onClose }) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { currency } = rental;
-  const [requestId] = useRequestId();
   const [suggested] = useState(() => suggestedRefund(rental, clock.now()));
 
   const schema = z.object({
@@ -36,7 +34,15 @@ export function RefundSheet({ rental, onClose }) {
       .pipe(centsInput),
   });
   const form = useSchemaForm(schema, { amountCents: writeAmount(suggested, currency) });
-  const refund = useGrantRefund(rental.id, { onSuccess: onClose });
+  const refund = useGrantRefund(rental.id, {
+    onSuccess() {
+      onAnswered();
+      onClose();
+    },
+    onError(error) {
+      if (error.isRefusal) onAnswered();
+    },
+  });
 
   const amounts = {
     suggested: { amountCents: suggested, currency },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldError } from '../ui/FieldError';
 import { Stepper } from '../ui/Stepper';
 
-export function PartyFields({ control }) {
+export function PartyFields({ control, disabled }) {
   const { t } = useTranslation();
   const adults = useController({ control, name: 'adults' }).field;
   const children = useController({ control, name: 'children' }).field;
@@ -18,6 +18,7 @@ export function PartyFields({ control }) {
         min={1}
         max={MAX_ADULTS}
         value={adults.value}
+        disabled={disabled}
         onChange={adults.onChange}
       />
       <Stepper
@@ -25,6 +26,7 @@ export function PartyFields({ control }) {
         min={0}
         max={MAX_CHILDREN}
         value={children.value}
+        disabled={disabled}
         onChange={children.onChange}
       />
       <FieldError error={refusal && { message: refusal.code }} />

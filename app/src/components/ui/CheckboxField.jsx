@@ -5,7 +5,7 @@ import { ListItem } from './ListItem';
 import { FieldError } from './FieldError';
 import { Checkbox } from './Checkbox';
 
-export function CheckboxField({ control, name, label }) {
+export function CheckboxField({ control, name, label, detail }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <View>
@@ -14,6 +14,7 @@ export function CheckboxField({ control, name, label }) {
         aria-checked={field.value}
         picture={<Checkbox checked={field.value} />}
         title={label}
+        detail={detail}
         end={false}
         onPress={() => field.onChange(!field.value)}
       />

@@ -7,17 +7,17 @@ import { Row } from './Row';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-export function Stepper({ label, value, min, max, onChange }) {
+export function Stepper({ label, value, min, max, disabled, onChange }) {
   const { t } = useTranslation();
   const step = (icon, name, to) => {
-    const isPastEnd = to < min || to > max;
+    const isOff = disabled || to < min || to > max;
     return (
       <Touchable
         aria-label={t(name, { label })}
-        disabled={isPastEnd}
+        disabled={isOff}
         onPress={() => onChange(to)}
         style={styles.step}>
-        <Icon name={icon} color={isPastEnd ? colors.borderStrong : colors.primary} />
+        <Icon name={icon} color={isOff ? colors.borderStrong : colors.primary} />
       </Touchable>
     );
   };

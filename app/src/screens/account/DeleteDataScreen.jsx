@@ -1,4 +1,5 @@
-import { moneyText, placeText, refundableCents } from '@paddlehatch/rules';
+import { cancelGround, moneyText, placeText, refundableCents } from '@paddlehatch/rules';
+import { isBefore } from 'date-fns/isBefore';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,12 +9,13 @@ import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { ListItem } from '../../components/ui/ListItem';
 import { Screen } from '../../components/ui/Screen';
 import { Typography } from '../../components/ui/Typography';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useBookingList } from '../../queries/bookings';
 import { useDeleteAccount } from '../../queries/session';
 import { useRental } from '../../stores/services';
 
 export function DeleteDataScreen() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const isAfloat = useRental((rental) => Boolean(rental.booking));
   const reserved = useBookingList().data?.filter((booking) => booking.state === 'reserved') ?? [];
   const [isConfirming, setIsConfirming] = useState(false);
@@ -38,13 +40,7 @@ export function DeleteDataScreen() {
       <Card title={t('deletion.refunded')}>
         <Typography>{t('deletion.refundedDetail')}</Typography>
         {reserved.map((booking) => (
-          <ListItem
-            key={booking.id}
-            icon="cash-refund"
-            tone="success"
-            title={moneyText({ ...booking, amountCents: refundableCents(booking) }, i18n.language)}
-            detail={placeText(booking)}
-          />
+          <ReservationFate key={booking.id} booking={booking} />
         ))}
       </Card>
       {isConfirming && (
@@ -58,5 +54,32 @@ export function DeleteDataScreen() {
         />
       )}
     </Screen>
+  );
+}
+
+function ReservationFate({ booking }) {
+  const { t, i18n } = useTranslation();
+  const isRefunded = useClockValue(
+    (now) =>
+      isBefore(now, booking.startAt) || booking.turnedAway || cancelGround(booking, now) !== null,
+  );
+  if (!isRefunded) {
+    return (
+      <ListItem
+        icon="cash-remove"
+        tone="warning"
+        title={t('deletion.begun')}
+        detail={placeText(booking)}
+      />
+    );
+  }
+  const amount = { amountCents: refundableCents(booking), currency: booking.currency };
+  return (
+    <ListItem
+      icon="cash-refund"
+      tone="success"
+      title={moneyText(amount, i18n.language)}
+      detail={placeText(booking)}
+    />
   );
 }

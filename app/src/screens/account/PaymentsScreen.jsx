@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { PaymentCard } from '../../components/payments/PaymentCard';
 import { CardList } from '../../components/ui/CardList';
+import { ListItem } from '../../components/ui/ListItem';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { StatusView } from '../../components/ui/StatusView';
 import { usePaymentHistory } from '../../queries/payments';
 
-export function PaymentsScreen() {
+export function PaymentsScreen({ navigation }) {
   const { t } = useTranslation();
   const query = usePaymentHistory();
 
@@ -24,10 +25,19 @@ export function PaymentsScreen() {
         renderCard={(payment) => (
           <PaymentCard
             title={t('payments.whenAndWhere', payment)}
-            amount={payment}
-            card={payment.card}
-            refunds={payment.refunds}
-          />
+            payments={[payment]}
+            refunds={payment.refunds}>
+            {payment.bookingId && (
+              <ListItem
+                icon="locker"
+                title={payment.lockerName}
+                detail={t('time.slot.other', payment)}
+                onPress={() =>
+                  navigation.navigate('BookingDetail', { bookingId: payment.bookingId })
+                }
+              />
+            )}
+          </PaymentCard>
         )}
       />
     </ScreenLayout>

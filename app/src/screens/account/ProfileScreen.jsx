@@ -47,6 +47,11 @@ export function ProfileScreen({ navigation }) {
             onPress={() => navigation.navigate('Payments')}
           />
           <ListItem
+            icon="wallet-outline"
+            title={t('savedCards.title')}
+            onPress={() => navigation.navigate('SavedCards')}
+          />
+          <ListItem
             icon="file-document-outline"
             tone={profile.termsCurrent ? 'info' : 'warning'}
             title={t('terms.title')}

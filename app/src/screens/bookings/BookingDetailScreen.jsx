@@ -1,4 +1,4 @@
-import { canFetchBelongings, priceOf } from '@paddlehatch/rules';
+import { canFetchBelongings } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
 import { BookingAction } from '../../components/bookings/BookingAction';
@@ -13,6 +13,7 @@ import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
 import { Screen } from '../../components/ui/Screen';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useBooking } from '../../queries/bookings';
+import { isRefundTurnedDown } from '../../utils/bookingStatus';
 
 const ENDED_WELL = { tone: 'success', icon: 'check-circle' };
 const ENDED_OTHERWISE = { tone: 'info', icon: 'information-outline' };
@@ -42,13 +43,16 @@ export function BookingDetailScreen({ route }) {
           body={t(`booking.endings.${endReason}`)}
         />
       )}
+      {isRefundTurnedDown(booking) && (
+        <Notice tone="danger" icon="cash-remove" body={t('booking.refundTurnedDown')} />
+      )}
       {isAtDoor && <DoorNotice booking={booking} />}
       {booking.state === 'reserved' ? (
         <ReservationDetails booking={booking} />
       ) : (
         <ContactButtons booking={booking} />
       )}
-      <PaymentCard amount={priceOf(booking)} card={booking.card} refunds={booking.refunds} />
+      <PaymentCard payments={booking.payments} refunds={booking.refunds} />
     </Screen>
   );
 }

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { FlagPill } from '../../components/beach/FlagPill';
 import { BookingStatePill } from '../../components/bookings/BookingStatePill';
+import { PaymentNotice } from '../../components/payments/PaymentNotice';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { CardList } from '../../components/ui/CardList';
+import { Column } from '../../components/ui/Column';
 import { Hero } from '../../components/ui/Hero';
 import { Icon } from '../../components/ui/Icon';
 import { ListItem } from '../../components/ui/ListItem';
@@ -18,6 +20,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import { Typography } from '../../components/ui/Typography';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useBookingList } from '../../queries/bookings';
+import { usePayment } from '../../stores/services';
 import { colors } from '../../theme';
 import { joinWithDots, slotText } from '../../utils/texts';
 
@@ -27,6 +30,7 @@ const groupOf = (booking) =>
 export function BookingListScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useBookingList();
+  const payment = usePayment();
 
   const empty = (
     <StatusView
@@ -54,7 +58,14 @@ export function BookingListScreen({ navigation }) {
       <CardList
         query={query}
         hero={<Hero eyebrow="Paddlehatch" title={t('bookings.title')} />}
-        empty={empty}
+        header={
+          payment && (
+            <Column>
+              <PaymentNotice />
+            </Column>
+          )
+        }
+        empty={!payment && empty}
         renderCard={renderCard}
       />
     </ScreenLayout>

@@ -1,15 +1,13 @@
-import { partyText, phoneText, placeText, priceOf, refundableCents } from '@paddlehatch/rules';
+import { partyText, phoneText, placeText } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HistoryCard } from '../../components/operator/HistoryCard';
-import { RefundDecision } from '../../components/operator/RefundDecision';
-import { RefundSheet } from '../../components/operator/RefundSheet';
 import { RentalActions } from '../../components/operator/RentalActions';
 import { RentalPills } from '../../components/operator/RentalCard';
+import { RentalMoneyCard } from '../../components/operator/RentalMoneyCard';
 import { renterName, urgentAlertOf } from '../../components/operator/rentalTexts';
 import { WhereaboutsCard } from '../../components/operator/WhereaboutsCard';
-import { PaymentCard } from '../../components/payments/PaymentCard';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
@@ -30,8 +28,7 @@ export function RentalScreen({ navigation, route }) {
   const rental = query.data;
   if (!rental) return <QueryStatusScreen title={t('rentals.rental')} query={query} />;
 
-  const { renter, lastPosition, refunds } = rental;
-  const toApprove = refunds.find((refund) => refund.status === 'awaiting_approval');
+  const { renter, lastPosition } = rental;
   const isActive = rental.state === 'active';
   const footer = (isActive || urgentAlertOf(rental)) && <RentalActions rental={rental} />;
 
@@ -66,20 +63,9 @@ export function RentalScreen({ navigation, route }) {
           <Button variant="outline" label={t('rentals.close')} onPress={() => setSheet('close')} />
         )}
       </Card>
-      <PaymentCard amount={priceOf(rental)} card={rental.card} refunds={refunds}>
-        {toApprove && <RefundDecision refund={toApprove} />}
-        {refundableCents(rental) > 0 && (
-          <Button
-            variant="outline"
-            icon="cash-refund"
-            label={t('rentals.refund')}
-            onPress={() => setSheet('refund')}
-          />
-        )}
-      </PaymentCard>
+      <RentalMoneyCard rental={rental} />
       <HistoryCard events={rental.events} />
 
-      {sheet === 'refund' && <RefundSheet rental={rental} onClose={closeSheet} />}
       {sheet === 'close' && (
         <ConfirmSheet
           title={t('rentals.close')}
