@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { kitWithout, SECOND } from '@paddlehatch/rules';
+import { addedTimePrice, kitWithout, SECOND } from '@paddlehatch/rules';
 
 import { TEST_CARDS } from '../standIns/paymentGateway.js';
 
@@ -68,6 +68,23 @@ export function withBookingCalls(world, booking, { renter, locker }) {
         await post('positions', { positions: [locker.positionAt(metres)] });
       }
     },
+    askForBreak: (body) => postAtLocker('break', { items: WHOLE_KIT, ...body }),
+    async takeBreak() {
+      await postAtLocker('break', { items: WHOLE_KIT });
+      await locker.waitFor({ doorClosed: false });
+      await locker.shutDoor();
+    },
+    addTime(minutes, changes) {
+      const priceCents = addedTimePrice(booking.beach, minutes).amountCents;
+      return post('extensions', {
+        requestId: randomUUID(),
+        minutes,
+        priceCents,
+        card: CARD,
+        ...changes,
+      });
+    },
+    trip: () => renter.get(`${path}/trip`),
     async bringBack() {
       await startReturn();
       await locker.waitFor({ doorClosed: false });

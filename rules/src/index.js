@@ -1,3 +1,4 @@
+export * from './addedTime.js';
 export * from './availability.js';
 export * from './cancelling.js';
 export * from './distance.js';
@@ -20,4 +21,5 @@ export * from './refunds.js';
 export * from './time.js';
 export * from './translator.js';
 export * from './trend.js';
+export * from './trip.js';
 export * from './wording.js';

@@ -8,6 +8,7 @@ import { inOffsetOf, isAtOrAfter } from './time.js';
 const CHECK_IN_LEAD_MINUTES = 10;
 export const CHECK_IN_GRACE_MINUTES = 30;
 export const DOOR_STILL_SHUT_MINUTES = 2;
+export const STOWING_MINUTES = 5;
 const BELONGINGS_GRACE_MINUTES = 5;
 
 export function hasEnded({ state }) {
@@ -61,6 +62,16 @@ export function reopenRefusal(booking, now) {
   if (canFetchBelongings(booking, now)) return null;
   const isTimeUp = isAfter(now, booking.endAt);
   return activeRefusal(booking) ?? (isTimeUp ? { code: 'time_is_up' } : null);
+}
+
+export function breakRefusal(booking, now) {
+  if (booking.phase === 'returning') return { code: 'return_under_way' };
+  return activeRefusal(booking) ?? reopenRefusal(booking, now);
+}
+
+/** The renter may be on the water, so their phone is tracked. */
+export function isWatched({ state, phase }) {
+  return state === 'active' && phase !== 'break';
 }
 
 /** The door was seen to open for this booking's newest unlock, and has not been seen to shut. */

@@ -20,27 +20,28 @@ export function rentalPrice(beach, hours) {
   return { amountCents: beach.hourlyRateCents * hours, currency: beach.currency };
 }
 
-export function priceOf({ priceCents, currency }) {
-  return { amountCents: priceCents, currency };
+export function sumOfCents(amounts) {
+  return amounts.reduce((sum, { amountCents }) => sum + amountCents, 0);
 }
 
 /** The share of the price for the time that was left at `stoppedAt`. */
-export function proratedRefund({ startAt, endAt, priceCents }, stoppedAt) {
+export function proratedRefund({ startAt, endAt, payments }, stoppedAt) {
   const unused = (Date.parse(endAt) - stoppedAt) / (Date.parse(endAt) - Date.parse(startAt));
-  return Math.round(priceCents * Math.min(1, Math.max(0, unused)));
+  return Math.round(sumOfCents(payments) * Math.min(1, Math.max(0, unused)));
 }
 
 /** The share of the price for the whole minutes spent waiting for the last renter's board. */
-export function waitingRefundCents({ startAt, endAt, boardBackAt, priceCents }) {
+export function waitingRefundCents({ startAt, endAt, boardBackAt, payments }) {
   if (!boardBackAt) return 0;
   return Math.round(
-    (priceCents * differenceInMinutes(boardBackAt, startAt)) / differenceInMinutes(endAt, startAt),
+    (sumOfCents(payments) * differenceInMinutes(boardBackAt, startAt)) /
+      differenceInMinutes(endAt, startAt),
   );
 }
 
 /** What was paid and is not yet refunded, or waiting to be. */
-export function refundableCents({ priceCents, refunds }) {
-  return refunds
-    .filter((refund) => refund.status !== 'rejected')
-    .reduce((left, refund) => left - refund.amountCents, priceCents);
+export function refundableCents({ payments, refunds }) {
+  return (
+    sumOfCents(payments) - sumOfCents(refunds.filter((refund) => refund.status !== 'rejected'))
+  );
 }

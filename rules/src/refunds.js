@@ -17,7 +17,7 @@ export function isStuckDoorInDoubt(booking, now) {
 export function refundOnEnding({ booking, reason, now }) {
   if (reason === 'no_show' || reason === 'operator') return 'no';
 
-  if (reason === 'returned' || reason === 'door_not_closed') {
+  if (['returned', 'break_ran_out', 'door_not_closed'].includes(reason)) {
     // Either the renter never got the board or the contact is dead. An operator can tell which.
     if (!booking.doorOpenedAt) return 'if_approved';
     // The kit is handed back when the door is opened for it.

@@ -63,7 +63,7 @@
 /**
  * @typedef {object} Unlock
  * @property {string} id
- * @property {'check_in' | 'reopen' | 'return'} purpose
+ * @property {'check_in' | 'reopen' | 'break' | 'return'} purpose
  * @property {string} sentAt
  * @property {?string} answeredAt
  * @property {?string} openedAt
@@ -79,18 +79,18 @@
  * @property {string} userId
  * @property {string} lockerId
  * @property {'reserved' | 'active' | 'returned' | 'cancelled' | 'no_show' | 'refunded_cancel'} state
- * @property {?('opening' | 'collecting' | 'out' | 'returning')} phase Null unless it is active
+ * @property {?('opening' | 'collecting' | 'out' | 'stowing' | 'break' | 'returning')} phase Null unless it is active
  * @property {number} revision Rises with each change, so that an overtaken reply can be told
  * @property {string} startAt
  * @property {string} endAt
  * @property {number} adults
  * @property {number} children
  * @property {boolean} weightConfirmed
- * @property {number} priceCents
+ * @property {number} priceCents That of its first payment
  * @property {string} currency
  * @property {string} paymentId
  * @property {{brand: string, last4: string}} card
- * @property {{id: string, amountCents: number, currency: string, card: object}[]} payments
+ * @property {{id: string, amountCents: number, currency: string, card: object, addedMinutes: ?number}[]} payments
  * @property {{id: string, amountCents: number, reason: string, status: string, needsRetry: boolean}[]} refunds
  * @property {?string} refundId The newest refund that was not turned down
  * @property {?string} checkedInAt

@@ -63,13 +63,16 @@ test('a party is one adult, two adults, or two adults and a child', () => {
 });
 
 test('stopping after a quarter of the time suggests three quarters of the price', () => {
-  expect(proratedRefund({ ...slot, priceCents: 2400 }, minutesIn(30))).toBe(1800);
+  expect(proratedRefund({ ...slot, payments: [{ amountCents: 2400 }] }, minutesIn(30))).toBe(1800);
 });
 
 test('a prorated refund is never negative and never more than the price', () => {
   fc.assert(
     fc.property(fc.nat(100_000), fc.integer({ min: -600, max: 600 }), (priceCents, minute) => {
-      const refund = proratedRefund({ ...slot, priceCents }, minutesIn(minute));
+      const refund = proratedRefund(
+        { ...slot, payments: [{ amountCents: priceCents }] },
+        minutesIn(minute),
+      );
       expect(refund >= 0 && refund <= priceCents).toBe(true);
     }),
   );

@@ -18,6 +18,9 @@ const TAPS = {
   reopen: (booking) => booking.reopen(),
   startReturn: (booking) => booking.startReturn(),
   callReturnOff: (booking) => booking.callReturnOff({ neverOpened: true }),
+  askForBreak: (booking) => booking.askForBreak(),
+  finish: (booking) => booking.post('finish'),
+  addTime: (booking) => booking.addTime(30),
   cancel: (booking) => booking.cancel(),
   switchLocker: (booking, locker) => booking.switchTo(locker),
   refundPart: ({ id }) =>
@@ -43,7 +46,7 @@ const HAPPENINGS = {
 
 const actions = fc.record({
   name: fc.oneof(
-    fc.constantFrom('checkIn', 'shutDoor', 'startReturn', 'waitLong'),
+    fc.constantFrom('checkIn', 'shutDoor', 'askForBreak', 'startReturn', 'waitLong'),
     fc.constantFrom(...Object.keys(TAPS)),
     fc.constantFrom(...Object.keys(HAPPENINGS)),
   ),

@@ -1,4 +1,4 @@
-import { NO_FIX_CLOCK, priceOf, RANGE_AT_LOCKER } from '@paddlehatch/rules';
+import { NO_FIX_CLOCK, RANGE_AT_LOCKER } from '@paddlehatch/rules';
 
 import { createSavedState } from './savedState';
 
@@ -14,6 +14,10 @@ export const NO_RENTAL = {
   recall: null,
   reportedRecall: null,
   needsBriefing: false,
+  // When the door was asked to open during a break, for as long as we have not heard what followed.
+  reopenSentAt: null,
+  // An unlock failed for want of a signal, and the server has not been reached since.
+  awaitsSignal: false,
   // The unlock whose door the renter has chosen to leave as it is.
   doorLeftFor: null,
   // The booking that was tracked last, and its revision when that stopped.
@@ -51,7 +55,14 @@ function upgradeBooking({ lastUnlockAt, ...booking }) {
     unlock,
     revision: 0,
     kitReports: [],
-    payments: [{ ...priceOf(booking), id: booking.paymentId, card: booking.card }],
+    payments: [
+      {
+        id: booking.paymentId,
+        amountCents: booking.priceCents,
+        currency: booking.currency,
+        card: booking.card,
+      },
+    ],
     maxDistanceM: booking.beach.maxDistanceM,
     ...booking,
   };

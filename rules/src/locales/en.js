@@ -90,6 +90,12 @@ export const en = {
       'Your refund of {{amount, money}} has already gone through. Nothing more was sent.',
     currency_unsupported: 'The payment gateway cannot charge in ISK, IRR or MGA.',
     cannot_cancel_deadline: 'Free cancelling ended at {{at, clock}}',
+    return_under_way: 'You have started a return. Call it off first.',
+    not_on_break: 'The kit is not locked in. Use Return & close at the locker.',
+    cannot_add_time: 'Time can no longer be added to this rental.',
+    slot_taken_adding: 'The locker is booked after you. It is free until {{until, clock}}.',
+    own_overlap_adding: 'You have another booking. This one can run until {{until, clock}}.',
+    outside_hours_adding: 'The beach closes. The locker is free until {{until, clock}}.',
   },
   alerts: {
     lastPosition:

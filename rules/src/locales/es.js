@@ -90,6 +90,13 @@ export const es = {
       'Tu reembolso de {{amount, money}} ya se ha tramitado. No se ha enviado nada más.',
     currency_unsupported: 'La pasarela de pago no puede cobrar en ISK, IRR ni MGA.',
     cannot_cancel_deadline: 'La cancelación gratuita terminó a las {{at, clock}}',
+    return_under_way: 'Has empezado una devolución. Anúlala primero.',
+    not_on_break: 'El equipo no está guardado. Usa «Devolver y cerrar» en la taquilla.',
+    cannot_add_time: 'Ya no se puede añadir tiempo a este alquiler.',
+    slot_taken_adding:
+      'La taquilla está reservada después de ti. Está libre hasta las {{until, clock}}.',
+    own_overlap_adding: 'Tienes otra reserva. Esta puede durar hasta las {{until, clock}}.',
+    outside_hours_adding: 'La playa cierra. La taquilla está libre hasta las {{until, clock}}.',
   },
   alerts: {
     lastPosition:

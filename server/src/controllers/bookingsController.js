@@ -1,3 +1,4 @@
+import { beginBreak, finishFromBreak } from '../domain/booking/breaks.js';
 import { cancelByRenter } from '../domain/booking/ending.js';
 import { recordHelpCall, recordSafeNow } from '../domain/booking/help.js';
 import {
@@ -9,11 +10,13 @@ import {
   recordTurnedAway,
 } from '../domain/booking/opening.js';
 import { recordRecallStatus } from '../domain/booking/recall.js';
-import { beginReturn, callReturnOff, failAttemptIfExpired } from '../domain/booking/returning.js';
+import { beginReturn, callOff, failAttemptIfExpired } from '../domain/booking/returning.js';
 import { findAlternatives, switchToLocker } from '../domain/booking/switching.js';
 import { loadOwnBooking, withOwnBooking } from '../domain/booking/withBooking.js';
-import { holdSlot } from '../domain/payment/holding.js';
+import { slotPurchase } from '../domain/payment/slotPurchase.js';
+import { loadAddedTimeOffer, timePurchase } from '../domain/payment/timePurchase.js';
 import { recordUpload } from '../domain/positions.js';
+import { loadTrip } from '../domain/trip.js';
 import { listBookingIdsOfUsers } from '../models/bookingLists.js';
 import { findBookings } from '../models/bookings.js';
 import { findWatchedBooking } from '../models/watches.js';
@@ -41,10 +44,33 @@ export async function bookAndPay(req, res) {
     order: req.input,
     userId: req.user.id,
     browser: browserOf(req),
-    hold: holdSlot,
+    purchase: slotPurchase,
   });
   const { status, body } = await replyForPayment(req.context.db, payment);
   res.status(status).json(body);
+}
+
+export async function showAddedTimeOffer(req, res) {
+  const { db, clock } = req.context;
+  const booking = await loadOwnBooking(db, ownBooking(req));
+  res.json(await loadAddedTimeOffer(db, { booking, now: clock.now() }));
+}
+
+export async function addTimeAndPay(req, res) {
+  const payment = await payForOrder(req.context, {
+    order: req.input,
+    userId: req.user.id,
+    browser: browserOf(req),
+    purchase: timePurchase,
+  });
+  const { status, body } = await replyForPayment(req.context.db, payment);
+  res.status(status).json(body);
+}
+
+export async function showTrip(req, res) {
+  const { db, clock } = req.context;
+  const booking = await loadOwnBooking(db, ownBooking(req));
+  res.json(await loadTrip(db, { booking, now: clock.now() }));
 }
 
 export async function showBooking(req, res) {
@@ -133,8 +159,24 @@ export async function startReturn(req, res) {
   await showBooking(req, res);
 }
 
-export async function stopReturn(req, res) {
-  await withOwnBooking(req.context, ownBooking(req), (scope) => callReturnOff(scope, req.input));
+/** Opens the door for the kit. It is the door closing that begins the break. */
+export async function takeBreak(req, res) {
+  const command = await withOwnBooking(req.context, ownBooking(req), (scope) =>
+    beginBreak(scope, req.input),
+  );
+  if (command) await unlockForRenter(req.context, command);
+  await showBooking(req, res);
+}
+
+export async function finishNow(req, res) {
+  await afterUnlockSettles(req.context, () =>
+    withOwnBooking(req.context, ownBooking(req), finishFromBreak),
+  );
+  await showBooking(req, res);
+}
+
+export async function keepPaddling(req, res) {
+  await withOwnBooking(req.context, ownBooking(req), (scope) => callOff(scope, req.input));
   await showBooking(req, res);
 }
 

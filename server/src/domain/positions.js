@@ -1,7 +1,9 @@
 import {
   advanceRange,
   advanceTrend,
+  isAtOrAfter,
   isBlankFix,
+  isWatched,
   isWeakFix,
   metresBetween,
   RANGE_AT_LOCKER,
@@ -53,7 +55,7 @@ export async function recordUpload(db, { booking, upload, now }) {
   };
 
   const changes = { bookingId: booking.id, watch, samples };
-  if (booking.state === 'active' && watch.range.level === 'beyond') {
+  if (isWatched(booking) && watch.range.level === 'beyond') {
     await db.transaction(async (tx) => {
       await saveWatchAndSamples(tx, changes);
       await alertToExit(tx, { booking, watch, now });
@@ -65,7 +67,9 @@ export async function recordUpload(db, { booking, upload, now }) {
 }
 
 function isFromTrip(position, { booking, now }) {
-  if (isBlankFix(position)) return false;
+  const isDuring = ({ startedAt, endedAt }) =>
+    isAtOrAfter(position.at, startedAt) && !(endedAt && isAtOrAfter(position.at, endedAt));
+  if (isBlankFix(position) || booking.breaks.some(isDuring)) return false;
   const start = subMinutes(booking.checkedInAt, CLOCK_ERROR_MINUTES);
   const end = booking.closedAt ?? addMinutes(now, CLOCK_ERROR_MINUTES);
   return isWithinInterval(position.at, { start, end });
@@ -76,7 +80,11 @@ function followFixes(watch, { fixes, booking, now }) {
   const limit = { locker: booking, maxDistanceM: booking.maxDistanceM };
   // A fix that is dated ahead is put just after the last one, so that it hides no real fix.
   const justAfterLast = (watch.range.fix?.at ?? booking.checkedInAt.getTime()) + 1;
+  // One from before a break can arrive late, and says nothing of where the renter is now.
+  const isCurrent = (fix) =>
+    booking.breaks.every(({ startedAt }) => isAtOrAfter(fix.at, startedAt));
   const inOrder = fixes
+    .filter(isCurrent)
     .map((fix) => (fix.at - now > AHEAD_TOLERANCE_MS ? { ...fix, at: justAfterLast } : fix))
     .sort((one, other) => one.at - other.at);
 

@@ -1,35 +1,51 @@
-// A booking's refunds never exceed its price, because they are only added under its locker's lock.
+// A booking's refunds never exceed its payments, because they are only added under its locker's lock.
 import { randomUUID } from 'node:crypto';
 
-import { refundableCents, waitingRefundCents } from '@paddlehatch/rules';
+import { refundableCents, sumOfCents, waitingRefundCents } from '@paddlehatch/rules';
 
 import { queueMail } from '../models/mails.js';
 import { findPaymentWithPurchase } from '../models/payments.js';
-import { findRefund, insertRefund, markRefundDecided } from '../models/refunds.js';
+import { findRefund, insertRefund, markRefundsDecided } from '../models/refunds.js';
 import { Refusal } from '../utils/Refusal.js';
 import { paymentView, refundView } from '../views/payment.js';
 import { raiseAlertAbout } from './alerts/raising.js';
 import { recordBookingEvent } from './events.js';
 
+export async function loadPayment(db, paymentId) {
+  return paymentView(await findPaymentWithPurchase(db, paymentId));
+}
+
 /** A refund, with the payment that it goes back to. */
 export async function loadRefund(db, refundId) {
   const refund = await findRefund(db, refundId);
-  const payment = paymentView(await findPaymentWithPurchase(db, refund.paymentId));
+  const payment = await loadPayment(db, refund.paymentId);
   return { ...refundView(refund), currency: payment.currency, payment };
+}
+
+/** Spreads the amount over the booking's payments, the newest first. */
+function sharesOf({ payments, refunds }, amountCents) {
+  const shares = [];
+  let restCents = amountCents;
+  for (const payment of payments.toReversed()) {
+    const itsRefunds = refunds.filter((refund) => refund.paymentId === payment.id);
+    const shareCents = Math.min(
+      restCents,
+      refundableCents({ payments: [payment], refunds: itsRefunds }),
+    );
+    if (shareCents > 0) shares.push({ paymentId: payment.id, amountCents: shareCents });
+    restCents -= shareCents;
+  }
+  return shares;
 }
 
 async function addRefund(scope, { id, amountCents, reason, needsApproval }) {
   const { tx, booking, now } = scope;
   const status = needsApproval ? 'awaiting_approval' : 'pending';
-  const added = await insertRefund(tx, {
-    id,
-    paymentId: booking.paymentId,
-    amountCents,
-    reason,
-    status,
-    now,
-  });
-  if (!added) throw new Refusal('request_id_used');
+  for (const [index, share] of sharesOf(booking, amountCents).entries()) {
+    const ids = { id: index === 0 ? id : randomUUID(), groupId: id };
+    const added = await insertRefund(tx, { ...ids, ...share, reason, status, now });
+    if (!added) throw new Refusal('request_id_used');
+  }
 
   const amount = { amountCents, currency: booking.currency };
   await recordBookingEvent(scope, needsApproval ? 'refund_asked' : 'refund_issued', { amount });
@@ -58,11 +74,11 @@ export async function refundTimeWaited(scope) {
 
 export async function refundByOperator(scope, { requestId, amountCents }) {
   const { booking } = scope;
-  const earlier = booking.refunds.find((refund) => refund.id === requestId);
-  if (earlier?.amountCents === amountCents) return;
-  if (earlier) {
+  const sentCents = sumOfCents(booking.refunds.filter((refund) => refund.groupId === requestId));
+  if (sentCents === amountCents) return;
+  if (sentCents > 0) {
     throw new Refusal('refund_already_sent', {
-      amount: { amountCents: earlier.amountCents, currency: booking.currency },
+      amount: { amountCents: sentCents, currency: booking.currency },
     });
   }
 
@@ -73,20 +89,20 @@ export async function refundByOperator(scope, { requestId, amountCents }) {
 
 export async function recordRefundDecision(scope, { refundId, approved }) {
   const { tx, booking, now } = scope;
-  const decision = approved ? { status: 'pending', approvedAt: now } : { status: 'rejected' };
-  if (await markRefundDecided(tx, { refundId, ...decision })) {
-    await recordBookingEvent(scope, approved ? 'refund_approved' : 'refund_rejected');
-    if (!approved) {
-      await queueMail(tx, {
-        kind: 'refund_rejected',
-        userId: booking.userId,
-        aboutId: refundId,
-        now,
-      });
-    }
+  const { groupId, status } = booking.refunds.find((refund) => refund.id === refundId);
+  if (status !== 'awaiting_approval') {
+    const wasApproved = status !== 'rejected';
+    if (wasApproved !== approved) throw new Refusal('refund_decided');
     return;
   }
-  const earlier = booking.refunds.find((refund) => refund.id === refundId);
-  const wasApproved = earlier.status !== 'rejected';
-  if (wasApproved !== approved) throw new Refusal('refund_decided');
+
+  if (approved) {
+    await markRefundsDecided(tx, { groupId, status: 'pending', approvedAt: now });
+    await recordBookingEvent(scope, 'refund_approved');
+    return;
+  }
+  for (const { id } of await markRefundsDecided(tx, { groupId, status: 'rejected' })) {
+    await queueMail(tx, { kind: 'refund_rejected', userId: booking.userId, aboutId: id, now });
+  }
+  await recordBookingEvent(scope, 'refund_rejected');
 }

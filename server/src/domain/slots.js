@@ -17,7 +17,9 @@ export function lockerFreeAt(endAt) {
 }
 
 function overlaps(slot, other, gapMs) {
-  return slot.start < other.endAt.getTime() + gapMs && other.startAt.getTime() < slot.end + gapMs;
+  // Counted back from when its locker is free, which includes added time that is only held.
+  const otherEnd = other.freeAt.getTime() - TURNAROUND_MS;
+  return slot.start < otherEnd + gapMs && other.startAt.getTime() < slot.end + gapMs;
 }
 
 export function isLockerTaken(slot, { locker, taken }) {
@@ -26,7 +28,7 @@ export function isLockerTaken(slot, { locker, taken }) {
   );
 }
 
-function isRenterBusy(slot, { userId, taken }) {
+export function isRenterBusy(slot, { userId, taken }) {
   return taken.some((other) => other.userId === userId && overlaps(slot, other, 0));
 }
 

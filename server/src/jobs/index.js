@@ -5,6 +5,7 @@ import { MINUTE, SECOND } from '@paddlehatch/rules';
 
 import { clearFinishedAlerts } from './clearFinishedAlerts.js';
 import { closeMissedBookings } from './closeMissedBookings.js';
+import { endExpiredBreaks } from './endExpiredBreaks.js';
 import { failExpiredReturns } from './failExpiredReturns.js';
 import { createHeartbeat } from './heartbeat.js';
 import { lowerUnconfirmedFlags } from './lowerUnconfirmedFlags.js';
@@ -23,6 +24,7 @@ import { withdrawUnopenedLockers } from './withdrawUnopenedLockers.js';
 const JOBS = [
   { run: trackRelays, everyMs: 30 * SECOND },
   { run: failExpiredReturns, everyMs: SECOND },
+  { run: endExpiredBreaks, everyMs: SECOND },
   { run: closeMissedBookings, everyMs: 5 * SECOND },
   { run: tellOfLateBoards, everyMs: 5 * SECOND },
   { run: withdrawUnopenedLockers, everyMs: 5 * SECOND },

@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
+import { POSITIONS_KEPT_DAYS } from '../domain/trip.js';
 import { purgeAbandonedRequests } from '../models/abandonedRequests.js';
 import { purgeOutages } from '../models/outages.js';
 import { eraseSamplesOf, purgeSamples } from '../models/positionSamples.js';
@@ -11,7 +12,6 @@ import { eraseWatchesOf, purgeWatches } from '../models/watches.js';
 
 // Long enough to notice a lost board.
 const ERASE_AFTER_DAYS = 14;
-const POSITIONS_KEPT_DAYS = 30;
 
 export async function purgeOldData({ db, clock }) {
   const now = clock.now();

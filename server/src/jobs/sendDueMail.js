@@ -1,6 +1,6 @@
 import { loadAlert } from '../domain/alerts/handling.js';
 import { loadBooking } from '../domain/booking/withBooking.js';
-import { loadRefund } from '../domain/refunds.js';
+import { loadPayment, loadRefund } from '../domain/refunds.js';
 import { claimDueMails, deleteMail } from '../models/mails.js';
 import {
   alertMail,
@@ -10,12 +10,14 @@ import {
   receiptMail,
   refundMail,
   refundRejectedMail,
+  timeAddedMail,
 } from '../views/mails.js';
 
 const MAILS_AT_ONCE = 10;
 
 const MAIL_KINDS = {
   receipt: { load: loadBooking, write: receiptMail },
+  time_added: { load: loadPayment, write: timeAddedMail },
   refund: { load: loadRefund, write: refundMail },
   refund_rejected: { load: loadRefund, write: refundRejectedMail },
   alert: { load: loadAlert, write: alertMail, isOutdated: (alert) => alert.clearedAt !== null },

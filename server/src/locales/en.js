@@ -56,6 +56,10 @@ export const en = {
       title: 'Your refund of {{amount, money}} was turned down',
       body: 'The operator did not approve it. If you think that this is wrong, call them from your booking in the app.',
     },
+    timeAdded: {
+      title: 'You have added {{addedMinutes}} minutes',
+      body: 'Your time now ends at {{endAt, clock}}.',
+    },
   },
   pages: {
     openApp: 'Open Paddlehatch',

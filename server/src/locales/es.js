@@ -56,6 +56,10 @@ export const es = {
       title: 'Se ha denegado tu reembolso de {{amount, money}}',
       body: 'El operador no lo ha aprobado. Si crees que es un error, llámale desde tu reserva en la app.',
     },
+    timeAdded: {
+      title: 'Has añadido {{addedMinutes}} minutos',
+      body: 'Tu tiempo termina ahora a las {{endAt, clock}}.',
+    },
   },
   pages: {
     openApp: 'Abrir Paddlehatch',

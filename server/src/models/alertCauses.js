@@ -1,10 +1,11 @@
 // What has lasted long enough to raise an alert. Each row names its subjects as an alert does.
+import { IS_WATCHED } from './bookings.js';
 
 export function listRentalsDueBackBy(db, time) {
   return db.rows(
-    `SELECT booking.id AS booking_id, booking.locker_id, locker.beach_id
+    `SELECT booking.id AS booking_id, booking.locker_id, locker.beach_id, booking.end_at AS since
      FROM bookings booking JOIN lockers locker ON locker.id = booking.locker_id
-     WHERE booking.state = 'active' AND booking.end_at <= $1`,
+     WHERE ${IS_WATCHED} AND booking.end_at <= $1`,
     [time],
   );
 }
@@ -17,7 +18,7 @@ export function listPhonesSilentSince(db, time) {
      FROM bookings booking
      JOIN lockers locker ON locker.id = booking.locker_id
      JOIN watches watch ON watch.booking_id = booking.id
-     WHERE booking.state = 'active' AND watch.distance_control AND watch.fix_heard_at <= $1`,
+     WHERE ${IS_WATCHED} AND watch.distance_control AND watch.fix_heard_at <= $1`,
     [time],
   );
 }
@@ -28,7 +29,7 @@ export function listUnansweredRecallsSince(db, time) {
      FROM bookings booking
      JOIN lockers locker ON locker.id = booking.locker_id
      JOIN beaches beach ON beach.id = locker.beach_id
-     WHERE booking.state = 'active' AND beach.flag = 'red' AND beach.flag_since <= $1
+     WHERE ${IS_WATCHED} AND beach.flag = 'red' AND beach.flag_since <= $1
        AND (booking.recall_acknowledged_at IS NULL
          OR booking.recall_acknowledged_at < beach.flag_since)`,
     [time],

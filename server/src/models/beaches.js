@@ -1,7 +1,9 @@
+import { IS_WATCHED } from './bookings.js';
+
 const SELECT_WITH_AFLOAT = `
   SELECT beach.*, (
     SELECT count(*)::int FROM lockers locker JOIN bookings booking ON booking.locker_id = locker.id
-    WHERE locker.beach_id = beach.id AND booking.state = 'active'
+    WHERE locker.beach_id = beach.id AND ${IS_WATCHED}
   ) AS afloat
   FROM beaches beach`;
 

@@ -43,7 +43,7 @@ export async function listActiveBookingIds(db, { beachId, kindsInOrder, limit, o
        (SELECT min(array_position($2, kind)) FROM alerts
         WHERE booking_id = booking.id AND cleared_at IS NULL),
        (watch.range #>> '{fix,distanceM}')::int DESC NULLS LAST,
-       booking.start_at, booking.id
+       booking.phase = 'break', booking.start_at, booking.id
      LIMIT $3 OFFSET $4`,
     [beachId, kindsInOrder, limit, offset],
   );
@@ -78,6 +78,20 @@ export async function listUnreportedStuckBookingIds(db, now) {
        AND NOT EXISTS (SELECT FROM reports WHERE booking_id = booking.id
                        AND locker_id = booking.locker_id AND cause = 'door_stuck')`,
     [now],
+  );
+  return idsOf(rows);
+}
+
+export async function listStowingBookingIds(db) {
+  return idsOf(
+    await db.rows(`SELECT id FROM bookings WHERE state = 'active' AND phase = 'stowing'`),
+  );
+}
+
+export async function listBreakIdsEndingBy(db, time) {
+  const rows = await db.rows(
+    `SELECT id FROM bookings WHERE state = 'active' AND phase = 'break' AND end_at <= $1`,
+    [time],
   );
   return idsOf(rows);
 }

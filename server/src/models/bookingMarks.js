@@ -1,5 +1,14 @@
 // What is noted on a booking without changing its state. Each needs the lock on its locker.
 
+/** While added time is being paid for, `freeAt` already lies after it and `endAt` does not. */
+export async function updateEnd(tx, { bookingId, endAt, freeAt }) {
+  await tx.rows('UPDATE bookings SET end_at = $2, free_at = $3 WHERE id = $1', [
+    bookingId,
+    endAt,
+    freeAt,
+  ]);
+}
+
 export async function markTurnedAway(tx, { bookingId, lockerFailed }) {
   await tx.rows(
     `UPDATE bookings SET turned_away = true, locker_failed = locker_failed OR $2

@@ -1,10 +1,15 @@
 // Reads bookings. views/booking.js decides what is shown of these rows.
 
+export const IS_WATCHED = `booking.state = 'active' AND booking.phase <> 'break'`;
+
 const SELECT_BOOKINGS = `
   SELECT booking.*, to_jsonb(locker) AS locker, to_jsonb(beach) AS beach,
-    to_jsonb(renter) AS renter, to_jsonb(payment) AS payment,
-    ARRAY(SELECT to_jsonb(refund) FROM refunds refund
-          WHERE payment_id = payment.id ORDER BY created_at) AS refunds,
+    to_jsonb(renter) AS renter,
+    ARRAY(SELECT to_jsonb(payment) FROM payments payment
+          WHERE booking_id = booking.id AND status = 'paid'
+          ORDER BY added_minutes IS NOT NULL, created_at) AS payments,
+    ARRAY(SELECT to_jsonb(refund) FROM refunds refund JOIN payments payment ON payment.id = payment_id
+          WHERE booking_id = booking.id ORDER BY refund.created_at) AS refunds,
     ARRAY(SELECT to_jsonb(attempt) FROM return_attempts attempt
           WHERE booking_id = booking.id) AS return_attempts,
     ARRAY(SELECT to_jsonb(unlock) FROM unlocks unlock
@@ -25,8 +30,7 @@ const SELECT_BOOKINGS = `
   FROM bookings booking
   JOIN lockers locker ON locker.id = booking.locker_id
   JOIN beaches beach ON beach.id = locker.beach_id
-  JOIN users renter ON renter.id = booking.user_id
-  JOIN payments payment ON payment.booking_id = booking.id`;
+  JOIN users renter ON renter.id = booking.user_id`;
 
 /** A hold is never found. */
 export function findBooking(db, bookingId) {
@@ -35,8 +39,9 @@ export function findBooking(db, bookingId) {
   ]);
 }
 
-export function findHold(db, bookingId) {
-  return db.row(`SELECT start_at FROM bookings WHERE id = $1 AND state = 'held'`, [bookingId]);
+/** Finds a hold too. */
+export function findSlot(db, bookingId) {
+  return db.row('SELECT state, start_at, end_at, free_at FROM bookings WHERE id = $1', [bookingId]);
 }
 
 /** In the order of the ids. */
@@ -50,7 +55,7 @@ export function findBookings(db, bookingIds) {
 /** The slots that are held, reserved or in use at any of these lockers, or by this renter. */
 export function listTakenSlots(db, { lockerIds, userId }) {
   return db.rows(
-    `SELECT id, locker_id, user_id, start_at, end_at FROM bookings
+    `SELECT id, locker_id, user_id, start_at, free_at FROM bookings
      WHERE closed_at IS NULL AND (locker_id = ANY ($1) OR user_id = $2)`,
     [lockerIds, userId],
   );
@@ -58,7 +63,7 @@ export function listTakenSlots(db, { lockerIds, userId }) {
 
 export function listTakenSlotsStartingBefore(db, time) {
   return db.rows(
-    'SELECT locker_id, start_at, end_at FROM bookings WHERE closed_at IS NULL AND start_at < $1',
+    'SELECT locker_id, start_at, free_at FROM bookings WHERE closed_at IS NULL AND start_at < $1',
     [time],
   );
 }
@@ -78,6 +83,6 @@ export async function wasLockerUsedByAnother(db, { lockerId, bookingId, since })
 export function countAfloat(db) {
   return db.row(
     `SELECT count(*)::int AS boards, coalesce(sum(adults + children), 0)::int AS people
-     FROM bookings WHERE state = 'active'`,
+     FROM bookings booking WHERE ${IS_WATCHED}`,
   );
 }

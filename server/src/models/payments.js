@@ -1,12 +1,24 @@
 /** Returns undefined if the id is taken. */
 export function insertPayment(
   tx,
-  { id, userId, bookingId, beachId, amountCents, currency, card, cardExpiry, now, dueAt },
+  {
+    id,
+    userId,
+    bookingId,
+    beachId,
+    addedMinutes,
+    amountCents,
+    currency,
+    card,
+    cardExpiry,
+    now,
+    dueAt,
+  },
 ) {
   return tx.row(
     `INSERT INTO payments (id, user_id, booking_id, beach_id, amount_cents, currency,
-       card_brand, card_last4, card_expiry, created_at, due_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+       card_brand, card_last4, card_expiry, created_at, due_at, added_minutes)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
      ON CONFLICT (id) DO NOTHING RETURNING *`,
     [
       id,
@@ -20,6 +32,7 @@ export function insertPayment(
       cardExpiry,
       now,
       dueAt,
+      addedMinutes,
     ],
   );
 }
@@ -48,6 +61,11 @@ export function markPaymentUnpaid(tx, { paymentId, status }) {
      WHERE id = $1 AND status = 'pending' RETURNING *`,
     [paymentId, status],
   );
+}
+
+/** A payment with no booking can buy nothing. */
+export async function detachPayment(tx, paymentId) {
+  await tx.rows('UPDATE payments SET booking_id = NULL WHERE id = $1', [paymentId]);
 }
 
 export function markBankCheckStarted(tx, { paymentId, actionUrl, dueAt }) {

@@ -1,10 +1,14 @@
 /** Returns undefined if the id is taken. */
-export function insertRefund(tx, { id, paymentId, amountCents, reason, status, now }) {
+export function insertRefund(
+  tx,
+  { id, groupId = id, paymentId, amountCents, reason, status, now },
+) {
+  const approvedAt = status === 'pending' ? now : null;
   return tx.row(
-    `INSERT INTO refunds (id, gateway_id, payment_id, amount_cents, reason, status,
+    `INSERT INTO refunds (id, gateway_id, group_id, payment_id, amount_cents, reason, status,
        created_at, due_at, approved_at)
-     VALUES ($1, $1, $2, $3, $4, $5, $6, $6, $7) ON CONFLICT DO NOTHING RETURNING id`,
-    [id, paymentId, amountCents, reason, status, now, status === 'pending' ? now : null],
+     VALUES ($1, $1, $2, $3, $4, $5, $6, $7, $7, $8) ON CONFLICT DO NOTHING RETURNING id`,
+    [id, groupId, paymentId, amountCents, reason, status, now, approvedAt],
   );
 }
 
@@ -17,12 +21,12 @@ export function findRefund(db, refundId) {
   );
 }
 
-/** Returns undefined if the refund was no longer awaiting approval. */
-export function markRefundDecided(tx, { refundId, status, approvedAt }) {
-  return tx.row(
+/** Returns those of the group that were still awaiting approval. */
+export function markRefundsDecided(tx, { groupId, status, approvedAt }) {
+  return tx.rows(
     `UPDATE refunds SET status = $2, approved_at = $3
-     WHERE id = $1 AND status = 'awaiting_approval' RETURNING id`,
-    [refundId, status, approvedAt],
+     WHERE group_id = $1 AND status = 'awaiting_approval' RETURNING id`,
+    [groupId, status, approvedAt],
   );
 }
 

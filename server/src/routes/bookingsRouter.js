@@ -1,4 +1,5 @@
 import {
+  ADDED_MINUTES,
   freeText,
   KIT_ITEMS,
   MAX_POSITIONS_PER_UPLOAD,
@@ -10,21 +11,26 @@ import express from 'express';
 import { z } from 'zod';
 
 import {
+  addTimeAndPay,
   answerRecall,
   askForHelp,
   bookAndPay,
   cancelForRefund,
   checkIn,
   confirmKit,
+  finishNow,
+  keepPaddling,
   listAlternatives,
   listBookings,
   reopen,
   sayDoorIsOpen,
   saySafe,
+  showAddedTimeOffer,
   showBooking,
+  showTrip,
   startReturn,
-  stopReturn,
   switchLocker,
+  takeBreak,
   uploadPositions,
 } from '../controllers/bookingsController.js';
 import { requireUser } from '../middleware/auth.js';
@@ -58,7 +64,11 @@ const returnSchema = unlockSchema.extend({
   items,
   report: z.object({ text: reportFields.text }).nullish(),
 });
-const stopReturnSchema = idSchema.extend({ neverOpened: z.boolean().optional() });
+const breakSchema = unlockSchema.extend({ items });
+const extensionSchema = withOneCard(
+  idSchema.extend({ minutes: z.literal(ADDED_MINUTES), ...paymentFields }),
+);
+const callOffSchema = idSchema.extend({ neverOpened: z.boolean().optional() });
 const positionsSchema = idSchema.extend({
   positions: z.array(positionInput).max(MAX_POSITIONS_PER_UPLOAD, 'too_many_positions'),
   battery: z.number().min(0).max(1).nullish(),
@@ -82,7 +92,13 @@ bookingsRouter.post('/:id/recall', requireUser, validate(recallSchema), answerRe
 bookingsRouter.post('/:id/help', requireUser, validate(helpSchema), askForHelp);
 bookingsRouter.delete('/:id/help', requireUser, validate(idSchema), saySafe);
 bookingsRouter.post('/:id/return', requireUser, validate(returnSchema), startReturn);
-bookingsRouter.delete('/:id/return', requireUser, validate(stopReturnSchema), stopReturn);
+bookingsRouter.delete('/:id/return', requireUser, validate(callOffSchema), keepPaddling);
+bookingsRouter.post('/:id/break', requireUser, validate(breakSchema), takeBreak);
+bookingsRouter.delete('/:id/break', requireUser, validate(callOffSchema), keepPaddling);
+bookingsRouter.post('/:id/finish', requireUser, validate(idSchema), finishNow);
+bookingsRouter.get('/:id/extensions', requireUser, validate(idSchema), showAddedTimeOffer);
+bookingsRouter.post('/:id/extensions', requireUser, validate(extensionSchema), addTimeAndPay);
+bookingsRouter.get('/:id/trip', requireUser, validate(idSchema), showTrip);
 bookingsRouter.post('/:id/cancel', requireUser, validate(idSchema), cancelForRefund);
 bookingsRouter.get('/:id/alternatives', requireUser, validate(idSchema), listAlternatives);
 bookingsRouter.post('/:id/switch', requireUser, validate(switchSchema), switchLocker);

@@ -1,4 +1,4 @@
-import { isAtOrAfter } from '@paddlehatch/rules';
+import { isAtOrAfter, isWatched } from '@paddlehatch/rules';
 
 import { beachTime } from '../utils/beachTime.js';
 import { beachView } from './beach.js';
@@ -33,9 +33,9 @@ export function bookingView(row) {
 
     priceCents: row.priceCents,
     currency: row.currency,
-    paymentId: row.payment.id,
-    card: cardView(row.payment),
-    payments: [row.payment].map(paidView),
+    paymentId: row.payments[0].id,
+    card: cardView(row.payments[0]),
+    payments: row.payments.map(paidView),
     refunds: row.refunds.map(refundView),
     refundId: row.refunds.findLast((refund) => refund.status !== 'rejected')?.id ?? null,
 
@@ -108,8 +108,9 @@ function returnProgress({ phase, returnAttempts, beach }) {
   };
 }
 
-function recallStatus({ state, beach, recallAcknowledgedAt, recallDeliveredAt }) {
-  if (state !== 'active' || beach.flag !== 'red') return null;
+function recallStatus(row) {
+  const { beach, recallAcknowledgedAt, recallDeliveredAt } = row;
+  if (!isWatched(row) || beach.flag !== 'red') return null;
   if (isAtOrAfter(recallAcknowledgedAt, beach.flagSince)) return 'acknowledged';
   if (isAtOrAfter(recallDeliveredAt, beach.flagSince)) return 'delivered';
   return 'not_reached';

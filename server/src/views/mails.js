@@ -7,7 +7,6 @@ import {
   partyText,
   phoneText,
   placeText,
-  priceOf,
   referenceOf,
 } from '@paddlehatch/rules';
 
@@ -26,6 +25,12 @@ const whereAndWhen = (t, booking) => [
   [t('mail.when'), t('mail.slot', { startAt: booking.startAt, endAt: booking.endAt })],
 ];
 
+const paymentFacts = (t, payment, locale) => [
+  [t('mail.paid'), moneyText(payment, locale)],
+  [t('mail.card'), cardText(payment.card)],
+  [t('mail.reference'), referenceOf(payment.id)],
+];
+
 export const signInMail = mail((t, code) => ({
   title: t('mail.signIn.title'),
   highlight: code,
@@ -37,10 +42,18 @@ export const receiptMail = mail((t, booking, locale) => ({
   paragraphs: [t('mail.receipt.body', checkInWindow(booking)), t('mail.receipt.cancelling')],
   facts: [
     ...whereAndWhen(t, booking),
-    [t('mail.paid'), moneyText(priceOf(booking), locale)],
-    [t('mail.card'), cardText(booking.card)],
-    [t('mail.reference'), referenceOf(booking.paymentId)],
+    ...paymentFacts(t, booking.payments[0], locale),
     [t('mail.help'), phoneText(booking.beach.operatorPhone)],
+  ],
+}));
+
+export const timeAddedMail = mail((t, payment, locale) => ({
+  title: t('mail.timeAdded.title', payment),
+  paragraphs: [t('mail.timeAdded.body', payment)],
+  facts: [
+    [t('mail.where'), namedPlaceText(payment)],
+    [t('mail.when'), t('mail.slot', payment)],
+    ...paymentFacts(t, payment, locale),
   ],
 }));
 

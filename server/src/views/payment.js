@@ -8,12 +8,14 @@ export function savedCardView({ id, brand, last4, expMonth, expYear }) {
   return { id, brand, last4, expMonth, expYear };
 }
 
-export function refundView({ id, amountCents, reason, status, dueAt }) {
-  return { id, amountCents, reason, status, needsRetry: status === 'pending' && dueAt === null };
+export function refundView({ id, groupId, paymentId, amountCents, reason, status, dueAt }) {
+  const needsRetry = status === 'pending' && dueAt === null;
+  return { id, groupId, paymentId, amountCents, reason, status, needsRetry };
 }
 
 export function paidView(row) {
-  return { id: row.id, amountCents: row.amountCents, currency: row.currency, card: cardView(row) };
+  const { id, amountCents, currency, addedMinutes } = row;
+  return { id, amountCents, currency, addedMinutes, card: cardView(row) };
 }
 
 export function paymentView(row) {
@@ -30,11 +32,12 @@ export function paymentView(row) {
 }
 
 export function pendingPaymentView(row) {
-  const { amountCents, currency, beachName, lockerName, startAt, endAt } = paymentView(row);
+  const { amountCents, currency, addedMinutes, beachName, lockerName, startAt, endAt } =
+    paymentView(row);
   return {
     status: 'pending',
     paymentId: row.id,
     actionUrl: row.actionUrl,
-    purchase: { amountCents, currency, beachName, lockerName, startAt, endAt },
+    purchase: { amountCents, currency, addedMinutes, beachName, lockerName, startAt, endAt },
   };
 }

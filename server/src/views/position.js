@@ -21,6 +21,7 @@ export function watchView({ range, trend, heardAt, battery, distanceControl }, t
 export function uploadReplyView(row, lastPosition) {
   return {
     state: row.state,
+    phase: row.phase,
     revision: row.revision,
     flag: row.flag,
     flagSince: beachTime(row.flagSince, row.timeZone),

@@ -2,7 +2,7 @@ import { referenceOf } from '@paddlehatch/rules';
 
 import { loadBooking } from '../domain/booking/withBooking.js';
 import { placeOrder } from '../domain/payment/ordering.js';
-import { doesHoldStand, settlePayment } from '../domain/payment/settling.js';
+import { purchaseOf, settlePayment } from '../domain/payment/settling.js';
 import { findPaymentWithPurchase } from '../models/payments.js';
 import { Refusal } from '../utils/Refusal.js';
 import { pendingPaymentView } from '../views/payment.js';
@@ -30,7 +30,8 @@ async function settleOnAnswer(context, { payment, answer, giveUpHold = false }) 
   let outcome = await waitForOutcome(context, { payment, answer });
 
   if (outcome.status === 'authorized') {
-    const isWanted = !giveUpHold && (await doesHoldStand(db, { payment, now: clock.now() }));
+    const isWanted =
+      !giveUpHold && (await purchaseOf(payment).isStillHeld(db, { payment, now: clock.now() }));
     const next = isWanted
       ? gateway.capture(forGateway(payment))
       : gateway.cancel(forGateway(payment));
@@ -49,9 +50,9 @@ async function settleOnAnswer(context, { payment, answer, giveUpHold = false }) 
  * Hold, charge, settle. A repeat of the order only asks what became of the first. A renter has one
  * pending payment, so an older one is cancelled first, and is returned if that does not close it.
  */
-export async function payForOrder(context, { order, userId, browser, hold }) {
+export async function payForOrder(context, { order, userId, browser, purchase }) {
   const { db, clock, gateway, publicUrl } = context;
-  const place = () => db.transaction((tx) => placeOrder(tx, { order, userId, hold, clock }));
+  const place = () => db.transaction((tx) => placeOrder(tx, { order, userId, purchase, clock }));
 
   let placed = await place();
   while (placed.pending) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { BEACH, orderFor, WHOLE_KIT } from '@paddlehatch/dev';
+import { BEACH, CARD, orderFor, WHOLE_KIT } from '@paddlehatch/dev';
 
 import { requireOperator, requireUser } from '../../src/middleware/auth.js';
 import { ROUTERS } from '../../src/routes/index.js';
@@ -59,6 +59,16 @@ export function goodInputs(world, booking) {
     },
     'POST /api/bookings/:id/help': { requestId, position },
     'DELETE /api/bookings/:id/return': { neverOpened: false },
+    'POST /api/bookings/:id/break': { ...proof, items: WHOLE_KIT },
+    'DELETE /api/bookings/:id/break': { neverOpened: false },
+    'POST /api/bookings/:id/extensions': {
+      requestId,
+      minutes: 30,
+      priceCents: 600,
+      card: CARD,
+      rememberCard: false,
+      device: { screenWidth: 390, screenHeight: 844, timeZoneOffset: -120 },
+    },
     'POST /api/bookings/:id/recall': { status: 'delivered' },
     'POST /api/bookings/:id/return': { ...proof, items: WHOLE_KIT, report: { text: '' } },
     'POST /api/bookings/:id/switch': { lockerId: world.locker.id },

@@ -1,4 +1,4 @@
-import { DOOR_STILL_SHUT_MINUTES, hasEnded, isAtOrAfter } from '@paddlehatch/rules';
+import { DOOR_STILL_SHUT_MINUTES, hasEnded, isAtOrAfter, isWatched } from '@paddlehatch/rules';
 import { isAfter } from 'date-fns/isAfter';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -13,7 +13,7 @@ import {
 import { findLapsedFlags, findOfflineLockers, findSilentPhones, findStaleFlags } from './causes.js';
 
 /** One key for each time that the cause begins, so that each is raised once. */
-const episode = (id, since) => `${id} ${since.getTime()}`;
+const episode = (id, since) => `${id} ${new Date(since).getTime()}`;
 
 const hasOpenedSince = ({ alert, unlock }) =>
   Boolean(unlock?.openedAt) && isAfter(unlock.openedAt, alert.createdAt);
@@ -41,13 +41,13 @@ export const ALERT_KINDS = {
     dedupeKey: ({ bookingId, since }) => episode(bookingId, since),
     isOver: ({ beach, booking }) =>
       beach.flag !== 'red' ||
-      booking.state !== 'active' ||
+      !isWatched(booking) ||
       isAtOrAfter(booking.recallAcknowledgedAt, beach.flagSince),
   },
   out_of_range: {
     urgent: true,
     repeats: true,
-    isOver: ({ booking, watch }) => booking.state !== 'active' || watch?.range.level !== 'beyond',
+    isOver: ({ booking, watch }) => !isWatched(booking) || watch?.range.level !== 'beyond',
   },
   phone_silent: {
     urgent: true,
@@ -55,15 +55,16 @@ export const ALERT_KINDS = {
     findDue: findSilentPhones,
     dedupeKey: ({ bookingId, since }) => episode(bookingId, since),
     isOver: ({ alert, booking, watch }) =>
-      booking.state !== 'active' ||
+      !isWatched(booking) ||
       !watch?.distanceControl ||
       isAtOrAfter(watch.fixHeardAt, alert.createdAt),
   },
   overdue: {
     urgent: true,
     findDue: (db, now) => listRentalsDueBackBy(db, subMinutes(now, 30)),
-    dedupeKey: ({ bookingId }) => bookingId,
-    isOver: ({ booking }) => booking.state !== 'active',
+    dedupeKey: ({ bookingId, since }) => episode(bookingId, since),
+    isOver: ({ alert, booking }) =>
+      !isWatched(booking) || alert.dedupeKey !== episode(booking.id, booking.endAt),
   },
   safety_report: { urgent: true, isOver: isReportResolved },
   renter_locked_out: {

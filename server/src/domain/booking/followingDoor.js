@@ -1,16 +1,21 @@
 // How the lock's answer and the door's movements carry a booking on.
 import { markUnlockAnswered, markUnlockOpened } from '../../models/unlocks.js';
 import { recordBookingEvent } from '../events.js';
+import { startBreak, waitForStowing } from './breaks.js';
 import { endBooking } from './ending.js';
 import { moveToPhase } from './lifecycle.js';
 import { startRental } from './opening.js';
 import { waitForDoor } from './returning.js';
 
 /** The lock has answered or the door has opened. Only the first of the two comes here. */
-async function applyUnlock(scope, { purpose }) {
-  const { state } = scope.booking;
+async function applyUnlock(scope, { id, purpose }) {
+  const { state, unlock: newest } = scope.booking;
   if (purpose === 'check_in' && state === 'reserved') await startRental(scope);
-  if (purpose === 'return' && state === 'active') await waitForDoor(scope);
+
+  // The renter may have asked for something else since.
+  if (state !== 'active' || String(id) !== newest.id) return;
+  if (purpose === 'break') await waitForStowing(scope);
+  if (purpose === 'return') await waitForDoor(scope);
 }
 
 export async function followAnswer(scope, unlockId) {
@@ -44,5 +49,6 @@ export async function followShutting(scope) {
   await recordBookingEvent(scope, 'door_closed');
 
   if (phase === 'collecting' && reportedItems.length === 0) await moveToPhase(scope, 'goOut');
+  if (phase === 'stowing') await startBreak(scope);
   if (phase === 'returning' && unlock.openedAt) await endBooking(scope, 'returned');
 }

@@ -5,7 +5,7 @@ import assert from 'node:assert';
 import { isAtOrAfter } from '@paddlehatch/rules';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { findHold } from '../../models/bookings.js';
+import { findSlot } from '../../models/bookings.js';
 import {
   deleteHold,
   deleteHoldsOfUser,
@@ -20,7 +20,7 @@ import { recordBookingEvent } from '../events.js';
 import { lockerFreeAt } from '../slots.js';
 import { requireNoUnlockInFlight } from './unlocks.js';
 
-const ANY_PHASE = ['opening', 'collecting', 'out', 'returning'];
+const ANY_PHASE = ['opening', 'collecting', 'out', 'stowing', 'break', 'returning'];
 
 /**
  * Each way for a paid booking to move on: the stages that it may leave, and the one that it
@@ -30,9 +30,12 @@ const TRANSITIONS = {
   checkIn: { from: ['reserved'], to: 'opening' },
   reachKit: { from: ['opening'], to: 'collecting' },
   goOut: { from: ['collecting'], to: 'out' },
+  beginStowing: { from: ['opening', 'collecting', 'out', 'stowing'], to: 'stowing' },
+  startBreak: { from: ['stowing'], to: 'break' },
+  endBreak: { from: ['break'], to: 'out' },
   beginReturn: { from: ANY_PHASE, to: 'returning' },
-  callOff: { from: ['returning'], to: 'out' },
-  callOffUnopened: { from: ['returning'], to: 'opening' },
+  callOff: { from: ['stowing', 'returning'], to: 'out' },
+  callOffUnopened: { from: ['stowing', 'returning'], to: 'opening' },
   switchLocker: { from: ['reserved', ...ANY_PHASE], to: 'reserved' },
 };
 
@@ -44,9 +47,10 @@ export const ENDINGS = {
   locker: { from: ['reserved'], to: 'refunded_cancel' },
   could_not_start: { from: ['reserved'], to: 'refunded_cancel' },
   no_show: { from: ['reserved'], to: 'no_show' },
-  door_stuck: { from: ['opening', 'returning'], to: 'refunded_cancel' },
+  door_stuck: { from: ['opening', 'stowing', 'returning'], to: 'refunded_cancel' },
   kit: { from: ANY_PHASE, to: 'refunded_cancel' },
-  returned: { from: ['returning'], to: 'returned' },
+  returned: { from: ['returning', 'break'], to: 'returned' },
+  break_ran_out: { from: ['break'], to: 'returned' },
   door_not_closed: { from: ['returning'], to: 'returned' },
   operator: { from: ANY_PHASE, to: 'returned' },
 };
@@ -62,8 +66,10 @@ export async function createHold(tx, { slot, ...details }) {
 }
 
 export async function canReserveHold(db, { bookingId, now }) {
-  const hold = await findHold(db, bookingId);
-  return isAtOrAfter(hold?.startAt, subMinutes(now, CONFIRM_WITHIN_MINUTES));
+  const slot = await findSlot(db, bookingId);
+  return (
+    slot?.state === 'held' && isAtOrAfter(slot.startAt, subMinutes(now, CONFIRM_WITHIN_MINUTES))
+  );
 }
 
 /** Returns false if the hold has gone, or if its slot began too long ago. */

@@ -8,8 +8,9 @@ import { Refusal, throwIfRefused } from '../../utils/Refusal.js';
 import { raiseUnlessOpen } from '../alerts/raising.js';
 import { recordBookingEvent } from '../events.js';
 import { refundTimeWaited } from '../refunds.js';
+import { endBreakForUnlock } from './breaks.js';
 import { moveToPhase } from './lifecycle.js';
-import { callReturnOff } from './returning.js';
+import { callOff } from './returning.js';
 import { authorizeUnlock, prepareUnlock } from './unlocks.js';
 
 const OUR_FAULTS = [
@@ -61,9 +62,11 @@ export async function beginReopening(scope, proof) {
   }
 
   const presence = authorizeUnlock(scope, proof);
-  await callReturnOff(scope);
+  await callOff(scope);
   await recordBookingEvent(scope, 'reopened', presence);
-  return prepareUnlock(scope, 'reopen');
+  const command = await prepareUnlock(scope, 'reopen');
+  await endBreakForUnlock(scope, command);
+  return command;
 }
 
 export async function recordLockedOut(scope) {

@@ -22,6 +22,7 @@ import { Refusal, throwIfRefused } from '../../utils/Refusal.js';
 import { raiseUnlessOpen } from '../alerts/raising.js';
 import { recordBookingEvent } from '../events.js';
 import { fileReport } from '../reports.js';
+import { endBreakForUnlock } from './breaks.js';
 import { endBooking } from './ending.js';
 import { moveToPhase } from './lifecycle.js';
 import { authorizeUnlock, prepareUnlock } from './unlocks.js';
@@ -36,6 +37,7 @@ export async function beginReturn(scope, { items, report, ...proof }) {
   await accountForKit(scope, { items, report });
   await recordBookingEvent(scope, 'return_started', presence);
   const command = await prepareUnlock(scope, 'return');
+  await endBreakForUnlock(scope, command);
 
   // Once the door is open for the return, a try counts whether or not the locker answers.
   const isDoorOpen = booking.phase === 'returning' && isDoorOpenFor(booking);
@@ -101,12 +103,17 @@ export async function failAttemptIfExpired(scope) {
   if (failures >= MAX_DOOR_FAILURES) await endBooking(scope, 'door_not_closed');
 }
 
-export async function callReturnOff(scope, { neverOpened = false } = {}) {
+/** Calls off a return, or the stowing for a break. */
+export async function callOff(scope, { neverOpened = false } = {}) {
   const { tx, booking } = scope;
-  if (booking.phase !== 'returning') return;
+  if (!['stowing', 'returning'].includes(booking.phase)) return;
 
   await moveToPhase(scope, booking.doorOpenedAt ? 'callOff' : 'callOffUnopened');
-  await deleteReturnAttempts(tx, booking.id);
-  await recordBookingEvent(scope, 'return_called_off', { neverOpened });
+  if (booking.returning) {
+    await deleteReturnAttempts(tx, booking.id);
+    await recordBookingEvent(scope, 'return_called_off', { neverOpened });
+  } else {
+    await recordBookingEvent(scope, 'break_called_off', { neverOpened });
+  }
   if (neverOpened) await raiseUnlessOpen(scope, { kind: 'renter_locked_out' });
 }

@@ -34,7 +34,7 @@ export async function addBookingToScope(lockerScope, bookingId) {
   return { ...lockerScope, booking: await loadBooking(lockerScope.tx, bookingId) };
 }
 
-/** Locks the locker of a hold, and returns its row. Returns undefined if the hold has gone. */
+/** Locks the locker of what is being paid for, and returns its row. Undefined if that has gone. */
 export async function lockHold(tx, bookingId) {
   const [locker] = await lockLockersOfBooking(tx, { bookingId });
   return locker;

@@ -13,10 +13,10 @@ const HOLD_DURATION_MINUTES = 2;
 const DECLINES_PER_HOUR = 10;
 
 /**
- * Has `hold(tx, {order, renter, now})` keep what is ordered, and adds its pending payment. Returns
- * `{payment, renter, card}`, or else the `repeated` or `pending` payment that stands in its place.
+ * Holds what is ordered, and adds its pending payment. Returns `{payment, renter, card}`, or else
+ * the `repeated` or `pending` payment that stands in its place.
  */
-export async function placeOrder(tx, { order, userId, hold, clock }) {
+export async function placeOrder(tx, { order, userId, purchase, clock }) {
   const renter = await lockRenter(tx, userId);
   const now = clock.now();
   const { requestId } = order;
@@ -34,13 +34,13 @@ export async function placeOrder(tx, { order, userId, hold, clock }) {
   const card = await cardOfOrder(tx, { order, userId });
   throwIfRefused(cardExpiryRefusal(card, now));
 
-  const { price, ...purchase } = await hold(tx, { order, renter, now });
+  const { price, ...held } = await purchase.hold(tx, { order, renter, now });
   requirePriceAsShown({ order, price });
 
   const isToRemember = order.rememberCard && !order.savedCard;
   const payment = await insertPayment(tx, {
     ...price,
-    ...purchase,
+    ...held,
     id: requestId,
     userId,
     card,

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { queueMail } from '../../models/mails.js';
 import {
   lockPayment,
   markBankCheckStarted,
@@ -12,11 +11,25 @@ import {
 import { insertRefund } from '../../models/refunds.js';
 import { saveCard } from '../../models/savedCards.js';
 import { cardView } from '../../views/payment.js';
-import { canReserveHold, releaseHold, reserveHold } from '../booking/lifecycle.js';
 import { lockHold } from '../booking/withBooking.js';
-import { recordAndPublish } from '../events.js';
+import { slotPurchase } from './slotPurchase.js';
+import { timePurchase } from './timePurchase.js';
 
 const BANK_CHECK_MINUTES = 10;
+
+/**
+ * What a payment buys: a slot, or added time.
+ *
+ * @typedef {object} Purchase
+ * @property {Function} hold Keeps what is ordered. Returns its `price`, and its payment's columns.
+ * @property {Function} isStillHeld Only while it is, is the money taken.
+ * @property {Function} confirm Hands it over. Returns false if it is no longer held.
+ * @property {Function} release
+ */
+
+export function purchaseOf(payment) {
+  return payment.addedMinutes ? timePurchase : slotPurchase;
+}
 
 const isOver = (outcome) => ['declined', 'closed'].includes(outcome.status);
 
@@ -54,11 +67,6 @@ async function rememberCard(tx, { payment, outcome, now }) {
   });
 }
 
-/** Whether the payment would still buy what it was for. Only then is its money taken. */
-export async function doesHoldStand(db, { payment, now }) {
-  return canReserveHold(db, { bookingId: payment.bookingId, now });
-}
-
 function leaveAsItIs({ payment }) {
   return payment;
 }
@@ -69,22 +77,23 @@ function waitForBankCheck({ tx, payment, outcome, now }) {
 }
 
 async function settleAsUnpaid({ tx, payment, locker, outcome }) {
-  const { id: paymentId, bookingId } = payment;
-  if (bookingId) await releaseHold(tx, { bookingId, lockerId: locker.id });
-  return markPaymentUnpaid(tx, { paymentId, status: isOver(outcome) ? outcome.status : 'pending' });
+  if (payment.bookingId) await purchaseOf(payment).release(tx, { payment, locker });
+  return markPaymentUnpaid(tx, {
+    paymentId: payment.id,
+    status: isOver(outcome) ? outcome.status : 'pending',
+  });
 }
 
-/** Money that was taken buys the held slot, or goes straight back. */
+/** Money that was taken buys what is held, or goes straight back. */
 async function settleAsPaid({ tx, payment, locker, outcome, now }) {
-  const { id: paymentId, bookingId } = payment;
+  const { id: paymentId } = payment;
   const { amountCents } = outcome;
+  const purchase = purchaseOf(payment);
 
   const isRightAmount = amountCents === payment.amountCents;
-  const isBooked = isRightAmount && (await reserveHold(tx, { bookingId, now }));
-  if (isBooked) {
-    await announceBooking(tx, { payment, locker, now });
-  } else {
-    if (bookingId) await releaseHold(tx, { bookingId, lockerId: locker.id });
+  const isBought = isRightAmount && (await purchase.confirm(tx, { payment, locker, now }));
+  if (!isBought) {
+    if (payment.bookingId) await purchase.release(tx, { payment, locker });
     await insertRefund(tx, {
       id: randomUUID(),
       paymentId,
@@ -95,23 +104,4 @@ async function settleAsPaid({ tx, payment, locker, outcome, now }) {
     });
   }
   return markPaymentPaid(tx, { paymentId, amountCents });
-}
-
-async function announceBooking(tx, { payment, locker, now }) {
-  const { bookingId, userId, amountCents, currency } = payment;
-  const details = { amount: { amountCents, currency } };
-  await recordAndPublish(tx, {
-    kind: 'booked',
-    details,
-    bookingId,
-    lockerId: locker.id,
-    userId,
-    actorId: userId,
-    now,
-  });
-
-  await queueMail(tx, { kind: 'receipt', userId, aboutId: bookingId, now });
-  if (!locker.inService) {
-    await queueMail(tx, { kind: 'locker_closed', userId, aboutId: bookingId, now });
-  }
 }

@@ -1,13 +1,14 @@
 import { rentalPrice } from '@paddlehatch/rules';
 
 import { lockLocker } from '../../models/lockerLocks.js';
+import { queueMail } from '../../models/mails.js';
 import { Refusal, throwIfRefused } from '../../utils/Refusal.js';
-import { createHold } from '../booking/lifecycle.js';
+import { canReserveHold, createHold, releaseHold, reserveHold } from '../booking/lifecycle.js';
+import { recordAndPublish } from '../events.js';
 import { loadOffer, slotRefusal } from '../slots.js';
 import { slotStartingNow, timetable } from '../timetable.js';
 
-/** Holds the ordered slot. Returns its `price`, and what its payment is for. */
-export async function holdSlot(tx, { order, renter, now }) {
+async function holdSlot(tx, { order, renter, now }) {
   if (!renter.termsCurrent) throw new Refusal('terms_outdated');
 
   await lockLocker(tx, order.lockerId);
@@ -38,3 +39,32 @@ function findOrderedSlot({ order, beach, now }) {
   }
   throw new Refusal('slot_not_offered');
 }
+
+async function confirmSlot(tx, { payment, locker, now }) {
+  const { bookingId, userId, amountCents, currency } = payment;
+  if (!(await reserveHold(tx, { bookingId, now }))) return false;
+
+  const details = { amount: { amountCents, currency } };
+  await recordAndPublish(tx, {
+    kind: 'booked',
+    details,
+    bookingId,
+    lockerId: locker.id,
+    userId,
+    actorId: userId,
+    now,
+  });
+  await queueMail(tx, { kind: 'receipt', userId, aboutId: bookingId, now });
+  if (!locker.inService)
+    await queueMail(tx, { kind: 'locker_closed', userId, aboutId: bookingId, now });
+  return true;
+}
+
+/** @type {import('./settling.js').Purchase} */
+export const slotPurchase = {
+  hold: holdSlot,
+  isStillHeld: (db, { payment, now }) => canReserveHold(db, { bookingId: payment.bookingId, now }),
+  confirm: confirmSlot,
+  release: (tx, { payment, locker }) =>
+    releaseHold(tx, { bookingId: payment.bookingId, lockerId: locker.id }),
+};
