@@ -38,7 +38,11 @@ export async function addSampleData(world) {
 
   await addSampleBooking(world);
   const inDays = (days) => new Date(Math.ceil(world.clock.now() / HOUR) * HOUR + days * DAY);
-  await book(world, { locker: world.lockers[2], startAt: inDays(1).toISOString() });
+  await book(world, {
+    locker: world.lockers[2],
+    startAt: inDays(1).toISOString(),
+    rememberCard: true,
+  });
 
   const locker = world.lockers[3];
   const ben = await addRenter(world, { email: 'ben@example.com', name: 'Ben Okafor' });

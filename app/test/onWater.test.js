@@ -32,7 +32,7 @@ test('a screen reader hears the alarm', async () => {
 
 test('a break opens the locker, and the next trip out is warned again', async () => {
   await app.paddleTo(420, 30);
-  await tap('Open locker again');
+  await tap('Open locker');
   await expectText('The door is open');
   await world.locker.shutDoor();
   await app.paddleTo(420);
@@ -44,7 +44,7 @@ test('a break opens the locker, and the next trip out is warned again', async ()
 
 test('with no location, the door’s code opens the locker again', async () => {
   app.phone.permissions.location = 'switchedOff';
-  await tap('Open locker again');
+  await tap('Open locker');
   await expectText('Tap to scan');
   expect(screen.queryByRole('button', { name: 'Skip' })).toBeNull();
 
@@ -55,7 +55,7 @@ test('with no location, the door’s code opens the locker again', async () => {
 
 test('a poor fix from 40 km away is refused before the code is asked for', async () => {
   app.phone.position = { ...pointFrom(world.locker, 40_000), accuracyM: 101 };
-  await tap('Open locker again');
+  await tap('Open locker');
   await expectText(/^You are 40.0 km away/);
 });
 
@@ -105,7 +105,7 @@ test('a poor fix shows “Weak GPS” and sounds no alarm', async () => {
 test('when the time is up, only Return & close opens the door', async () => {
   world.clock.advance(HOUR + 5 * MINUTE);
   await expectText('Your time is up');
-  expect(await eventually(() => !screen.queryByText('Open locker again'))).toBe(true);
+  expect(await eventually(() => !screen.queryByText('Open locker'))).toBe(true);
 });
 
 test('the rental is one tap from any tab', async () => {

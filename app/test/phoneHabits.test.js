@@ -54,7 +54,7 @@ test('after a crash the alarm still sounds, and a restart comes back to the rent
   };
   await app.launchAfloat();
   app.phone.permissions.location = 'switchedOff';
-  await tap('Open locker again');
+  await tap('Open locker');
   await expectText('The screen ran into a problem');
 
   app.phone.permissions.location = 'granted';
@@ -75,7 +75,7 @@ test('a Spanish phone gets its screens, notifications and server messages in Spa
 
   world.locker.relay.unplug();
   app.phone.tapNotification(app.phone.notified[0]);
-  await tap('Abrir de nuevo');
+  await tap('Abrir taquilla');
 
   await expectText('La taquilla no responde');
 });

@@ -46,7 +46,7 @@ describe('a phone that version 1 left 420 m out', () => {
     app.launch();
     await tap('Return & close');
     for (const item of ['Board', 'Paddle', 'Life jacket', 'Dry bag', 'Leash']) await tick(item);
-    await tap('Open the locker to return');
+    await tap('All five are back. Open');
     await expectText('Checking where you are…');
     await app.paddleTo(20);
     await expectText('Waiting for the door');

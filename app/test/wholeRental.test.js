@@ -1,8 +1,7 @@
 // Runs under both phone presets.
-import { TEST_CARDS } from '@paddlehatch/dev';
-
+import { enterCard } from './support/flows';
 import { freshApp } from './support/freshApp';
-import { expectText, tap, tick, type } from './support/gestures';
+import { expectText, tap } from './support/gestures';
 
 const { world, app } = freshApp();
 
@@ -10,11 +9,7 @@ test('a renter books, collects the kit, paddles and returns it', async () => {
   await app.launchAs(world.renter);
   await tap(/^Cala Serena · Locker 1 · /);
   await tap('Book');
-  await tick('Together we weigh 150 kg or less');
-  await tap('Continue to payment');
-  await type('Card number', TEST_CARDS.paid);
-  await type('Expiry', '12/35');
-  await type('Security code', '123');
+  await enterCard();
   await tap('Pay €12');
 
   await tap('Open locker');
@@ -29,8 +24,7 @@ test('a renter books, collects the kit, paddles and returns it', async () => {
   await app.paddleTo(20);
 
   await tap('Return & close');
-  for (const item of ['Board', 'Paddle', 'Life jacket', 'Dry bag', 'Leash']) await tick(item);
-  await tap('Open the locker to return');
+  await tap('All five are back. Open');
   await expectText('Waiting for the door');
   await world.locker.shutDoor();
   await expectText('Thanks for paddling');

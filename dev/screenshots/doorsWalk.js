@@ -1,5 +1,3 @@
-import { KIT_ITEMS } from '@paddlehatch/rules';
-
 export async function walkDoors(app, { world, controls }) {
   await app.allowEverything();
   await app.signIn('ana@example.com');
@@ -39,7 +37,6 @@ export async function walkDoors(app, { world, controls }) {
   await controls.skipMinutes(15);
   controls.setBehaviour('jammed');
   await app.tap('return.title');
-  for (const item of KIT_ITEMS) await app.tick(`kit.${item}.name`);
   await app.tap('return.open');
   await app.see('return.neverOpened');
   await controls.skipMinutes(1);

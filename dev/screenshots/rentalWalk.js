@@ -1,5 +1,3 @@
-import { KIT_ITEMS } from '@paddlehatch/rules';
-
 export async function walkRental(app, { controls }) {
   await app.shoot('sign-in', 'welcome.title');
   await app.signIn('ana@example.com');
@@ -30,9 +28,6 @@ export async function walkRental(app, { controls }) {
   await paddleOut(app, controls);
 
   await app.tap('return.title');
-  await app.tick('kit.board.name');
-  await app.shoot('return', 'return.question');
-  for (const item of KIT_ITEMS.slice(1)) await app.tick(`kit.${item}.name`);
   await app.tap('return.open');
   await app.shoot('return-waiting', 'return.waiting');
   await controls.skipMinutes(1);

@@ -10,6 +10,7 @@ import { atOnce } from '../harness/waiting.js';
 import { startMetro } from '../metro.js';
 import { startStage } from '../startStage.js';
 import { walkBooking } from './bookingWalk.js';
+import { walkBreak } from './breakWalk.js';
 import { walkDoors } from './doorsWalk.js';
 import { walkFaults } from './faultsWalk.js';
 import { walkOperating } from './operatingWalk.js';
@@ -20,6 +21,7 @@ const WALKS = {
   rental: walkRental,
   booking: walkBooking,
   doors: walkDoors,
+  break: walkBreak,
   faults: walkFaults,
   operating: walkOperating,
 };

@@ -6,8 +6,8 @@ import { useSlots } from '../queries/lockers';
  * A locker's free slots and the one that is chosen. That is "Start now", or the day's first,
  * until the renter picks one. A pick that stops being free is never swapped for another.
  */
-export function useSlotChoice(locker) {
-  const [hours, setHours] = useState(1);
+export function useSlotChoice(locker, firstHours = 1) {
+  const [hours, setHours] = useState(firstHours);
   const [pickedDate, setPickedDate] = useState(null);
   const [pickedKey, setPickedKey] = useState(null);
 

@@ -5,6 +5,8 @@ export const bookingKeys = {
   list: ['bookings', 'list'],
   each: ['bookings', 'one'],
   one: (id) => ['bookings', 'one', id],
+  trip: (id) => ['trip', id],
+  addedTimeOffer: ({ id, endAt, beach }) => ['addedTimeOffer', id, endAt, beach.flag],
   allAlternatives: ['bookings', 'alternatives'],
   alternatives: ({ id, lockerId }) => ['bookings', 'alternatives', id, lockerId],
 };

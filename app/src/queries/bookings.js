@@ -64,6 +64,25 @@ export function useAlternatives(booking, { enabled }) {
   });
 }
 
+export function useTrip(id) {
+  const { api, tracker } = useServices();
+  return useQuery({
+    queryKey: bookingKeys.trip(id),
+    async queryFn() {
+      await tracker.uploadPositions();
+      return api.bookings.trip(id);
+    },
+  });
+}
+
+export function useAddedTimeOffer(booking) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: bookingKeys.addedTimeOffer(booking),
+    queryFn: () => api.checkout.addedTimeOffer(booking.id),
+  });
+}
+
 /** For a call that answers with the changed booking. */
 function useBookingMutation(mutationFn, { onSuccess } = {}) {
   const queryClient = useQueryClient();
@@ -82,15 +101,23 @@ function useBookingMutation(mutationFn, { onSuccess } = {}) {
 }
 
 export function useUnlockDoor(booking, purpose) {
-  const { api } = useServices();
-  return useBookingMutation((proof) => {
+  const { api, tracker } = useServices();
+
+  function send(proof) {
     if (purpose === 'check_in') return api.bookings.checkIn(booking.id, proof);
     if (purpose === 'reopen') return api.bookings.reopen(booking.id, proof);
-    return api.bookings.startReturn(booking.id, {
-      ...proof,
-      items: kitWithout(itemsReportedMissing(booking)),
-    });
-  });
+
+    const request = { ...proof, items: kitWithout(itemsReportedMissing(booking)) };
+    if (purpose === 'break') return api.bookings.takeBreak(booking.id, request);
+    return api.bookings.startReturn(booking.id, request);
+  }
+
+  return useBookingMutation((proof) => tracker.watchUnlock(booking.id, () => send(proof)));
+}
+
+export function useFinishFromBreak(id, options) {
+  const { api } = useServices();
+  return useBookingMutation(() => api.bookings.finish(id), options);
 }
 
 export function useSayDoorIsOpen(id) {
@@ -103,9 +130,11 @@ export function useConfirmKit(id) {
   return useBookingMutation((items) => api.bookings.confirmKit(id, items));
 }
 
-export function useCallReturnOff(id) {
-  const { api } = useServices();
-  return useBookingMutation((reason) => api.bookings.callReturnOff(id, reason));
+export function useCallOff({ id, phase }) {
+  const { callBreakOff, callReturnOff } = useServices().api.bookings;
+  return useBookingMutation((reason) =>
+    phase === 'stowing' ? callBreakOff(id, reason) : callReturnOff(id, reason),
+  );
 }
 
 export function useCancelForRefund(id, options) {

@@ -1,4 +1,9 @@
-import { DOOR_STILL_SHUT_MINUTES, hasEnded, isDoorOpenFor } from '@paddlehatch/rules';
+import {
+  DOOR_STILL_SHUT_MINUTES,
+  hasEnded,
+  isDoorOpenFor,
+  STOWING_MINUTES,
+} from '@paddlehatch/rules';
 import { addMinutes } from 'date-fns/addMinutes';
 import { isAfter } from 'date-fns/isAfter';
 
@@ -15,6 +20,8 @@ const DUE_AT = {
     !booking.returning &&
     isDoorOpenFor(booking) &&
     addMinutes(booking.unlock.openedAt, DOOR_OPEN_MINUTES),
+  breakFailed: ({ phase, unlock }) =>
+    phase === 'stowing' && addMinutes(unlock.sentAt, STOWING_MINUTES),
   returnFailed: ({ returning }) => returning && new Date(returning.deadlineAt ?? 0),
 };
 

@@ -1,4 +1,9 @@
-import { OPENING_RADIUS_M, rangeZone } from '@paddlehatch/rules';
+import { isWatched, OPENING_RADIUS_M, rangeZone } from '@paddlehatch/rules';
+
+/** Once the door was asked to open, the break counts as over until the server says otherwise. */
+export function isOnBreak({ booking, reopenSentAt }) {
+  return booking?.phase === 'break' && reopenSentAt === null;
+}
 
 export function zoneOf({ booking, range }) {
   return booking ? rangeZone(range, booking.maxDistanceM) : 'inside';
@@ -6,7 +11,8 @@ export function zoneOf({ booking, range }) {
 
 /** Why the renter must turn back now: 'recalled', 'beyond' or null. */
 export function emergencyOf(rental) {
-  if (rental.booking?.beach.flag === 'red') return 'recalled';
+  const { booking } = rental;
+  if (booking && isWatched(booking) && booking.beach.flag === 'red') return 'recalled';
   return zoneOf(rental) === 'beyond' ? 'beyond' : null;
 }
 

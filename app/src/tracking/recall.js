@@ -1,11 +1,13 @@
 import { ALARM_REPEATS_AFTER_MS } from '@paddlehatch/rules';
 
+import { isOnBreak } from './emergency';
+
 /** Tells the renter of each change of flag, and the operator how far a recall has got. */
 export function createRecall({ rental, alerts, api, clock }) {
   /** Once for each change. A red flag repeats every minute until it is acknowledged. */
   async function announce() {
     const { booking, announced, recall } = rental.get();
-    if (!booking) return;
+    if (!booking || isOnBreak(rental.get())) return;
     const { flag, flagSince } = booking.beach;
     const now = clock.now();
 
@@ -30,4 +32,10 @@ export function createRecall({ rental, alerts, api, clock }) {
   }
 
   return { announce, tellServer };
+}
+
+/** The changes that take a flag as known, for a renter who is ashore and needs no alarm. */
+export function withFlagAsKnown({ flag, flagSince }) {
+  const recall = flag === 'red' ? 'acknowledged' : null;
+  return { announced: { flagSince }, recall, reportedRecall: recall };
 }

@@ -1,20 +1,10 @@
-import { compassPointTo, MINUTE, SECOND } from '@paddlehatch/rules';
-import { addMinutes } from 'date-fns/addMinutes';
+import { compassPointTo, MINUTE } from '@paddlehatch/rules';
 
 import { links } from '../utils/routes';
 import { createNotifier } from './notifier';
 
-const REMINDER_MINUTES_FROM_END = { endingSoon: -15, overdue: 15 };
-const REMINDER_LEAD_MS = 45 * SECOND;
 const SILENCE_ALLOWED_MS = 3 * MINUTE;
-const WATCH_IDS = ['warning', 'alarm', 'recall', 'recallAgain', 'comeIn', 'stopped'];
-
-function remindersFor(endAt) {
-  return Object.entries(REMINDER_MINUTES_FROM_END).map(([id, minutes]) => ({
-    id,
-    at: addMinutes(endAt, minutes).getTime(),
-  }));
-}
+const WATCH_IDS = ['warning', 'alarm', 'recall', 'recallAgain', 'comeIn', 'stopped', 'signalBack'];
 
 /** Everything that the phone says by itself during a rental. None of it needs a connection. */
 export function createRentalAlerts({ device, clock, voice, t }) {
@@ -61,18 +51,7 @@ export function createRentalAlerts({ device, clock, voice, t }) {
 
     recallAnswered: () => withdraw('recallAgain'),
 
-    remindOfEnd({ endAt }) {
-      const ahead = remindersFor(endAt).filter(({ at }) => at - REMINDER_LEAD_MS > clock.now());
-      return attempt(...ahead.map(({ id, at }) => notify(id, { values: { endAt }, at })));
-    },
-
-    /** Android may hold a scheduled reminder back, so a fix just before its time shows it itself. */
-    remindIfDue({ endAt }, { lastFixAt, fixAt }) {
-      const isJustAhead = (at) =>
-        lastFixAt < at - REMINDER_LEAD_MS && at - REMINDER_LEAD_MS <= fixAt && fixAt < at;
-      const due = remindersFor(endAt).filter(({ at }) => isJustAhead(at));
-      return attempt(...due.map(({ id }) => replace(id, { values: { endAt } })));
-    },
+    signalBack: () => attempt(notify('signalBack'), device.haptics.success()),
 
     /** The system shows this unless another fix comes in time, even if the app is dead by then. */
     expectNextFix(hasBackgroundTracking) {
@@ -84,7 +63,7 @@ export function createRentalAlerts({ device, clock, voice, t }) {
 
     withdrawAll() {
       voice.silence();
-      return withdraw(...WATCH_IDS, ...Object.keys(REMINDER_MINUTES_FROM_END));
+      return withdraw(...WATCH_IDS);
     },
   };
 }

@@ -16,6 +16,7 @@ export const NO_RENTAL = {
   needsBriefing: false,
   // When the door was asked to open during a break, for as long as we have not heard what followed.
   reopenSentAt: null,
+  breakEndedAt: null,
   // An unlock failed for want of a signal, and the server has not been reached since.
   awaitsSignal: false,
   // The unlock whose door the renter has chosen to leave as it is.

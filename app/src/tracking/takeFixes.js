@@ -28,11 +28,11 @@ export async function takeFixes(parts, fixes) {
   return queued.includes(true);
 }
 
-async function takeFix({ rental, alerts, queue, clock }, fix) {
-  const { booking, hasBackgroundTracking } = rental.get();
+async function takeFix({ rental, alerts, reminders, queue, clock }, fix) {
+  const { booking, hasBackgroundTracking, breakEndedAt } = rental.get();
   const { locker, maxDistanceM } = booking;
   // The system may begin with a fix that it remembers from the way to the beach.
-  if (isBefore(fix.at, subSeconds(booking.checkedInAt, CLOCK_TOLERANCE_SECONDS))) {
+  if (isBefore(fix.at, subSeconds(breakEndedAt ?? booking.checkedInAt, CLOCK_TOLERANCE_SECONDS))) {
     // If the app is restarted for the next fix, that one can still show that they are a stream.
     await rental.save();
     return false;
@@ -61,7 +61,7 @@ async function takeFix({ rental, alerts, queue, clock }, fix) {
     }),
     queue.add(booking.id, fix),
     alerts.expectNextFix(hasBackgroundTracking),
-    alerts.remindIfDue(booking, { lastFixAt, fixAt: fix.at }),
+    reminders.showIfDue(booking, { lastFixAt, fixAt: fix.at }),
   ]);
   return true;
 }

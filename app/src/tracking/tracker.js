@@ -1,11 +1,14 @@
-import { isAtOrAfter, MINUTE, SECOND } from '@paddlehatch/rules';
+import { MINUTE, SECOND } from '@paddlehatch/rules';
 
 import { waitAtMost } from '../utils/waitAtMost';
 import { createDoorAlerts } from './doorAlerts';
+import { isOnBreak } from './emergency';
+import { createEndReminders } from './endReminders';
+import { changesFor, isOutdated, newerBeach } from './followBooking';
 import { createHelpCall } from './helpCall';
 import { createLocationFeed } from './locationFeed';
 import { createPositionQueue } from './positionQueue';
-import { createRecall } from './recall';
+import { createRecall, withFlagAsKnown } from './recall';
 import { createRentalAlerts } from './rentalAlerts';
 import { createSavedRental, NO_RENTAL } from './savedRental';
 import { takeFixes } from './takeFixes';
@@ -22,6 +25,7 @@ export function createTracker({ device, api, clock, voice, timeouts, t }) {
     onReply: handleUploadReply,
   });
   const alerts = createRentalAlerts({ device, clock, voice, t });
+  const reminders = createEndReminders({ device, clock, t });
   const doorAlerts = createDoorAlerts({ device, clock, t });
   const feed = createLocationFeed({ device, t, onFix: (fix) => receiveFixes([fix]) });
   const recall = createRecall({ rental, alerts, api, clock });
@@ -46,7 +50,8 @@ export function createTracker({ device, api, clock, voice, timeouts, t }) {
 
   async function startOrStop() {
     const { booking, hasBackgroundTracking: hadBackgroundTracking } = rental.get();
-    if (!booking) {
+    await reminders.follow(booking);
+    if (!booking || isOnBreak(rental.get())) {
       stopTimer?.();
       stopTimer = null;
       await Promise.all([alerts.withdrawAll(), feed.stop()]);
@@ -54,7 +59,6 @@ export function createTracker({ device, api, clock, voice, timeouts, t }) {
     }
 
     stopTimer ??= device.system.every(WATCH_EVERY_MS, () => receiveFixes([]));
-    await alerts.remindOfEnd(booking);
     const hasBackgroundTracking = await feed.start(hadBackgroundTracking);
     if (hadBackgroundTracking === null) await alerts.expectNextFix(hasBackgroundTracking);
     if (hasBackgroundTracking !== hadBackgroundTracking) {
@@ -65,12 +69,9 @@ export function createTracker({ device, api, clock, voice, timeouts, t }) {
   /** Takes any of the renter's bookings, as often as the server sends one. */
   async function follow(booking) {
     await ready;
-    const { booking: tracked, endedId, endedRevision } = rental.get();
+    if (isOutdated(rental.get(), booking)) return;
+    const { booking: tracked, endedId } = rental.get();
     const isTracked = tracked?.id === booking.id;
-
-    // Replies and live events can overtake each other.
-    if (isTracked && booking.revision < tracked.revision) return;
-    if (booking.id === endedId && booking.revision < endedRevision) return;
 
     if (booking.state !== 'active') {
       if (isTracked) await finish(booking);
@@ -78,17 +79,9 @@ export function createTracker({ device, api, clock, voice, timeouts, t }) {
       return;
     }
 
-    if (isTracked) {
-      const updated = { ...booking, beach: newerOf(tracked.beach, booking.beach) };
-      if (JSON.stringify(updated) === JSON.stringify(tracked)) return;
-      await rental.change({ booking: updated });
-    } else {
-      await rental.change({
-        ...NO_RENTAL,
-        booking,
-        needsBriefing: booking.firstRental && booking.phase !== 'out',
-      });
-    }
+    const changes = changesFor(rental.get(), booking);
+    if (!changes) return;
+    await rental.change(changes);
     await Promise.all([
       recall.announce().then(recall.tellServer),
       doorAlerts.follow(booking),
@@ -106,19 +99,27 @@ export function createTracker({ device, api, clock, voice, timeouts, t }) {
     await ready;
     const { booking } = rental.get();
     if (booking?.beach.id !== beach.id) return;
-    await rental.change({ booking: { ...booking, beach: newerOf(booking.beach, beach) } });
+    await rental.change({ booking: { ...booking, beach: newerBeach(booking.beach, beach) } });
     await recall.announce();
     await recall.tellServer();
   }
 
   /** A locked phone keeps no socket, so this is how it learns of the flag and the door. */
-  async function handleUploadReply(bookingId, { state, revision, flag, flagSince, flagUpdatedAt }) {
-    const { booking } = rental.get();
+  async function handleUploadReply(bookingId, reply) {
+    const { state, phase, revision, flag, flagSince, flagUpdatedAt } = reply;
+    const { booking, reopenSentAt, awaitsSignal } = rental.get();
     if (booking?.id !== bookingId) return;
     if (state !== 'active') {
       await finish({ id: bookingId, revision });
       return;
     }
+    if (awaitsSignal) {
+      await Promise.all([rental.change({ awaitsSignal: false }), alerts.signalBack()]);
+    }
+    const reopenNeverArrived =
+      phase === 'break' && reopenSentAt && clock.now() - reopenSentAt > 2 * timeouts.requestMs;
+    if (reopenNeverArrived) await resumeBreak();
+
     if (flagUpdatedAt !== booking.beach.flagUpdatedAt) {
       await handleBeachUpdate({ ...booking.beach, flag, flagSince, flagUpdatedAt });
     }
@@ -126,17 +127,51 @@ export function createTracker({ device, api, clock, voice, timeouts, t }) {
     if (revision > booking.revision) await api.bookings.show(bookingId).then(follow, () => {});
   }
 
+  /** Runs `send`, which asks for the door to open. A break ends even if the reply is lost. */
+  async function watchUnlock(bookingId, send) {
+    const { booking } = rental.get();
+    if (booking?.id !== bookingId) return send();
+
+    const endsBreak = isOnBreak(rental.get());
+    if (endsBreak) {
+      await rental.change({
+        reopenSentAt: clock.now(),
+        breakEndedAt: clock.now(),
+        ...withFlagAsKnown(booking.beach),
+      });
+      syncTracking();
+    }
+    try {
+      return await send();
+    } catch (error) {
+      if (error.code === 'no_connection') await rental.change({ awaitsSignal: true });
+      if (error.isRefusal && endsBreak) await resumeBreak();
+      throw error;
+    }
+  }
+
+  async function resumeBreak() {
+    const { booking } = rental.get();
+    if (booking?.phase !== 'break') return;
+    await rental.change({ ...NO_RENTAL, booking });
+    await syncTracking();
+  }
+
   /** Alerts first and uploads second, so that no alarm waits for the network. */
   async function receiveFixes(fixes) {
     await ready;
     const { booking } = rental.get();
-    if (!booking) return syncTracking();
+    if (!booking || isOnBreak(rental.get())) return syncTracking();
 
-    const isSampled = await takeFixes({ rental, alerts, queue, clock, device }, fixes);
+    const isSampled = await takeFixes({ rental, alerts, reminders, queue, clock, device }, fixes);
     await recall.announce();
     const calls = [help.send()];
 
-    if (isSampled || clock.now() - calledServerAt >= MINUTE) {
+    if (
+      isSampled ||
+      (rental.get().awaitsSignal && fixes.length === 0) ||
+      clock.now() - calledServerAt >= MINUTE
+    ) {
       calledServerAt = clock.now();
       // Location may have been switched back on without the app leaving the screen.
       if (!rental.get().hasBackgroundTracking) await syncTracking();
@@ -167,15 +202,12 @@ export function createTracker({ device, api, clock, voice, timeouts, t }) {
     handleBeachUpdate,
     receiveFixes,
     syncTracking,
+    watchUnlock,
+    uploadPositions: queue.upload,
     catchUp: () => Promise.all([help.send(), queue.upload().then(recall.tellServer)]),
     headBack,
     leaveDoor: () => rental.change({ doorLeftFor: rental.get().booking.unlock.id }),
     finishBriefing: () => rental.change({ needsBriefing: false }),
     forget,
   };
-}
-
-/** Live events, replies and refetches race each other, and an old green must not undo a red. */
-function newerOf(known, heard) {
-  return isAtOrAfter(heard.flagUpdatedAt, known.flagUpdatedAt) ? heard : known;
 }

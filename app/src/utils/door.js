@@ -6,3 +6,7 @@ export function doorActivity({ locker, unlock }, now) {
   const isWaiting = unlock?.purpose === 'reopen' && unlock.answeredAt && !unlock.openedAt;
   return isWaiting && differenceInMinutes(now, unlock.sentAt) < 1 ? 'released' : null;
 }
+
+export function isForStowing({ purpose }) {
+  return purpose === 'break' || purpose === 'return';
+}

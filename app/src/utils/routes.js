@@ -4,6 +4,7 @@ export const APP_SCHEME = 'paddlehatch://';
 export const links = {
   rental: () => `${APP_SCHEME}rental`,
   recall: () => `${APP_SCHEME}rental?answer=headingBack`,
+  addTime: () => `${APP_SCHEME}rental?sheet=addTime`,
   booking: (bookingId) => `${APP_SCHEME}bookings/${bookingId}`,
   alert: (alert) => APP_SCHEME + alertPath(alert),
 };

@@ -40,6 +40,19 @@ export function inPhoneZone(iso) {
   return isoWithOffset(time, -time.getTimezoneOffset());
 }
 
+/** By the Beaufort scale. */
+function windStrength(windKn) {
+  if (windKn < 4) return 'calm';
+  if (windKn < 11) return 'light';
+  return windKn < 17 ? 'moderate' : 'strong';
+}
+
+/** "Light wind", or nothing if the operator gave none. */
+export function windWords(t, { windKn }) {
+  return windKn === null ? '' : t(`weather.strengths.${windStrength(windKn)}`);
+}
+
+/** "6 kn, gusts 9 kn" */
 export function windText(t, { windKn, gustsKn }) {
   const parts = [
     windKn !== null && t('weather.wind', { windKn }),

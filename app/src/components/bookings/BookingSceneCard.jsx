@@ -41,6 +41,7 @@ export function BookingSceneCard({ booking }) {
       detail={joinWithDots(statusText(t, booking), slot, partyText(t, booking))}
       flag={hasEnded(booking) ? undefined : booking.beach.flag}
       hasPaddler={booking.phase === 'out'}
+      hasParasol={booking.phase === 'break'}
     />
   );
 }

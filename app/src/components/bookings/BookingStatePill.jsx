@@ -7,6 +7,7 @@ const LOOKS = {
   reserved: { icon: 'calendar-check', tone: 'info' },
   active: { icon: 'waves', tone: 'success' },
   opening: { icon: 'door-closed', tone: 'warning' },
+  break: { icon: 'beach', tone: 'info' },
   returned: { icon: 'check', tone: 'neutral' },
   cancelled: { icon: 'close', tone: 'neutral' },
   refunded_cancel: { icon: 'cash-refund', tone: 'neutral' },

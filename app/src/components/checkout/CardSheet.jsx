@@ -6,10 +6,24 @@ import { Sheet } from '../ui/Sheet';
 import { StatusView } from '../ui/StatusView';
 import { CardFields } from './CardFields';
 
-/** `card` is from `useCardForm`, and `checkout` from `useCheckout`. Its children go above the card. */
-export function CardSheet({ title, card, price, checkout, onPay, onClose, children }) {
+/** `card` is from `useCardForm`, and `checkout` from `useCheckout`. */
+export function CardSheet({ card, price, checkout, onPay, onClose }) {
   const { t } = useTranslation();
-  const footer = (
+  return (
+    <Sheet
+      title={t('card.title')}
+      footer={<PayButton card={card} price={price} checkout={checkout} onPay={onPay} />}
+      onClose={onClose}>
+      <WhileNotSending checkout={checkout}>
+        <CardFields {...card} />
+      </WhileNotSending>
+    </Sheet>
+  );
+}
+
+export function PayButton({ card, price, checkout, onPay }) {
+  const { t } = useTranslation();
+  return (
     <>
       <ErrorNotice error={checkout.error} />
       <Button
@@ -20,17 +34,11 @@ export function CardSheet({ title, card, price, checkout, onPay, onClose, childr
       />
     </>
   );
+}
 
-  return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
-      {checkout.isSending ? (
-        <StatusView title={t('payment.sending.title')} body={t('payment.sending.detail')} />
-      ) : (
-        <>
-          {children}
-          <CardFields {...card} />
-        </>
-      )}
-    </Sheet>
-  );
+/** Takes the form away while its order is on its way, since a change would be ignored. */
+export function WhileNotSending({ checkout, children }) {
+  const { t } = useTranslation();
+  if (!checkout.isSending) return children;
+  return <StatusView title={t('payment.sending.title')} body={t('payment.sending.detail')} />;
 }

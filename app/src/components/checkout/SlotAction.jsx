@@ -14,7 +14,7 @@ function obstacleOf({ locker, slot, isOffline }) {
   return slot ? null : 'locker.chooseTime';
 }
 
-export function SlotAction({ locker, choice, isOffline }) {
+export function SlotAction({ locker, choice, party, isOffline }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { slot, hours, query } = choice;
@@ -35,7 +35,9 @@ export function SlotAction({ locker, choice, isOffline }) {
         grow
         label={t('locker.book')}
         busy={query.isPlaceholderData}
-        onPress={() => navigation.navigate('BookingConfirm', { lockerId: locker.id, slot, hours })}
+        onPress={() =>
+          navigation.navigate('BookingConfirm', { lockerId: locker.id, slot, hours, party })
+        }
       />
     </Row>
   );

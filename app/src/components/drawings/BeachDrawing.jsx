@@ -17,14 +17,14 @@ const chop = (x, y) => `M${x} ${y}${'q26 0 44-26 4 24 34 26'.repeat(6)}V200H${x}
 const CLOUD = 'M0 30a15 15 0 0 1 4-29 24 24 0 0 1 45-6 18 18 0 0 1 25 12 12 12 0 0 1-2 23Z';
 
 /** Drawn to stand on navy. The sea follows the `flag`. */
-export function BeachDrawing({ flag, isDoorOpen, hasPaddler }) {
+export function BeachDrawing({ flag, isDoorOpen, hasPaddler, hasParasol }) {
   return (
     <View aria-hidden style={styles.drawing}>
       <Svg width="100%" height="100%" viewBox="0 20 390 180" preserveAspectRatio="xMidYMax slice">
-        {flag === 'red' ? <RoughSea /> : <CalmSea hasPaddler={hasPaddler} />}
+        {flag === 'red' ? <RoughSea /> : <CalmSea hasPaddler={hasPaddler} isNoon={hasParasol} />}
         {flag && flag !== 'green' && <Clouds />}
         <Path d="M0 148c90-10 170 10 250 52H0Z" fill={sand} />
-        {flag && <FlagPole color={artColors.flags[flag]} />}
+        {hasParasol ? <Parasol /> : flag && <FlagPole color={artColors.flags[flag]} />}
         <Rect x={50} y={34} width={66} height={136} rx={9} fill={white} />
         {isDoorOpen ? <OpenDoor /> : <ShutDoor />}
       </Svg>
@@ -32,10 +32,14 @@ export function BeachDrawing({ flag, isDoorOpen, hasPaddler }) {
   );
 }
 
-function CalmSea({ hasPaddler }) {
+function CalmSea({ hasPaddler, isNoon }) {
   return (
     <G>
-      <Circle cx={302} cy={104} r={44} fill={orange} />
+      {isNoon ? (
+        <Circle cx={326} cy={72} r={28} fill={orange} />
+      ) : (
+        <Circle cx={302} cy={104} r={44} fill={orange} />
+      )}
       <Path d={swell(122)} fill={sea} />
       {hasPaddler && (
         <G transform="translate(302 134)">
@@ -65,6 +69,20 @@ function Clouds() {
     <G>
       <Path transform="translate(226 50) scale(1.1)" d={CLOUD} fill={cloud} />
       <Path transform="translate(292 62)" d={CLOUD} fill={shallows} />
+    </G>
+  );
+}
+
+function Parasol() {
+  return (
+    <G>
+      <Path d="M0 148c130-12 270 6 390 44v8H0Z" fill={sand} />
+      <Path d="M196 180 212 84" {...line(4, navyDeep)} />
+      <G transform="rotate(9 212 96)">
+        <Path d="M152 104a60 44 0 0 1 120 0Z" fill={white} />
+        <Path d="M190 104c0-24 8-44 22-44s22 20 22 44Z" fill={orange} />
+      </G>
+      <Path d="M214 178h74l16 10h-80Z" fill={orange} />
     </G>
   );
 }

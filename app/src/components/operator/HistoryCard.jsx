@@ -13,6 +13,7 @@ const DETAILS = {
   cause: (t, code) => t(`refusals.${code}`),
   flag: (t, flag) => t(`flags.${flag}`),
   locker: (_t, name) => name,
+  minutes: (t, minutes) => t('time.minutes', { minutes }),
   reason: (t, reason) => t(`history.reasons.${reason}`),
 };
 

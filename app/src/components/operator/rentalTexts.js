@@ -14,7 +14,8 @@ export function ageText(t, time, now) {
 }
 
 /** "910 m, moving away · 20 s ago" */
-export function whereaboutsText(t, { lastPosition, watch }, now) {
+export function whereaboutsText(t, { phase, lastPosition, watch }, now) {
+  if (phase === 'break') return t('rentals.lockedIn');
   if (!lastPosition) return t('rentals.notHeard');
   return t('rentals.whereabouts', {
     distanceM: lastPosition.distanceM,

@@ -20,7 +20,10 @@ export function PaymentCard({ title, payments, refunds, children }) {
         <ListItem
           key={payment.id}
           icon="credit-card-outline"
-          title={t('payments.paid', { amount: payment })}
+          title={joinWithDots(
+            t('payments.paid', { amount: payment }),
+            payment.addedMinutes && t(`addTime.lengths.${payment.addedMinutes}`),
+          )}
           detail={joinWithDots(
             cardText(payment.card),
             t('payments.reference', { reference: referenceOf(payment.id) }),

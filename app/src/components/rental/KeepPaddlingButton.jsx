@@ -2,13 +2,13 @@ import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../../hooks/useClockValue';
-import { useCallReturnOff } from '../../queries/bookings';
+import { useCallOff } from '../../queries/bookings';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
 
 export function KeepPaddlingButton({ booking }) {
   const { t } = useTranslation();
-  const callOff = useCallReturnOff(booking.id);
+  const callOff = useCallOff(booking);
   const mayPaddle = useClockValue(
     (now) => booking.beach.flag === 'green' && isBefore(now, booking.endAt),
   );

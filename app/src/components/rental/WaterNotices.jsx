@@ -1,3 +1,4 @@
+import { isDoorOpenFor } from '@paddlehatch/rules';
 import { isAfter } from 'date-fns/isAfter';
 import { useTranslation } from 'react-i18next';
 
@@ -6,16 +7,18 @@ import { useClockValue } from '../../hooks/useClockValue';
 import { useRental } from '../../stores/services';
 import { flagLooks } from '../../theme';
 import { zoneOf } from '../../tracking/emergency';
+import { isForStowing } from '../../utils/door';
 import { WeatherWarnings } from '../beach/WeatherWarnings';
 import { CallOperatorButton } from '../bookings/ContactButtons';
+import { PaymentNotice } from '../payments/PaymentNotice';
 import { Notice } from '../ui/Notice';
 import { DoorNotice } from './DoorNotice';
 import { KeepPaddlingButton } from './KeepPaddlingButton';
 import { TrackingNotices } from './TrackingNotices';
 
-/** The return was called off, or never began, because the door would not open. */
+/** The break or return was called off, or never began, because the door would not open. */
 function isLockedOut({ phase, unlock }) {
-  return phase === 'out' && unlock.purpose === 'return' && !unlock.openedAt;
+  return phase === 'out' && isForStowing(unlock) && !unlock.openedAt;
 }
 
 export function WaterNotices({ booking }) {
@@ -56,6 +59,13 @@ export function WaterNotices({ booking }) {
           <KeepPaddlingButton booking={booking} />
         </Notice>
       )}
+      {booking.unlock.purpose === 'break' && isDoorOpenFor(booking) && (
+        <Notice icon="beach" title={t('break.notBegun')} body={t('break.notBegunDetail')} />
+      )}
+      {booking.phase === 'break' && (
+        <Notice icon="wifi-off" title={t('break.unknown')} body={t('break.unknownDetail')} />
+      )}
+      <PaymentNotice />
       {isLockedOut(booking) && (
         <Notice
           tone="danger"

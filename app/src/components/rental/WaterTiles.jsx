@@ -1,65 +1,47 @@
-import { reopenRefusal } from '@paddlehatch/rules';
+import { breakRefusal, reopenRefusal } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useClockValue } from '../../hooks/useClockValue';
-import { colors, radius, shadow, space } from '../../theme';
-import { Grid } from '../ui/Grid';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
-import { Typography } from '../ui/Typography';
+import { Tile, TileRow } from '../ui/TileRow';
 
 export function WaterTiles({ booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canReopen = useClockValue((now) => !reopenRefusal(booking, now));
+  const canTakeBreak = useClockValue((now) => !breakRefusal(booking, now));
   const bookingId = booking.id;
 
   return (
-    <Grid>
+    <TileRow>
+      {canTakeBreak && (
+        <Tile
+          icon="beach"
+          label={t('break.take')}
+          onPress={() => navigation.navigate('Return', { bookingId, purpose: 'break' })}
+        />
+      )}
+      <AddTimeTile />
       {canReopen && (
         <Tile
           icon="lock-open-variant-outline"
-          label={t(booking.beach.flag === 'green' ? 'water.openAgain' : 'water.getThings')}
+          label={t(booking.beach.flag === 'green' ? 'booking.open' : 'water.getThings')}
           onPress={() => navigation.navigate('Unlock', { bookingId, purpose: 'reopen' })}
         />
       )}
-      <Tile
-        icon="lifebuoy"
-        label={t('briefing.tips')}
-        onPress={() => navigation.navigate('Briefing', { bookingId })}
-      />
-      <Tile
-        icon="message-alert-outline"
-        label={t('report.title')}
-        onPress={() => navigation.navigate('Report', { bookingId })}
-      />
-    </Grid>
+    </TileRow>
   );
 }
 
-function Tile({ icon, label, color = colors.primary, onPress }) {
+/** ActiveRentalScreen shows the sheet, because a reminder's link opens it too. */
+export function AddTimeTile() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <Touchable onPress={onPress} style={styles.tile}>
-      <Icon name={icon} size={26} color={color} />
-      <Typography variant="strong" color={color}>
-        {label}
-      </Typography>
-    </Touchable>
+    <Tile
+      icon="clock-plus-outline"
+      label={t('addTime.title')}
+      onPress={() => navigation.setParams({ sheet: 'addTime' })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    ...shadow,
-    flexGrow: 1,
-    gap: space.xs,
-    paddingHorizontal: 14,
-    paddingVertical: space.lg,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-});

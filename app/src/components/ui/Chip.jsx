@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, size, space } from '../../theme';
+import { colors, radius, size, space, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -8,13 +8,19 @@ import { Typography } from './Typography';
 /** One of a set of choices. `caption` is a small line above the label. */
 export function Chip({ label, caption, icon, color, selected, style, ...props }) {
   const fill = color ?? colors.primary;
-  const text = selected ? colors.textOnPrimary : (color ?? colors.text);
+  const restingText = props.disabled ? colors.textMuted : (color ?? colors.text);
+  const text = selected ? colors.textOnPrimary : restingText;
 
   return (
     <Touchable
       role="radio"
       aria-checked={selected}
-      style={[styles.chip, selected && { backgroundColor: fill, borderColor: fill }, style]}
+      style={[
+        styles.chip,
+        selected && { backgroundColor: fill, borderColor: fill },
+        props.disabled && styles.disabled,
+        style,
+      ]}
       {...props}>
       {caption && (
         <Typography variant="small" color={text}>
@@ -46,5 +52,6 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
+  disabled: { borderColor: tones.neutral.tint, backgroundColor: tones.neutral.tint },
   label: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -12,7 +12,7 @@ import { Typography } from './Typography';
  * Keeps a screen clear of the notch, the home bar and the keyboard. A `title` brings the back
  * button, and `heroColor` carries a dark hero up under the status bar.
  */
-export function ScreenLayout({ title, heroColor, footer, children }) {
+export function ScreenLayout({ title, titleEnd, heroColor, footer, children }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
 
@@ -23,7 +23,7 @@ export function ScreenLayout({ title, heroColor, footer, children }) {
       style={styles.frame}>
       {isFocused && <StatusBar style={heroColor ? 'light' : 'dark'} />}
       <View style={{ height: insets.top, backgroundColor: heroColor }} />
-      {title && <TopBar title={title} />}
+      {title && <TopBar title={title} end={titleEnd} />}
       {children}
       {footer && (
         <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
@@ -32,15 +32,16 @@ export function ScreenLayout({ title, heroColor, footer, children }) {
   );
 }
 
-function TopBar({ title }) {
+function TopBar({ title, end }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.bar}>
       <RoundButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
-      <Typography role="heading" variant="action" numberOfLines={2}>
+      <Typography role="heading" variant="action" numberOfLines={2} style={styles.title}>
         {title}
       </Typography>
+      {end}
     </View>
   );
 }
@@ -55,6 +56,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  title: { flex: 1 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,9 +14,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useBooking } from '../../queries/bookings';
 import { isRefundTurnedDown } from '../../utils/bookingStatus';
-
-const ENDED_WELL = { tone: 'success', icon: 'check-circle' };
-const ENDED_OTHERWISE = { tone: 'info', icon: 'information-outline' };
+import { TripView } from './TripView';
 
 export function BookingDetailScreen({ route }) {
   const { t } = useTranslation();
@@ -29,6 +27,8 @@ export function BookingDetailScreen({ route }) {
   );
   if (!booking) return <QueryStatusScreen title={t('booking.title')} query={query} />;
 
+  if (booking.state === 'returned') return <TripView booking={booking} onRefresh={query.refetch} />;
+
   const { endReason } = booking;
   return (
     <Screen
@@ -38,10 +38,7 @@ export function BookingDetailScreen({ route }) {
       <BookingSceneCard booking={booking} />
       <OutdatedNotice query={query} />
       {endReason && (
-        <Notice
-          {...(endReason === 'returned' ? ENDED_WELL : ENDED_OTHERWISE)}
-          body={t(`booking.endings.${endReason}`)}
-        />
+        <Notice tone="info" icon="information-outline" body={t(`booking.endings.${endReason}`)} />
       )}
       {isRefundTurnedDown(booking) && (
         <Notice tone="danger" icon="cash-remove" body={t('booking.refundTurnedDown')} />

@@ -36,6 +36,7 @@ export function BookingConfirmScreen({ navigation, route }) {
   const party = useSchemaForm(partySchema, {
     adults: profile.adults,
     children: profile.children,
+    ...route.params.party,
     weightConfirmed: false,
   });
   const chosenParty = useWatch({ control: party.control });

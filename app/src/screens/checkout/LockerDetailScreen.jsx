@@ -16,6 +16,8 @@ export function LockerDetailScreen({ route }) {
       <LockerOfferView
         key={locker.id}
         locker={locker}
+        hours={route.params.hours}
+        party={route.params.party}
         offlineSince={isOffline && query.data.asOf}
       />
     );

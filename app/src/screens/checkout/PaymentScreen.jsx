@@ -32,11 +32,19 @@ export function PaymentScreen({ navigation }) {
     checkout.clear();
     if (payment.stage !== 'paid') return;
     device.haptics.success();
-    navigation.reset(overBookings('BookingDetail', { bookingId: payment.bookingId }));
+    navigation.reset(
+      overBookings(payment.purchase.addedMinutes ? 'ActiveRental' : 'BookingDetail', {
+        bookingId: payment.bookingId,
+      }),
+    );
   }, [checkout, device, isFocused, navigation, payment]);
 
   const { stage, purchase, refusal } = payment;
-  const slot = useClockValue((now) => slotText(t, purchase, now));
+  const slot = useClockValue((now) =>
+    purchase.addedMinutes
+      ? t(`addTime.lengths.${purchase.addedMinutes}`)
+      : slotText(t, purchase, now),
+  );
   const footer = isSettled(payment) ? (
     <Button label={t('common.done')} onPress={navigation.goBack} />
   ) : (

@@ -1,4 +1,4 @@
-import { partyText, phoneText, placeText } from '@paddlehatch/rules';
+import { isWatched, partyText, phoneText, placeText } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +38,7 @@ export function RentalScreen({ navigation, route }) {
       <RentalPills rental={rental} />
       {lastPosition && <WhereaboutsCard rental={rental} />}
       <Card>
-        {isActive && !lastPosition && (
+        {isWatched(rental) && !lastPosition && (
           <ListItem icon="crosshairs-question" title={t('rentals.notHeard')} />
         )}
         <ListItem

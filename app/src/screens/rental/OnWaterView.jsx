@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ReportButton } from '../../components/bookings/ContactButtons';
 import { HelpStatusNotice } from '../../components/rental/HelpSheet';
 import { PositionItem } from '../../components/rental/PositionItem';
 import { WaterAction } from '../../components/rental/WaterAction';
@@ -7,16 +9,23 @@ import { WaterHero } from '../../components/rental/WaterHero';
 import { WaterNotices } from '../../components/rental/WaterNotices';
 import { WaterTiles } from '../../components/rental/WaterTiles';
 import { KitProblemItem } from '../../components/report/KitProblemItem';
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ListItem } from '../../components/ui/ListItem';
+import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useRental } from '../../stores/services';
 import { colors, flagLooks } from '../../theme';
 import { emergencyOf } from '../../tracking/emergency';
+import { joinWithDots, momentText, windText, windWords } from '../../utils/texts';
 
 export function OnWaterView({ booking }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const emergency = useRental(emergencyOf);
+  const { beach } = booking;
+  const windSetAt = useClockValue((now) => momentText(t, beach.flagUpdatedAt, now));
 
   const color = emergency ? colors.emergency : colors.primary;
   return (
@@ -46,6 +55,25 @@ export function OnWaterView({ booking }) {
       )}
       <WaterNotices booking={booking} />
       <WaterTiles booking={booking} />
+      {beach.windKn !== null && (
+        <Card>
+          <ListItem
+            icon="weather-windy"
+            title={windWords(t, beach)}
+            detail={joinWithDots(windText(t, beach), windSetAt)}
+          />
+        </Card>
+      )}
+      <Row>
+        <Button
+          grow
+          variant="quiet"
+          icon="lifebuoy"
+          label={t('briefing.tips')}
+          onPress={() => navigation.navigate('Briefing', { bookingId: booking.id })}
+        />
+        <ReportButton booking={booking} />
+      </Row>
       <Card>
         <KitProblemItem booking={booking} />
       </Card>

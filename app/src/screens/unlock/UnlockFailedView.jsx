@@ -6,14 +6,25 @@ import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { StatusView } from '../../components/ui/StatusView';
+import { useRental } from '../../stores/services';
 
 // What the renter can put right alone. Anything else is ours, and comes with the ways on.
 const ICONS = { too_far: 'walk', no_fix: 'crosshairs-question', no_connection: 'wifi-off' };
 
+function adviceFor({ booking, error, awaitsSignal }) {
+  if (error.code === 'locker_not_responding') {
+    return booking.state === 'reserved' ? 'booking.neverPay' : 'unlock.operatorAlerted';
+  }
+  if (error.code !== 'no_connection' || booking.state !== 'active') return null;
+  if (!awaitsSignal) return 'unlock.signalBack';
+  return booking.phase === 'break' ? 'break.unknownDetail' : 'unlock.keepKitAndWait';
+}
+
 export function UnlockFailedView({ title, booking, error, onRetry }) {
   const { t } = useTranslation();
   const isOurs = !ICONS[error.code];
-  const reassurance = booking.state === 'reserved' ? 'booking.neverPay' : 'unlock.operatorAlerted';
+  const awaitsSignal = useRental((rental) => rental.awaitsSignal);
+  const advice = adviceFor({ booking, error, awaitsSignal });
 
   return (
     <Screen
@@ -23,7 +34,7 @@ export function UnlockFailedView({ title, booking, error, onRetry }) {
         icon={ICONS[error.code] ?? 'lock-alert-outline'}
         tone={isOurs ? 'danger' : 'warning'}
         title={error.message}
-        body={error.code === 'locker_not_responding' && t(reassurance)}>
+        body={advice && t(advice)}>
         {isOurs ? (
           <>
             <WaysOutCard booking={booking} />

@@ -26,8 +26,9 @@ export async function beginBreak(scope, { items, ...proof }) {
   throwIfRefused(breakRefusal(booking, now));
   const presence = authorizeUnlock(scope, proof);
   const reported = itemsReportedMissing(booking);
-  if (!missingItems(items).every((item) => reported.includes(item)))
+  if (!missingItems(items).every((item) => reported.includes(item))) {
     throw new Refusal('items_unaccounted');
+  }
 
   await recordBookingEvent(scope, 'break_asked', presence);
   return prepareUnlock(scope, 'break');
@@ -76,6 +77,7 @@ export async function finishFromBreak(scope) {
 
 export async function closeIfBreakRanOut(scope) {
   const { booking, now } = scope;
-  if (booking.phase === 'break' && isAtOrAfter(now, booking.endAt))
+  if (booking.phase === 'break' && isAtOrAfter(now, booking.endAt)) {
     await endBooking(scope, 'break_ran_out');
+  }
 }

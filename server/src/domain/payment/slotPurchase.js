@@ -55,8 +55,9 @@ async function confirmSlot(tx, { payment, locker, now }) {
     now,
   });
   await queueMail(tx, { kind: 'receipt', userId, aboutId: bookingId, now });
-  if (!locker.inService)
+  if (!locker.inService) {
     await queueMail(tx, { kind: 'locker_closed', userId, aboutId: bookingId, now });
+  }
   return true;
 }
 

@@ -1,5 +1,6 @@
 import { DOOR_WAIT_MS, MAX_DOOR_FAILURES, SECOND } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
@@ -16,13 +17,17 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Screen } from '../../components/ui/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClockValue } from '../../hooks/useClockValue';
-import { useCallReturnOff } from '../../queries/bookings';
+import { useCallOff } from '../../queries/bookings';
 
-export function ReturnDoorView({ booking }) {
+/** The door was opened for the kit to go in, for a break or for good. */
+export function StowingView({ booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const callOff = useCallReturnOff(booking.id);
-  const { deadlineAt } = booking.returning;
+  const callOff = useCallOff(booking);
+  const purpose = booking.returning ? 'return' : 'break';
+  const deadlineAt = booking.returning
+    ? booking.returning.deadlineAt
+    : addMilliseconds(booking.unlock.sentAt, DOOR_WAIT_MS);
   const isWaiting = useClockValue((now) => deadlineAt !== null && isBefore(now, deadlineAt));
   const hasOpened = Boolean(booking.unlock.openedAt);
   const failure = hasOpened ? 'notClosed' : 'notMoved';
@@ -46,24 +51,22 @@ export function ReturnDoorView({ booking }) {
         <Button
           icon="refresh"
           label={t('common.tryAgain')}
-          onPress={() =>
-            navigation.navigate('Unlock', { bookingId: booking.id, purpose: 'return' })
-          }
+          onPress={() => navigation.navigate('Unlock', { bookingId: booking.id, purpose })}
         />
       )}
     </>
   );
 
   return (
-    <Screen title={t('return.title')} footer={footer}>
+    <Screen title={t(`${purpose}.title`)} footer={footer}>
       {isWaiting ? (
-        <DoorWaitCard deadlineAt={deadlineAt} />
+        <DoorWaitCard purpose={purpose} deadlineAt={deadlineAt} />
       ) : (
         <Notice
           tone="danger"
           icon="door-open"
           title={t(`return.${failure}`)}
-          body={t(`return.${failure}Detail`, { tries: MAX_DOOR_FAILURES })}
+          body={t(`${purpose}.${failure}Detail`, { tries: MAX_DOOR_FAILURES })}
         />
       )}
       <DoorSceneCard
@@ -76,12 +79,16 @@ export function ReturnDoorView({ booking }) {
   );
 }
 
-function DoorWaitCard({ deadlineAt }) {
+function DoorWaitCard({ purpose, deadlineAt }) {
   const { t } = useTranslation();
   const secondsLeft = useClockValue((now) => differenceInSeconds(deadlineAt, now));
   return (
     <Card>
-      <ListItem icon="door-open" title={t('return.waiting')} detail={t('return.waitingDetail')} />
+      <ListItem
+        icon="door-open"
+        title={t('return.waiting')}
+        detail={t(`${purpose}.waitingDetail`)}
+      />
       <ProgressBar share={1 - (secondsLeft * SECOND) / DOOR_WAIT_MS} />
     </Card>
   );
