@@ -5,6 +5,22 @@ const { version } = require('./package.json');
 const NAVY = '#173B6C';
 const IDENTIFIER = 'com.paddlehatch.app';
 
+const serverUrl = process.env.PUBLIC_URL ?? 'http://localhost:4000';
+const { hostname: host, protocol } = new URL(serverUrl);
+// The systems only let https links open an app.
+const hasAppLinks = protocol === 'https:';
+
+const APP_LINKS = {
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: [
+    // Each dot is one character of a door's code. The label's PDF below it stays in the browser.
+    { scheme: 'https', host, pathPattern: '/l/......' },
+    { scheme: 'https', host, pathPrefix: '/operator/' },
+  ],
+};
+
 const permissionTexts = ({ systemPrompts }) => ({
   ios: {
     NSLocationWhenInUseUsageDescription: systemPrompts.location,
@@ -26,12 +42,14 @@ module.exports = ({ assets = './assets' }) => ({
   locales: { en: permissionTexts(en), es: permissionTexts(es) },
   ios: {
     bundleIdentifier: IDENTIFIER,
+    associatedDomains: hasAppLinks ? [`applinks:${host}`] : undefined,
     userInterfaceStyle: 'light',
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: IDENTIFIER,
+    intentFilters: hasAppLinks ? [APP_LINKS] : undefined,
     // A backup would carry a renter's queued positions off the phone.
     allowBackup: false,
     predictiveBackGestureEnabled: false,
@@ -88,7 +106,7 @@ module.exports = ({ assets = './assets' }) => ({
   ],
   experiments: { reactCompiler: true },
   extra: {
-    serverUrl: process.env.PUBLIC_URL ?? 'http://localhost:4000',
+    serverUrl,
     hasAndroidMapsKey: Boolean(process.env.ANDROID_MAPS_KEY),
   },
 });

@@ -22,16 +22,27 @@ export async function addSampleData(world) {
   world.renter = await addRenter(world, { email: 'ana@example.com', phone: '+34612345678' });
 
   // Open day and night, so that the sample booking works at any hour.
-  world.beach = await addBeach(world, {}, { flag: 'green', windKn: 6, gustsKn: 9 });
+  world.beach = await addBeach(
+    world,
+    { notes: 'Rocks at the north end. Keep out of the boat channel, between the yellow buoys.' },
+    { flag: 'green', windKn: 6, gustsKn: 9 },
+  );
   const lighthouse = await addBeach(
     world,
     { name: 'Playa del Faro', lat: 39.509, lon: 2.7515, opensAt: '09:00', closesAt: '20:00' },
     { flag: 'red', windKn: 18, gustsKn: 26, offshore: true },
   );
 
-  const along = (metres) => pointFrom(world.beach, metres, 10);
+  const along = (metres, spot) => ({ ...pointFrom(world.beach, metres, 10), spot });
+  const sites = [
+    along(4, 'By the second lifeguard tower'),
+    along(0, 'By the second lifeguard tower'),
+    along(250, 'At the foot of the steps'),
+    along(-230, 'Behind the beach bar'),
+    { beach: lighthouse },
+  ];
   world.lockers = [];
-  for (const site of [along(4), along(0), along(250), along(-230), { beach: lighthouse }]) {
+  for (const site of sites) {
     world.lockers.push(await addLocker(world, site));
   }
   world.locker = world.lockers[1];

@@ -23,6 +23,10 @@ export async function startStage({ database, ports, address, startAt }) {
     gateway: new FakePaymentGateway(`${origin}:${ports.panel}/bank`),
     logger: createLogger({ level: 'warn' }),
     timeouts: { doorSettlesMs: 0 },
+    apps: {
+      appStoreUrl: 'https://store.example/ios',
+      playStoreUrl: 'https://store.example/android',
+    },
   });
   await addSampleData(world);
   Object.assign(world.timeouts, DEFAULT_TIMEOUTS);

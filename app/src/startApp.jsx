@@ -13,9 +13,11 @@ import { refetchOffers } from './queries/payments';
 import { createQueryCache } from './queries/queryCache';
 import { createCheckout } from './stores/checkout';
 import { createDrafts } from './stores/drafts';
+import { createScans } from './stores/scans';
 import { createSession } from './stores/session';
 import { createTicker } from './stores/ticker';
 import { createUiStore } from './stores/uiStore';
+import { createBookingReminders } from './tracking/bookingReminders';
 import { createTracker } from './tracking/tracker';
 import { createVoice } from './tracking/voice';
 import { createDoubleTapGuard } from './utils/doubleTap';
@@ -40,10 +42,14 @@ export function startApp({ device, serverUrl, timeouts = DEFAULT_TIMEOUTS }) {
     onPaid: (booking) => storeBooking({ queryCache, tracker }, booking),
     onRefused: () => refetchOffers(queryCache.client),
   });
+  const scans = createScans({ storage: device.storage, clock });
+  const reminders = createBookingReminders({ device, clock, t });
   const session = createSession({
     device,
     drafts,
     checkout,
+    scans,
+    reminders,
     api,
     tokens,
     clock,
@@ -71,6 +77,8 @@ export function startApp({ device, serverUrl, timeouts = DEFAULT_TIMEOUTS }) {
     uiStore,
     drafts,
     checkout,
+    scans,
+    reminders,
     voice,
     ticker: createTicker({ clock, timeouts }),
     isSecondTap: createDoubleTapGuard(timeouts),

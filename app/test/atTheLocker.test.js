@@ -17,6 +17,7 @@ async function collectKit() {
 
 test('a first-timer collects the kit, shuts the door and is briefed', async () => {
   await collectKit();
+  await tap('Skip to the end');
   await expectText('Stay within 500 m');
   await tap('Got it');
   await expectText('from the locker');

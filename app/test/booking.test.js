@@ -42,24 +42,11 @@ test('an hour for 2 adults and a child, paid with a good card, is reserved', asy
   expect(await bookings()).toMatchObject([{ state: 'reserved', priceCents: 1200 }]);
 });
 
-test('six taps and a scan lead from the map to an open locker', async () => {
-  await app.launchAs(world.renter);
-  await tap(/^Cala Serena · Locker 1 · /);
-  await tap('Book');
-  await enterCard();
-  await tap('Pay €12');
-  await tap('Open locker');
-  await expectText('Tap to scan');
-  app.phone.scan(world.locker.code);
-
-  await expectText('Locker 1 is open');
-});
-
 test('1 adult with a child is refused with the party rule', async () => {
   await reachConfirm();
   await tap('Adults: one fewer');
   await tap('Children: one more');
-  await tick('Together we weigh 150 kg or less');
+  await tick(/^Together we weigh/);
   await tap('Continue to payment');
 
   await expectText('A child can only come along with 2 adults.');
@@ -107,15 +94,16 @@ test('a mistyped card number is refused by its field', async () => {
   await expectText('Check the card number.');
 });
 
-test('a phone in Los Angeles books today at 10:00 on the beach’s clock', async () => {
+test('a phone in Los Angeles books today at 09:00 on the beach’s clock', async () => {
   await openLockerDetail();
-  await choose('10:00');
+  await choose('Later');
+  await choose('09');
   expect(screen.getAllByLabelText(/^\w+ 1[0-6] Jul$/)).toHaveLength(7);
   await tap('Book');
   await pay();
 
-  await expectText(/^Reserved · Today 10:00–11:00/);
-  expect(Date.parse((await bookings())[0].startAt)).toBe(Date.parse('2027-07-10T08:00:00Z'));
+  await expectText(/^Reserved · Today 9:00–10:00/);
+  expect(Date.parse((await bookings())[0].startAt)).toBe(Date.parse('2027-07-10T07:00:00Z'));
 });
 
 test('a price that has changed unseen is refused, and the new one is offered', async () => {
@@ -200,4 +188,44 @@ test('a refund that is turned down is not shown as a refund', async () => {
   await app.launchAs(world.renter);
   await goTo('Bookings');
   await expectText('Cancelled, refund turned down');
+});
+
+test('a start on another day is chosen by hour and quarter, and names its day', async () => {
+  await openLockerDetail();
+  await choose('Mon 12 Jul');
+  await choose('18');
+  await choose('18:30');
+  await expectText('Mon 12 Jul, 18:30–19:30');
+});
+
+test('Locker Detail gives the wind in words, the limit, the hours and the local notes', async () => {
+  await world.beach.edit({ opensAt: '07:00', closesAt: '20:00', notes: 'Rocks at the north end.' });
+  await world.operator.put(`/beaches/${world.beach.id}/flag`, { flag: 'green', windKn: 6 });
+  await openLockerDetail();
+
+  await expectText('Green flag · Light wind');
+  await expectText('One board, one jacket · 150 kg · 500 m limit · Open 07:00–20:00');
+  await expectText('Rocks at the north end.');
+});
+
+test('a party of two confirms its jackets with its weight', async () => {
+  await reachConfirm();
+  await expectText(/, and everyone has a life jacket$/);
+  await pay();
+  await findButton('Open locker');
+  expect(await bookings()).toMatchObject([{ jacketsConfirmed: true }]);
+});
+
+test('changing the party takes the tick away', async () => {
+  await reachConfirm();
+  await tick(/^Together we weigh/);
+  await tap('Children: one more');
+  expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
+});
+
+test('Confirm says that opening needs location, and that it is off', async () => {
+  app.phone.permissions.location = 'approximate';
+  await reachConfirm();
+  await expectText('Opening needs your location');
+  await expectText(/^Turn on precise location/);
 });

@@ -11,6 +11,10 @@ import { secrets, storage } from '../src/device/storage';
 
 const world = freshWorld();
 
+// The tracker's timer would otherwise run for as long as the rental does.
+const intervals = jest.spyOn(globalThis, 'setInterval');
+afterAll(() => intervals.mock.results.forEach(({ value }) => clearInterval(value)));
+
 test('with nothing mounted, the real entry point turns a fix into an alarm and an upload', async () => {
   const booking = await goOut(world);
   await createTokenStorage({ secrets, storage }).write(world.renter.token);

@@ -1,9 +1,9 @@
-import { addBeach, addLocker, addRenter, goOut } from '@paddlehatch/dev';
+import { addBeach, addLocker, addRenter, book, goOut } from '@paddlehatch/dev';
 import { pointFrom } from '@paddlehatch/rules';
 import { screen } from '@testing-library/react-native';
 
 import { freshApp } from './support/freshApp';
-import { expectText, findButton, goTo, tap } from './support/gestures';
+import { choose, expectText, findButton, goTo, tap } from './support/gestures';
 
 const { world, app } = freshApp();
 const PIN = /^Cala Serena · Locker 1 · /;
@@ -18,7 +18,7 @@ test('a new user’s Bookings say that there are none, and lead to the map', asy
 
 test('a pin follows the flag and the locker’s availability live', async () => {
   await app.launchAs(world.renter);
-  await findButton(/Free now.*Green flag$/);
+  await findButton(/Available now.*Green flag$/);
 
   await goOut(world, { renter: await addRenter(world) });
   await world.beach.setFlag('red');
@@ -37,7 +37,7 @@ test('offline, the cached pins show with their time, and Book is disabled', asyn
   await expectText('Lockers and flags as of 1:00');
   await tap(PIN);
 
-  await expectText('In the locker');
+  await expectText(/^One board, one jacket/);
   expect(await findButton('Book')).toBeDisabled();
 });
 
@@ -51,12 +51,44 @@ test('“Nearest” brings up the card of the nearest locker', async () => {
   await expectText('Cala Serena · Locker 2');
 });
 
-test('lockers that stand side by side are each reachable', async () => {
-  await addLocker(world);
+describe('two lockers side by side, of which the first is taken,', () => {
+  beforeEach(async () => {
+    await addLocker(world, pointFrom(world.locker, 4, 240));
+    await book(world, { renter: await addRenter(world) });
+    await app.launchAs(world.renter);
+  });
+
+  test('are one pin that leads to the available one', async () => {
+    await tap(/2 lockers/);
+    await expectText('Cala Serena · Locker 2');
+  });
+
+  test('make “Nearest” choose the available one', async () => {
+    await tap('Nearest');
+    await expectText('Cala Serena · Locker 2');
+  });
+
+  test('choose no time at the taken one, and offer the other', async () => {
+    await tap(/2 lockers/);
+    await choose('Locker 1');
+    await expectText('You can’t start right now');
+    expect(await findButton('Book')).toBeDisabled();
+
+    await tap('Use Locker 2 instead');
+    await expectText('Now to 11:00');
+  });
+});
+
+test('nothing is “Available now” under a red flag', async () => {
+  await world.beach.setFlag('red');
   await app.launchAs(world.renter);
-  await tap(/2 lockers/);
-  await tap('Locker 2');
-  await expectText('Cala Serena · Locker 2');
+  expect(await findButton(/Book for later.*Red flag$/)).toBeOnTheScreen();
+});
+
+test('the list shows distances', async () => {
+  await app.launchAs(world.renter);
+  await tap('Show as a list');
+  await expectText('35 m');
 });
 
 test.each([

@@ -52,7 +52,7 @@ test('“I’m on it” tells the renter that their call was seen', async () => 
 test('offline, the screen says how old it is', async () => {
   await watchRental();
   app.setOnline(false);
-  expect(await screen.findAllByText(/^This is how it was at/)).not.toEqual([]);
+  expect(await screen.findAllByText(/^Last updated: /)).not.toEqual([]);
 });
 
 test('in a build with no map, the dial shows the rental', async () => {

@@ -17,7 +17,6 @@ async function signIn(email) {
   await askForCode(email);
   const code = await eventually(() => world.inbox.codeFor(email.trim().toLowerCase()));
   await type('Six-digit code', ` ${code.slice(0, 3)} ${code.slice(3)}`);
-  await tap('Sign in');
 }
 
 test('a first registration is blocked until the Terms are ticked, and then shows the Map', async () => {
@@ -44,7 +43,6 @@ test('a wrong code shows the server’s message and signs nobody in', async () =
     'Six-digit code',
     world.inbox.codeFor('renter@example.com') === '111111' ? '222222' : '111111',
   );
-  await tap('Sign in');
 
   await expectText(/^That code is wrong or has expired/);
   expect(await storedToken()).toBeNull();
@@ -64,7 +62,7 @@ test('a door’s link reaches its locker from a cold start, through sign-in', as
   app.phone.launchLink = `paddlehatch://l/${world.locker.code}`;
   app.launch();
   await signIn('renter@example.com');
-  await expectText('In the locker');
+  await expectText(/^One board, one jacket/);
 });
 
 test('a token is renewed quietly', async () => {
@@ -122,4 +120,15 @@ describe('signing out with a board out', () => {
     await findButton('Continue with email');
     expect(await refusalOf(world.renter.get('/me'))).toBe('signed_out');
   });
+});
+
+test('an account that never registered can be deleted', async () => {
+  const newcomer = await signInAs(world, 'noor@example.com');
+  await app.launchAs(newcomer);
+  await findButton('Create my account');
+  await tap('Delete my data');
+  await tap('Delete for good');
+
+  await findButton('Continue with email');
+  expect(await refusalOf(newcomer.get('/me'))).toBe('signed_out');
 });

@@ -1,5 +1,5 @@
 // Runs under both phone presets.
-import { enterCard } from './support/flows';
+import { enterCard, skipLesson } from './support/flows';
 import { freshApp } from './support/freshApp';
 import { expectText, tap } from './support/gestures';
 
@@ -17,7 +17,7 @@ test('a renter books, collects the kit, paddles and returns it', async () => {
   await tap('Everything is here');
   await expectText('The door is open');
   await world.locker.shutDoor();
-  await tap('Got it');
+  await skipLesson();
 
   await app.paddleTo(240);
   await expectText('240 m');

@@ -7,7 +7,7 @@ const ROADS =
   'M110 0C105 300 70 560 35 844M0 150l215 25M0 330l160 45M0 590l130 20M225 0C230 200 140 330 158 480S110 700 80 844';
 
 /** An invented coast, with the pins where they belong in the region that has the focus. */
-export function StandInMap({ focus, pins, onPressPin, onRegionChange }) {
+export function StandInMap({ focus, pins, user, onPressPin, onRegionChange }) {
   useEffect(() => {
     onRegionChange(focus);
   }, [focus, onRegionChange]);
@@ -25,6 +25,7 @@ export function StandInMap({ focus, pins, onPressPin, onRegionChange }) {
         <Path d={SHORE} fill="none" stroke="#F6E8CB" strokeWidth={56} />
         <Path d={`${SHORE}H390V0Z`} fill="#BFDDF3" />
       </Svg>
+      {user && <View aria-label="Your position" style={[styles.user, placeOf(user)]} />}
       {pins.map((pin) => (
         <Pressable
           key={pin.lockers[0].id}
@@ -42,5 +43,15 @@ export function StandInMap({ focus, pins, onPressPin, onRegionChange }) {
 const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
   pin: { position: 'absolute', marginLeft: -30, marginTop: -60 },
+  user: {
+    position: 'absolute',
+    width: 20,
+    height: 20,
+    margin: -10,
+    borderRadius: 10,
+    borderWidth: 3,
+    borderColor: 'white',
+    backgroundColor: '#1A73E8',
+  },
   image: { width: 60, height: 60 },
 });

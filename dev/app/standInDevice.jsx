@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Text } from 'react-native';
 
 import { StandInAreaMap } from './StandInAreaMap';
@@ -35,8 +35,14 @@ export function standInDevice(phone) {
     );
   }
 
+  function MapCanvas({ showsUser, ...map }) {
+    const [position, setPosition] = useState(phone.position);
+    useEffect(() => phone.listen('fix', setPosition), []);
+    return <StandInMap {...map} user={showsUser && position} />;
+  }
+
   return {
-    MapCanvas: StandInMap,
+    MapCanvas,
     storage: onDisk('storage/'),
     secrets: onDisk('secrets/'),
     browser: { open: openPage, openBankCheck: openPage },

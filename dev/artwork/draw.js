@@ -1,5 +1,5 @@
 // Draws the icons, the map pins and the alarm into app/assets.
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';
@@ -24,7 +24,8 @@ function saveMark(name, { width = 1024, margin, ground = 'none', board = BRAND.o
   return savePng(name, { width, viewBox: `-${margin} -${margin} ${side} ${side}`, body });
 }
 
-await mkdir(asset('pins'), { recursive: true });
+await rm(asset('pins'), { recursive: true, force: true });
+await mkdir(asset('pins'));
 await saveMark('icon.png', { margin: 18, ground: BRAND.navy });
 // Android's launchers may crop all but the middle 61% of an adaptive icon.
 await saveMark('adaptive-icon.png', { margin: 44 });
@@ -44,3 +45,12 @@ for (const [name, body] of Object.entries(pinDrawings())) {
     await savePng(`pins/${name}${suffix}.png`, { ...size, body });
   }
 }
+
+// The bundler finds an image only through a `require` with its path written out.
+const requires = Object.keys(pinDrawings()).map(
+  (name) => `  '${name}': require('./${name}.png'),\n`,
+);
+await writeFile(
+  asset('pins/index.js'),
+  `// Written by npm run artwork.\nexport const pinImages = {\n${requires.join('')}};\n`,
+);

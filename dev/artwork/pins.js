@@ -15,6 +15,15 @@ const FLAGS = {
   red: { fill: '#C03535', ink: white, sign: 'M48.5 16l3.5 3.5M52 16l-3.5 3.5' },
 };
 
+// Drawn as lines, so that they need no font.
+const COUNTS = {
+  2: 'M25.5 25a4.5 4.5 0 1 1 7.8 3L25.5 36h9.5',
+  3: 'M26 22.5c4-4 12 1 5.5 5.5h-2 2c7 4 0 11-6 6.5',
+  4: 'M33 36V21l-8.5 11h11.5',
+  5: 'M34 21h-7l-1 7c10-4 11 12-.5 7',
+  6: 'M28 21c-6 0-8 5-8 10a4.5 4.5 0 1 0 0-.2M33 29h7M36.5 25.5v7',
+};
+
 const stroke = (path, ink, width) => `<path d="${path}" fill="none" stroke="${ink}"
   stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"/>`;
 
@@ -29,13 +38,15 @@ const badge = ({ fill, ink, sign }) => `
 export function pinDrawings() {
   const waves = 'M21 24q2-3 4.5 0t4.5 0 4.5 0 4.5 0M21 32q2-3 4.5 0t4.5 0 4.5 0 4.5 0';
   const behind = (fill) => drop(fill, 'rotate(-18 30 58)');
-  const drawings = { beaches: behind(navy) + drop(navy) + stroke(waves, white, 2) };
+  const drawings = { 'several-beaches': behind(navy) + drop(navy) + stroke(waves, white, 2) };
 
   for (const [availability, { fill, ink, sign }] of Object.entries(AVAILABILITIES)) {
     for (const [flag, look] of Object.entries(FLAGS)) {
-      const pin = drop(fill) + stroke(sign, ink, 2) + badge(look);
-      drawings[`locker-${availability}-${flag}`] = pin;
-      drawings[`group-${availability}-${flag}`] = behind(fill) + pin;
+      drawings[`${availability}-${flag}-1`] = drop(fill) + stroke(sign, ink, 2) + badge(look);
+      for (const [count, figure] of Object.entries(COUNTS)) {
+        drawings[`${availability}-${flag}-${count}`] =
+          behind(fill) + drop(fill) + stroke(figure, ink, 2.6) + badge(look);
+      }
     }
   }
   return drawings;

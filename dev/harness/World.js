@@ -17,6 +17,7 @@ export class World {
     gateway = new FakePaymentGateway(),
     publicUrl = 'https://paddlehatch.example',
     tokenSecret = randomUUID(),
+    apps = {},
     timeouts,
     logger,
   }) {
@@ -25,7 +26,7 @@ export class World {
     this.logLines = [];
     this.renterCount = 0;
 
-    this.settings = { databaseUrl, publicUrl, tokenSecret };
+    this.settings = { databaseUrl, publicUrl, tokenSecret, apps };
     this.timeouts = { ...DEFAULT_TIMEOUTS, ...timeouts };
     this.clock = clock;
     this.gateway = gateway;

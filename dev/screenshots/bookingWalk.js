@@ -1,8 +1,13 @@
+import { doorLink } from '@paddlehatch/rules';
+
 import { TEST_CARDS } from '../standIns/paymentGateway.js';
 
 const price = { amountCents: 2400, currency: 'EUR' };
 
-export async function walkBooking(app, { controls }) {
+export async function walkBooking(app, { world, controls }) {
+  await app.page.goto(doorLink(world.settings.publicUrl, world.lockers[0].code));
+  await app.shoot('door-page', 'map.availability.free');
+  await app.restart();
   await app.signIn('new@example.com');
   await app.type('profile.name', 'María de los Ángeles Fernández-Villaverde');
   await app.type('profile.phone', '655 12 34 56');
@@ -23,18 +28,25 @@ export async function walkBooking(app, { controls }) {
   controls.setOnline(false);
   await app.shoot('map-offline', 'common.offline');
   controls.setOnline(true);
-  await app.tap('map.lockers', { count: 2 });
-  await app.shoot('lockers-side-by-side', 'map.availability.free');
-  await app.close();
+  await app.tap('map.scan');
+  await app.shoot('scan', 'scanner.anyDoor');
+  await app.page.getByText('Tap to scan').click();
+  await app.shoot('locker-taken', 'locker.notNow');
+  await app.tap('common.back');
   await app.tap('map.showList');
   await app.shoot('beach-list', 'map.beaches');
 
   await app.tapNamed('Locker 1');
   await app.choose('locker.hours', { count: 2 });
   await app.shoot('locker-detail', 'locker.startNow');
+  await app.choose('locker.later');
+  await app.tapNamed(/^14$/, 'radio');
+  await app.tapNamed('14:30', 'radio');
+  await app.shoot('locker-later', 'locker.later');
+  await app.choose('locker.startNow');
   await app.tap('locker.book');
   await app.tap('common.more', { label: app.t('party.adults') });
-  await app.tick('confirm.weight', { kg: 150 });
+  await app.tick('confirm.weightAndJackets', { kg: 150 });
   await app.shoot('booking-confirm', 'confirm.party');
   await app.tap('confirm.toPayment');
   await payWith(app, TEST_CARDS.declined);

@@ -10,7 +10,7 @@ export async function walkBreak(app, { world, controls }) {
   await app.tap('scanner.skip');
   await app.tap('collect.allHere');
   controls.setDoorClosed(true);
-  await app.tap('briefing.done');
+  await app.skipLesson();
   await controls.skipMinutes(68);
 
   await app.tap('addTime.title');

@@ -42,7 +42,7 @@ export async function walkFaults(app, { controls, link }) {
   await app.tap('scanner.skip');
   await app.tap('collect.allHere');
   controls.setDoorClosed(true);
-  await app.tap('briefing.done');
+  await app.skipLesson();
   await app.shoot('distance-control-off', 'water.controlOff');
   controls.move(540);
   await app.tap('water.headingBack');

@@ -95,7 +95,11 @@ export async function openPreview({ browser, stage, locale, save, problems }) {
       await app.tap('signIn.sendCode');
       await eventually(() => world.inbox.codeFor(email) !== earlier);
       await app.type('signIn.code', world.inbox.codeFor(email));
-      await app.tap('signIn.title');
+    },
+
+    async skipLesson() {
+      await app.tap('lesson.skip');
+      await app.tap('briefing.done');
     },
 
     /** Waits for the text, then saves the screen three ways. */

@@ -22,6 +22,10 @@ export async function walkRental(app, { controls }) {
   await app.tap('collect.allHere');
   await app.shoot('shut-the-door', 'door.open.sensor');
   controls.setDoorClosed(true);
+  for (const card of ['gear', 'kneel', 'stand', 'turn', 'climb']) {
+    await app.shoot(`lesson-${card}`, `lesson.${card}.detail`);
+    await app.tap('lesson.next');
+  }
   await app.shoot('briefing', 'briefing.title');
   await app.tap('briefing.done');
 

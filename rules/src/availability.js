@@ -2,6 +2,10 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 const UNRELIABLE_FOR_MINUTES = 15;
 
+export function isAlwaysOpen({ opensAt, closesAt }) {
+  return opensAt === '00:00' && closesAt === '24:00';
+}
+
 export function hasJustFailed({ unansweredAt }, now) {
   return Boolean(unansweredAt) && differenceInMinutes(now, unansweredAt) < UNRELIABLE_FOR_MINUTES;
 }

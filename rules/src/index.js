@@ -1,4 +1,6 @@
 export * from './addedTime.js';
+export * from './artwork/beachScene.js';
+export * from './artwork/kitItems.js';
 export * from './availability.js';
 export * from './cancelling.js';
 export * from './distance.js';

@@ -3,7 +3,7 @@ import { isAfter } from 'date-fns/isAfter';
 import { isBefore } from 'date-fns/isBefore';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { inOffsetOf, isAtOrAfter } from './time.js';
+import { inOffsetOf, isAtOrAfter, isToday } from './time.js';
 
 const CHECK_IN_LEAD_MINUTES = 10;
 export const CHECK_IN_GRACE_MINUTES = 30;
@@ -23,7 +23,8 @@ export function checkInWindow({ startAt }) {
 }
 
 export function windowRefusal(booking, now) {
-  const values = checkInWindow(booking);
+  const window = checkInWindow(booking);
+  const values = isToday(window.opensAt, now) ? window : { ...window, cause: 'another_day' };
   if (isBefore(now, values.opensAt)) return { code: 'too_early', values };
   if (isAfter(now, values.closesAt)) return { code: 'too_late', values };
   return null;

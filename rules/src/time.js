@@ -32,6 +32,11 @@ export function calendarDateOf(iso) {
   return iso.slice(0, 10);
 }
 
+/** By the calendar of the offset that `iso` is written in. */
+export function isToday(iso, now) {
+  return calendarDateOf(iso) === calendarDateOf(inOffsetOf(iso, now));
+}
+
 /** False if there is no `time`. */
 export function isAtOrAfter(time, other) {
   return Boolean(time) && !isBefore(time, other);

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 
+import { isAlwaysOpen } from './availability.js';
 import { en } from './locales/en.js';
 import { es } from './locales/es.js';
 import {
@@ -66,4 +67,10 @@ export function alertText(t, { kind, details, position, beachName, lockerName })
 
 export function partyText(t, { adults, children }) {
   return t(children > 0 ? 'parties.withChild' : 'parties.adultsOnly', { count: adults });
+}
+
+export function hoursText(t, beach) {
+  return isAlwaysOpen(beach)
+    ? t('hours.always')
+    : t('hours.between', { opensAt: beach.opensAt, closesAt: beach.closesAt });
 }

@@ -30,6 +30,7 @@
  * @property {number} maxDistanceM
  * @property {string} operatorPhone
  * @property {string} emergencyPhone
+ * @property {string} notes What the operator says of rocks, boats and the like
  * @property {'green' | 'yellow' | 'red'} flag
  * @property {string} flagUpdatedAt When the flag was last set or confirmed
  * @property {string} flagSince When its colour last changed
@@ -43,6 +44,7 @@
  * @property {string} id
  * @property {string} beachId
  * @property {string} name
+ * @property {string} spot A line on where it stands
  * @property {string} code What its door's label says
  * @property {number} lat
  * @property {number} lon
@@ -86,6 +88,7 @@
  * @property {number} adults
  * @property {number} children
  * @property {boolean} weightConfirmed
+ * @property {boolean} jacketsConfirmed
  * @property {number} priceCents That of its first payment
  * @property {string} currency
  * @property {string} paymentId
@@ -112,6 +115,7 @@
  * @property {?{askedAt: string, seenAt: ?string}} help The renter's open call for help
  * @property {number} maxDistanceM The beach's limit when the rental started
  * @property {boolean} firstRental
+ * @property {boolean} lessonSeen
  * @property {boolean} anotherBoardOut The renter has another active booking
  * @property {Locker} locker
  * @property {Beach} beach

@@ -1,7 +1,7 @@
 import { formatIncompletePhoneNumber } from 'libphonenumber-js';
 
 import { currencyDecimals } from './price.js';
-import { calendarDateOf } from './time.js';
+import { calendarDateOf, HOUR } from './time.js';
 
 const formatters = new Map();
 
@@ -16,6 +16,13 @@ function formatter(Kind, locale, options) {
 export function clockText(iso, locale) {
   const options = { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' };
   return formatter(Intl.DateTimeFormat, locale, options).format(new Date(`${iso.slice(0, 19)}Z`));
+}
+
+/** "14", or "2 PM" where that is the custom. */
+export function hourText(hour, locale) {
+  return formatter(Intl.DateTimeFormat, locale, { hour: 'numeric', timeZone: 'UTC' }).format(
+    hour * HOUR,
+  );
 }
 
 function calendarText(iso, locale, parts) {

@@ -32,6 +32,7 @@ import { startLiveEvents } from './workflows/liveEvents.js';
  * @property {ReturnType<typeof createBriefCache>} cache
  * @property {ReturnType<typeof startLiveEvents>} liveEvents
  * @property {string} publicUrl
+ * @property {object} apps Where the apps can be had, and what the phones know them by
  */
 
 /** Production, development and tests differ only in what they hand in here. */
@@ -43,7 +44,7 @@ export function createServer({
   logger,
   timeouts = DEFAULT_TIMEOUTS,
 }) {
-  const { databaseUrl, tokenSecret, publicUrl } = settings;
+  const { databaseUrl, tokenSecret, publicUrl, apps = {} } = settings;
   const db = openDatabase(databaseUrl, logger);
   const listener = createListener({ databaseUrl, logger, timeouts });
   const tokens = createTokens(tokenSecret);
@@ -67,6 +68,7 @@ export function createServer({
     rateLimit,
     cache,
     publicUrl,
+    apps,
   };
 
   context.liveEvents = startLiveEvents(context);

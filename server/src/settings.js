@@ -13,6 +13,14 @@ const VARIABLES = z.object({
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(4000),
   HOST: z.string().optional(),
   TRUST_PROXY: z.string().optional(),
+  APP_STORE_URL: url(/^https$/, 'https://apps.apple.com/app/id123').optional(),
+  PLAY_STORE_URL: url(/^https$/, 'https://play.google.com/store/apps/details?id=x').optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^\w{10}\.[\w.-]+$/, 'must be like ABCDE12345.com.paddlehatch.app')
+    .optional(),
+  ANDROID_PACKAGE: z.string().default('com.paddlehatch.app'),
+  ANDROID_CERT_SHA256: z.string().optional(),
 });
 
 /** Gives `{settings}`, or `{problems}` with a line for each variable that is missing or wrong. */
@@ -34,6 +42,13 @@ export function readSettings(environment) {
       port: data.PORT,
       host: data.HOST,
       trustProxy: data.TRUST_PROXY,
+      apps: {
+        appStoreUrl: data.APP_STORE_URL,
+        playStoreUrl: data.PLAY_STORE_URL,
+        iosAppId: data.IOS_APP_ID,
+        androidPackage: data.ANDROID_PACKAGE,
+        androidFingerprints: data.ANDROID_CERT_SHA256?.toUpperCase().split(/\s*,\s*/),
+      },
     },
   };
 }

@@ -33,6 +33,8 @@ test('only these routes are public', () => {
     'GET /l/:code/label.pdf',
     'GET /payments/:id/return',
     'GET /operator/rentals/:id',
+    'GET /.well-known/apple-app-site-association',
+    'GET /.well-known/assetlinks.json',
   ]);
 });
 

@@ -86,3 +86,9 @@ describe('30 minutes after the start', () => {
     expect(await booking.reload()).toMatchObject({ state: 'refunded_cancel' });
   });
 });
+
+test('a no-show gets a mail', async () => {
+  await book(world);
+  await world.advanceTimeAndRunJobs(31 * MINUTE);
+  expect(world.inbox.mails.map((mail) => mail.subject)).toContain('We missed you');
+});

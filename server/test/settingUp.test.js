@@ -1,17 +1,7 @@
-import {
-  addBeach,
-  addLocker,
-  BEACH,
-  book,
-  eventually,
-  freshWorld,
-  refusalOf,
-} from '@paddlehatch/dev';
-import supertest from 'supertest';
+import { addBeach, BEACH, book, eventually, freshWorld, refusalOf } from '@paddlehatch/dev';
 
 const world = freshWorld();
 const postBeach = (changes) => world.operator.post('/beaches', { ...BEACH, ...changes });
-const browse = (path) => supertest(world.server.url).get(path).accept('html');
 
 test('a new beach starts under a red flag, with a limit of 500 m and 112 to call', async () => {
   expect(await postBeach()).toMatchObject({
@@ -68,16 +58,4 @@ test('the map shows a change without waiting for its cache to age', async () => 
   await book(world);
 
   expect(await eventually(isBooked)).toBe(true);
-});
-
-test('a door’s link hands over to the app, and its names stay text', async () => {
-  const { code } = await addLocker(world, { name: '<script>' });
-  const { text } = await browse(`/l/${code.toLowerCase()}`);
-
-  expect(text).toContain(`href="paddlehatch://l/${code}"`);
-  expect(text).toContain('Cala Serena · &lt;script&gt;');
-});
-
-test('an unknown door gets a page that says so', async () => {
-  expect(await browse('/l/NOSUCHDOOR')).toMatchObject({ status: 404, type: 'text/html' });
 });

@@ -109,3 +109,16 @@ test('signing out on one phone leaves another signed in', async () => {
   expect(await refusalOf(world.renter.get('/me'))).toBe('signed_out');
   expect(await otherPhone.get('/me')).toMatchObject({ email: EMAIL });
 });
+
+test('the code is in the mail’s subject', async () => {
+  const code = await mailedCode();
+  expect(world.inbox.mails[0].subject).toBe(`${code} is your sign-in code`);
+});
+
+test('an account that never registers is erased after 30 days', async () => {
+  await signInAs(world, 'stranger@example.com');
+  await world.advanceTimeAndRunJobs(29 * DAY);
+  expect(await everythingStored(world.db)).toContain('stranger');
+  await world.advanceTimeAndRunJobs(DAY);
+  expect(await everythingStored(world.db)).not.toContain('stranger');
+});

@@ -9,6 +9,7 @@ export const accountCalls = (http) => ({
   deleteData: () => http.delete('/me'),
   terms: () => http.get('/terms'),
   acceptTerms: (termsVersion) => http.put('/me/terms', { termsVersion }),
+  recordLessonSeen: () => http.put('/me/lesson'),
   cards: () => http.get('/me/cards'),
   removeCard: (id) => http.delete(`/me/cards/${id}`),
   payments: (params) => http.get('/me/payments', { params }),

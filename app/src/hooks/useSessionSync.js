@@ -9,7 +9,7 @@ import { usePaymentChecks } from './usePaymentChecks';
 /** What goes on behind every screen while someone is signed in. */
 export function useSessionSync() {
   const services = useServices();
-  const { session, tracker, queryCache } = services;
+  const { session, tracker, queryCache, reminders } = services;
 
   useEffect(() => startLiveUpdates(services), [services]);
   usePaymentChecks();
@@ -25,6 +25,7 @@ export function useSessionSync() {
     if (!bookings) return;
     for (const booking of bookings) tracker.follow(booking);
     queryCache.keepReservations(bookings);
-  }, [bookings, tracker, queryCache]);
+    reminders.follow(bookings);
+  }, [bookings, tracker, queryCache, reminders]);
   useBooking(useRental((rental) => rental.booking?.id));
 }

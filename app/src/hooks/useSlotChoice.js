@@ -3,31 +3,32 @@ import { useState } from 'react';
 import { useSlots } from '../queries/lockers';
 
 /**
- * A locker's free slots and the one that is chosen. That is "Start now", or the day's first,
- * until the renter picks one. A pick that stops being free is never swapped for another.
+ * A locker's free slots and the one that is chosen. Only "Start now" is ever chosen for the renter,
+ * and a pick that stops being free is never swapped for another.
  */
 export function useSlotChoice(locker, firstHours = 1) {
   const [hours, setHours] = useState(firstHours);
+  // Null while the renter wants to start now.
   const [pickedDate, setPickedDate] = useState(null);
-  const [pickedKey, setPickedKey] = useState(null);
+  const [pickedStart, setPickedStart] = useState(null);
 
   const query = useSlots(locker, hours);
-
-  const days = (query.data?.days ?? []).map(({ date, slots }, index) => {
-    const startNow = index === 0 && query.data.startNow;
-    const later = slots.map((slot) => ({ ...slot, key: slot.startAt }));
-    return { date, slots: startNow ? [{ ...startNow, key: 'now', isNow: true }, ...later] : later };
-  });
-  const day =
-    days.find(({ date }) => date === pickedDate) ??
-    days.find(({ slots }) => slots.length > 0) ??
-    days[0];
-  const slot = pickedKey ? day?.slots.find(({ key }) => key === pickedKey) : day?.slots[0];
+  const { days = [], startNow } = query.data ?? {};
+  const day = days.find(({ date }) => date === pickedDate) ?? days[0];
+  const isNow = pickedDate === null && Boolean(startNow);
+  const slot = isNow
+    ? { ...startNow, isNow }
+    : day?.slots.find(({ startAt }) => startAt === pickedStart);
 
   function pickDate(date) {
     setPickedDate(date);
-    setPickedKey(null);
+    setPickedStart(null);
   }
 
-  return { query, days, day, hours, slot, pickDate, pickHours: setHours, pickSlot: setPickedKey };
+  function pickStart(startAt) {
+    setPickedDate(day.date);
+    setPickedStart(startAt);
+  }
+
+  return { query, days, day, hours, slot, isNow, pickDate, pickStart, pickHours: setHours };
 }

@@ -15,7 +15,7 @@ const TIME_TO_ARRIVE_MS = 15 * SECOND;
  */
 export function useUnlock({ booking, purpose }) {
   const services = useServices();
-  const { device, clock } = services;
+  const { device, clock, scans } = services;
   const unlockDoor = useUnlockDoor(booking, purpose);
   const askForPermissions = useAskForPermissions();
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ export function useUnlock({ booking, purpose }) {
 
     if (refusal && refusal.code !== 'code_needed') {
       setStep({ name: 'failed', error: { ...refusal, message: refusalText(t, refusal) } });
-    } else if (refusal || (isFirstOpening && !scan)) {
+    } else if (refusal || (isFirstOpening && !scan && !scans.isRecent(locker.code))) {
       setStep({ name: 'scanning', position, canSkip: !refusal });
     } else {
       await unlock(position, scan);

@@ -19,6 +19,8 @@ import { ReportScreen } from '../screens/bookings/ReportScreen';
 import { BookingConfirmScreen } from '../screens/checkout/BookingConfirmScreen';
 import { LockerDetailScreen } from '../screens/checkout/LockerDetailScreen';
 import { PaymentScreen } from '../screens/checkout/PaymentScreen';
+import { DoorScreen } from '../screens/map/DoorScreen';
+import { ScanScreen } from '../screens/map/ScanScreen';
 import { AlertsScreen } from '../screens/operator/AlertsScreen';
 import { BeachFormScreen } from '../screens/operator/BeachFormScreen';
 import { BeachScreen } from '../screens/operator/BeachScreen';
@@ -27,8 +29,8 @@ import { LockerScreen } from '../screens/operator/LockerScreen';
 import { RentalScreen } from '../screens/operator/RentalScreen';
 import { RentalSearchScreen } from '../screens/operator/RentalSearchScreen';
 import { ActiveRentalScreen } from '../screens/rental/ActiveRentalScreen';
-import { BriefingScreen } from '../screens/rental/BriefingScreen';
 import { KitProblemScreen } from '../screens/rental/KitProblemScreen';
+import { LessonScreen } from '../screens/rental/LessonScreen';
 import { ReturnScreen } from '../screens/rental/ReturnScreen';
 import { UnlockScreen } from '../screens/unlock/UnlockScreen';
 import { useServices, useSession } from '../stores/services';
@@ -82,6 +84,8 @@ export function RootNavigator() {
         {isSignedIn && isRegistered && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Scan" component={ScanScreen} />
+            <Stack.Screen name="Door" component={DoorScreen} />
             <Stack.Screen name="LockerDetail" component={LockerDetailScreen} />
             <Stack.Screen name="BookingConfirm" component={BookingConfirmScreen} />
             <Stack.Screen name="Payment" component={PaymentScreen} />
@@ -91,7 +95,7 @@ export function RootNavigator() {
             <Stack.Screen name="Unlock" component={UnlockScreen} />
             <Stack.Screen name="ActiveRental" component={ActiveRentalScreen} />
             <Stack.Screen name="KitProblem" component={KitProblemScreen} />
-            <Stack.Screen name="Briefing" component={BriefingScreen} />
+            <Stack.Screen name="Lesson" component={LessonScreen} />
             <Stack.Screen name="Return" component={ReturnScreen} />
 
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -5,7 +5,7 @@ import { APP_SCHEME } from '../utils/routes';
 const config = {
   initialRouteName: 'Tabs',
   screens: {
-    LockerDetail: { path: 'l/:code', parse: { code: readLockerCode } },
+    Door: { path: 'l/:code', parse: { code: readLockerCode } },
     BookingDetail: 'bookings/:bookingId',
     ActiveRental: 'rental',
     Rental: 'operator/rentals/:id',
@@ -18,7 +18,7 @@ const config = {
  * Door links and tapped notifications both reach their screen as a link. One that arrives before
  * sign-in or registration waits until `setCanFollow(true)`.
  */
-export function createLinking({ device, serverUrl }) {
+export function createLinking({ device, serverUrl, scans }) {
   const { system, notifications } = device;
   let follow = null;
   let canFollow = false;
@@ -30,11 +30,17 @@ export function createLinking({ device, serverUrl }) {
     if (canFollow) follow(link);
   }
 
+  function receiveFromOutside(link) {
+    const code = link && readLockerCode(link);
+    if (code) scans.remember(code);
+    receive(link);
+  }
+
   function subscribe(listener) {
     follow = listener;
     receive(notifications.launchLink());
-    system.launchLink().then(receive);
-    const stopLinks = system.watchLinks(receive);
+    system.launchLink().then(receiveFromOutside);
+    const stopLinks = system.watchLinks(receiveFromOutside);
     const stopTaps = notifications.watchTaps(receive);
     return () => {
       stopLinks();

@@ -65,6 +65,11 @@ export function useLocateMe(onFound) {
   });
 }
 
+export function useAskForCamera() {
+  const { device } = useServices();
+  return useMutation({ mutationFn: device.camera.ask, onSettled: useRereadPermissions() });
+}
+
 /** Takes 'camera' or 'library'. */
 export function useChoosePhoto({ onSuccess }) {
   const { device } = useServices();

@@ -42,3 +42,7 @@ export function useEditProfile() {
 export function useAcceptTerms(options) {
   return useProfileMutation(useServices().api.account.acceptTerms, options);
 }
+
+export function useRecordLessonSeen() {
+  return useProfileMutation(useServices().api.account.recordLessonSeen);
+}

@@ -14,6 +14,8 @@ export function createSession({
   queryCache,
   drafts,
   checkout,
+  scans,
+  reminders,
 }) {
   const store = createStore(() => ({ status: 'starting', token: null, claims: null }));
   const trackedBooking = () => tracker.store.getState().booking;
@@ -31,6 +33,7 @@ export function createSession({
       tracker.ready,
       drafts.loaded,
       checkout.loaded,
+      scans.loaded,
     ]);
     if (token) hold(token);
     else await lapse();
@@ -69,6 +72,7 @@ export function createSession({
     await tracker.forget();
     await drafts.clear();
     await checkout.clear();
+    await reminders.follow([]);
     await device.notifications.withdrawAll();
   }
 

@@ -22,20 +22,6 @@ export const colors = {
   transparent: 'transparent',
 };
 
-/** The paints of the drawings, which have no role. */
-export const artColors = {
-  white: colors.surface,
-  mist: colors.textOnPrimaryMuted,
-  navy: colors.primary,
-  navyDeep: colors.primaryDark,
-  orange: colors.accent,
-  cloud: colors.primaryRaised,
-  flags: { green: '#2FA874', yellow: '#F2C94C', red: colors.danger },
-  sea: '#2A5793',
-  shallows: '#4A7BBE',
-  sand: '#FFF0DD',
-};
-
 export const tones = {
   info: { tint: '#E6EEFA', edge: '#C9D7EC', text: colors.primary },
   success: { tint: '#E7F7EF', edge: '#B5E2CB', text: colors.success },

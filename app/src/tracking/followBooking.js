@@ -19,7 +19,11 @@ export function changesFor(rental, heard) {
   const tracked = rental.booking;
   if (tracked?.id !== heard.id) {
     const isAtStart = ['opening', 'collecting'].includes(heard.phase);
-    return { ...NO_RENTAL, booking: heard, needsBriefing: heard.firstRental && isAtStart };
+    return {
+      ...NO_RENTAL,
+      booking: heard,
+      needsBriefing: heard.firstRental && !heard.lessonSeen && isAtStart,
+    };
   }
 
   const booking = { ...heard, beach: newerBeach(tracked.beach, heard.beach) };

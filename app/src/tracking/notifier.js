@@ -1,13 +1,13 @@
 import { links } from '../utils/routes';
 
-/** Returns `notify(id, options)`, which shows the notification of that name now, or `at` a time. */
+/** Returns `notify(name, options)`, which shows the notification of that name now, or `at` a time. */
 export function createNotifier({ device, clock, t }) {
   return function notify(
-    id,
-    { values = {}, urgency = 'reminder', at, everySeconds, link = links.rental() } = {},
+    name,
+    { id = name, values = {}, urgency = 'reminder', at, everySeconds, link = links.rental() } = {},
   ) {
-    const title = t(`notifications.${id}.title`);
-    const body = t(`notifications.${id}.body`, values);
+    const title = t(`notifications.${name}.title`);
+    const body = t(`notifications.${name}.body`, values);
     return device.notifications.show({
       id,
       title,

@@ -3,6 +3,10 @@ import Supercluster from 'supercluster';
 
 const CLOSE_UP_DEGREES = 0.008;
 const MAX_ZOOM = 20;
+// The last picture says "6+".
+const MOST_COUNTED = 6;
+const NEXT_DOOR_M = 200;
+const WORTH_A_WALK_M = 2000;
 const BEST_FIRST = ['free', 'later', 'closed'];
 
 export function indexLockers(lockers) {
@@ -34,12 +38,23 @@ export function isOneBeach(lockers) {
   return lockers.every((locker) => locker.beachId === lockers[0].beachId);
 }
 
+/** One that is available, if there is one. */
+export function bestLocker(lockers) {
+  const rank = (locker) => BEST_FIRST.indexOf(locker.availability);
+  return lockers.reduce((best, locker) => (rank(locker) < rank(best) ? locker : best));
+}
+
 function pictureFor(lockers) {
-  if (!isOneBeach(lockers)) return 'beaches';
-  const availability = BEST_FIRST.find((best) =>
-    lockers.some((each) => each.availability === best),
+  if (!isOneBeach(lockers)) return 'several-beaches';
+  const { availability, beach } = bestLocker(lockers);
+  return `${availability}-${beach.flag}-${Math.min(lockers.length, MOST_COUNTED)}`;
+}
+
+/** The lockers that stand by this one, itself included. */
+export function lockersBeside(lockers, locker) {
+  return lockers.filter(
+    (other) => other.beachId === locker.beachId && metresBetween(other, locker) <= NEXT_DOOR_M,
   );
-  return `${lockers.length > 1 ? 'group' : 'locker'}-${availability}-${lockers[0].beach.flag}`;
 }
 
 function regionHolding(places, { margin, smallest }) {
@@ -64,10 +79,12 @@ export function regionAroundCircle({ centre, radiusM, others }) {
   return regionHolding([...rim, ...others], { margin: 1.2, smallest: 0 });
 }
 
-/** The nearest locker that is in service, with its `distanceM`. */
+/** The nearest locker, or a better one that is only a walk farther. It gets its `distanceM`. */
 export function nearestLocker(lockers, position) {
-  const inService = lockers.filter((locker) => locker.availability !== 'closed');
-  return (inService.length > 0 ? inService : lockers)
+  const byDistance = lockers
     .map((locker) => ({ ...locker, distanceM: metresBetween(position, locker) }))
-    .reduce((nearest, locker) => (locker.distanceM < nearest.distanceM ? locker : nearest));
+    .sort((one, other) => one.distanceM - other.distanceM);
+  return bestLocker(
+    byDistance.filter(({ distanceM }) => distanceM <= byDistance[0].distanceM + WORTH_A_WALK_M),
+  );
 }

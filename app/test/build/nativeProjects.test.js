@@ -15,7 +15,7 @@ beforeAll(() => {
   symlinkSync(path.join(root, 'node_modules'), path.join(copy, 'node_modules'));
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
     cwd: copy,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1' },
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', PUBLIC_URL: 'https://api.example.com' },
     stdio: 'pipe',
   });
 });
@@ -63,4 +63,16 @@ test('iOS lets location and the alarm’s audio run in the background', () => {
 
 test('iOS lets our notifications through a Focus', () => {
   expect(generated('ios/Paddlehatch/Paddlehatch.entitlements')).toContain('time-sensitive');
+});
+
+test('iOS opens the server’s links in the app', () => {
+  expect(generated('ios/Paddlehatch/Paddlehatch.entitlements')).toContain(
+    'applinks:api.example.com',
+  );
+});
+
+test('Android opens a door’s link in the app', () => {
+  expect(generated('android/app/src/main/AndroidManifest.xml')).toMatch(
+    /autoVerify="true".*?android:host="api.example.com" android:pathPattern="\/l\//s,
+  );
 });

@@ -30,3 +30,8 @@ export async function enterCard(number) {
   await tap('Continue to payment');
   await typeCard(number);
 }
+
+export async function skipLesson() {
+  await tap('Skip to the end');
+  await tap('Got it');
+}

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { phoneInput } from './account.js';
 import { centsInput, numberBetween, typedNumber } from './numbers.js';
-import { digitsInput, nameInput } from './text.js';
+import { digitsInput, freeText, nameInput } from './text.js';
 
 export const DEFAULT_MAX_DISTANCE_M = 500;
 export const DEFAULT_EMERGENCY_PHONE = '112';
@@ -25,6 +25,8 @@ export const siteFields = {
   lon: typedNumber(numberBetween(-180, 180, 'longitude_invalid')),
 };
 
+export const lockerFields = { ...siteFields, spot: freeText(120, 'spot_too_long').optional() };
+
 /** Whether the zone and the currency exist is for the server to say: phones lack the lists. */
 export function beachInput(region) {
   return z
@@ -43,6 +45,7 @@ export function beachInput(region) {
       opensAt: timeOfDayInput,
       closesAt: timeOfDayInput,
       maxDistanceM: typedNumber(numberBetween(50, 5000, 'limit_invalid').int('limit_invalid')),
+      notes: freeText(300, 'notes_too_long').optional(),
       operatorPhone: phoneInput(region),
       emergencyPhone: digitsInput(/^\+?\d{2,15}$/, 'emergency_phone_invalid'),
     })

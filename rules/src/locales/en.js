@@ -96,6 +96,11 @@ export const en = {
     slot_taken_adding: 'The locker is booked after you. It is free until {{until, clock}}.',
     own_overlap_adding: 'You have another booking. This one can run until {{until, clock}}.',
     outside_hours_adding: 'The beach closes. The locker is free until {{until, clock}}.',
+    too_early_another_day: 'Opens {{opensAt, day}}, at {{opensAt, clock}}',
+    spot_too_long: 'Keep it to 120 characters.',
+    notes_too_long: 'Keep it to 300 characters.',
+    not_a_door_code: 'That is not a Paddlehatch code. A door’s has six letters and digits.',
+    slot_taken_now: 'It is booked for part of that time.',
   },
   alerts: {
     lastPosition:
@@ -194,5 +199,14 @@ export const en = {
     adultsOnly_one: '1 adult',
     adultsOnly_other: '{{count}} adults',
     withChild: '{{count}} adults, 1 child',
+  },
+  flags: {
+    green: 'Green flag',
+    yellow: 'Yellow flag',
+    red: 'Red flag',
+  },
+  hours: {
+    always: 'Open day and night',
+    between: 'Open {{opensAt}}–{{closesAt}}',
   },
 };

@@ -97,6 +97,12 @@ export const es = {
       'La taquilla está reservada después de ti. Está libre hasta las {{until, clock}}.',
     own_overlap_adding: 'Tienes otra reserva. Esta puede durar hasta las {{until, clock}}.',
     outside_hours_adding: 'La playa cierra. La taquilla está libre hasta las {{until, clock}}.',
+    too_early_another_day: 'Se abre el {{opensAt, day}}, a las {{opensAt, clock}}',
+    spot_too_long: 'Escribe 120 caracteres como máximo.',
+    notes_too_long: 'Escribe 300 caracteres como máximo.',
+    not_a_door_code:
+      'Ese código no es de Paddlehatch. El de una puerta tiene seis letras y cifras.',
+    slot_taken_now: 'Está reservada durante parte de ese tiempo.',
   },
   alerts: {
     lastPosition:
@@ -197,5 +203,14 @@ export const es = {
     adultsOnly_one: '1 adulto',
     adultsOnly_other: '{{count}} adultos',
     withChild: '{{count}} adultos y 1 niño',
+  },
+  flags: {
+    green: 'Bandera verde',
+    yellow: 'Bandera amarilla',
+    red: 'Bandera roja',
+  },
+  hours: {
+    always: 'Abierto día y noche',
+    between: 'Abierto de {{opensAt}} a {{closesAt}}',
   },
 };

@@ -2,7 +2,7 @@ import { closeAccount, loadUser } from '../domain/accounts.js';
 import { recordTermsAcceptance } from '../domain/terms.js';
 import { listPaymentsOfUser } from '../models/payments.js';
 import { deleteSavedCard, listSavedCards } from '../models/savedCards.js';
-import { updateLanguage, updateProfile } from '../models/users.js';
+import { markLessonSeen, updateLanguage, updateProfile } from '../models/users.js';
 import { localeOf } from '../utils/locale.js';
 import { pageBounds, paged } from '../utils/paging.js';
 import { orNotFound, Refusal } from '../utils/Refusal.js';
@@ -46,6 +46,12 @@ export async function register(req, res) {
 export async function acceptTerms(req, res) {
   const { db, clock } = req.context;
   await recordTermsAcceptance(db, { ...req.input, userId: req.user.id, now: clock.now() });
+  res.json(await loadUser(db, req.user.id));
+}
+
+export async function recordLessonSeen(req, res) {
+  const { db, clock } = req.context;
+  await markLessonSeen(db, { userId: req.user.id, now: clock.now() });
   res.json(await loadUser(db, req.user.id));
 }
 

@@ -1,16 +1,36 @@
-import { doorLink } from '@paddlehatch/rules';
+import { doorLink, rentNowRefusal } from '@paddlehatch/rules';
 
+import { toMapBeach, toMapLockers } from '../domain/map.js';
 import { findLockerByCode } from '../models/lockers.js';
 import { findPayment } from '../models/payments.js';
 import { localeOf } from '../utils/locale.js';
 import { orNotFound } from '../utils/Refusal.js';
+import { androidAssetLinks, appleSiteAssociation } from '../views/appLinks.js';
 import { doorLabel } from '../views/doorLabel.js';
-import { backFromBankPage, doorPage, handOverPage } from '../views/pages.js';
+import { doorPage } from '../views/doorPage.js';
+import { backFromBankPage, handOverPage } from '../views/pages.js';
 import { refreshPayment } from '../workflows/charging.js';
 
 export async function showDoorPage(req, res) {
-  const locker = orNotFound(await findLockerByCode(req.context.db, req.input.code));
-  res.send(doorPage(localeOf(req), locker));
+  const { db, clock, apps } = req.context;
+  const now = clock.now();
+  const row = orNotFound(await findLockerByCode(db, req.input.code));
+  const [locker] = await toMapLockers(db, { rows: [row], now });
+  const beach = toMapBeach(row.beach, now);
+  const refusal = rentNowRefusal({ locker, beach }, now);
+  res.send(doorPage(localeOf(req), { locker, beach, refusal, stores: apps }));
+}
+
+export function showAppleLinks(req, res) {
+  const { apps } = req.context;
+  orNotFound(apps.iosAppId);
+  res.json(appleSiteAssociation(apps));
+}
+
+export function showAndroidLinks(req, res) {
+  const { apps } = req.context;
+  orNotFound(apps.androidFingerprints);
+  res.json(androidAssetLinks(apps));
 }
 
 /** Public, so that any browser can print it: it holds only what is on the door anyway. */

@@ -10,7 +10,11 @@ import { knownTimeZone } from '../utils/beachTime.js';
 import { InputRefusal, orNotFound } from '../utils/Refusal.js';
 import { recordAndPublish } from './events.js';
 
-const DEFAULTS = { maxDistanceM: DEFAULT_MAX_DISTANCE_M, emergencyPhone: DEFAULT_EMERGENCY_PHONE };
+const DEFAULTS = {
+  maxDistanceM: DEFAULT_MAX_DISTANCE_M,
+  emergencyPhone: DEFAULT_EMERGENCY_PHONE,
+  notes: '',
+};
 
 function withKnownZoneAndCurrency(beach) {
   const timeZone = knownTimeZone(beach.timeZone);

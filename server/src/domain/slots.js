@@ -55,7 +55,9 @@ export function slotRefusal(slot, offer) {
   const closed = lockerClosedRefusal(locker);
   if (closed) return closed;
   if (isRenterBusy(slot, offer)) return { code: 'own_overlap' };
-  if (isLockerTaken(slot, offer)) return { code: 'slot_taken' };
+  if (isLockerTaken(slot, offer)) {
+    return { code: 'slot_taken', values: slot.isNow ? { cause: 'now' } : {} };
+  }
   if (!slot.isNow) return null;
   return rentNowRefusal(
     { beach: { ...beach, openNow: fitsOpeningHours(beach, slot) }, locker },

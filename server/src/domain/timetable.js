@@ -1,6 +1,6 @@
 // The slots that a beach offers. This is not in rules/ because it needs time zones.
 import { TZDate } from '@date-fns/tz';
-import { calendarDateOf } from '@paddlehatch/rules';
+import { calendarDateOf, isAlwaysOpen } from '@paddlehatch/rules';
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -23,10 +23,6 @@ function slotFrom(start, { hours, timeZone }) {
 
 export function slotStartingNow({ beach, hours, now }) {
   return { ...slotFrom(now.getTime(), { hours, timeZone: beach.timeZone }), isNow: true };
-}
-
-function isAlwaysOpen({ opensAt, closesAt }) {
-  return opensAt === '00:00' && closesAt === '24:00';
 }
 
 export function fitsOpeningHours(beach, slot) {

@@ -12,12 +12,17 @@ import { eraseWatchesOf, purgeWatches } from '../models/watches.js';
 
 // Long enough to notice a lost board.
 const ERASE_AFTER_DAYS = 14;
+const UNREGISTERED_KEPT_DAYS = 30;
 
 export async function purgeOldData({ db, clock }) {
   const now = clock.now();
 
   await db.transaction(async (tx) => {
-    const userIds = await eraseUsers(tx, subDays(now, ERASE_AFTER_DAYS));
+    const userIds = await eraseUsers(tx, {
+      deletedBy: subDays(now, ERASE_AFTER_DAYS),
+      unregisteredSince: subDays(now, UNREGISTERED_KEPT_DAYS),
+      now,
+    });
     if (userIds.length === 0) return;
     await eraseSamplesOf(tx, userIds);
     await eraseWatchesOf(tx, userIds);

@@ -4,9 +4,7 @@ import { loadPayment, loadRefund } from '../domain/refunds.js';
 import { claimDueMails, deleteMail } from '../models/mails.js';
 import {
   alertMail,
-  boardBackMail,
-  boardLateMail,
-  lockerClosedMail,
+  bookingMail,
   receiptMail,
   refundMail,
   refundRejectedMail,
@@ -21,19 +19,20 @@ const MAIL_KINDS = {
   refund: { load: loadRefund, write: refundMail },
   refund_rejected: { load: loadRefund, write: refundRejectedMail },
   alert: { load: loadAlert, write: alertMail, isOutdated: (alert) => alert.clearedAt !== null },
+  no_show: { load: loadBooking, write: bookingMail('noShow') },
   board_late: {
     load: loadBooking,
-    write: boardLateMail,
+    write: bookingMail('boardLate'),
     isOutdated: ({ state, locker }) => state !== 'reserved' || locker.state !== 'in_use',
   },
   board_back: {
     load: loadBooking,
-    write: boardBackMail,
+    write: bookingMail('boardBack'),
     isOutdated: ({ state, locker }) => state !== 'reserved' || locker.state !== 'available',
   },
   locker_closed: {
     load: loadBooking,
-    write: lockerClosedMail,
+    write: bookingMail('lockerClosed'),
     isOutdated: ({ state, locker }) => state !== 'reserved' || locker.state !== 'out_of_service',
   },
 };

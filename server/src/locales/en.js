@@ -14,6 +14,7 @@ export const en = {
       title: 'Your sign-in code',
       body: 'Type it into the app. It works once, for ten minutes.',
       notYou: 'If you did not ask for it, you can ignore this email.',
+      subject: '{{code}} is your sign-in code',
     },
     receipt: {
       title: 'Your board is booked',
@@ -60,21 +61,38 @@ export const en = {
       title: 'You have added {{addedMinutes}} minutes',
       body: 'Your time now ends at {{endAt, clock}}.',
     },
+    noShow: {
+      title: 'We missed you',
+      body: 'You did not open the locker for this booking, so it has ended with no refund. If something kept you from opening it, call us.',
+    },
   },
   pages: {
     openApp: 'Open Paddlehatch',
     lost: 'Open the Paddlehatch app to carry on.',
-    door: {
-      body: 'This locker holds a paddleboard, a paddle, a life jacket, a dry bag and a leash. Book it and open it with your phone.',
-      install: 'No app yet? Get Paddlehatch from your phone’s app store, then scan again.',
-    },
     bank: {
       title: 'Back to your booking',
       body: 'Your bank has answered. The app shows how the payment went.',
+    },
+    door: {
+      title: 'Rent this board',
+      available: 'Available now',
+      notNow: 'Not available now. You can book it for later',
+      notNow_locker_out_of_service: 'Out of service',
+      notNow_locker_not_ready: 'Still being set up',
+      openApp: 'Open in the app',
+      call: 'Locked out? {{number}}',
     },
   },
   label: {
     scan: 'Scan to rent',
     help: 'Help',
+    anHour: 'an hour',
+  },
+  kit: {
+    board: 'Board',
+    paddle: 'Paddle',
+    lifeJacket: 'Jacket',
+    dryBag: 'Dry bag',
+    leash: 'Leash',
   },
 };

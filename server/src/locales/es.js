@@ -14,6 +14,7 @@ export const es = {
       title: 'Tu código de acceso',
       body: 'Escríbelo en la app. Sirve una sola vez y durante diez minutos.',
       notYou: 'Si no lo has pedido tú, puedes ignorar este correo.',
+      subject: '{{code}} es tu código de acceso',
     },
     receipt: {
       title: 'Tu tabla está reservada',
@@ -60,22 +61,38 @@ export const es = {
       title: 'Has añadido {{addedMinutes}} minutos',
       body: 'Tu tiempo termina ahora a las {{endAt, clock}}.',
     },
+    noShow: {
+      title: 'Te hemos echado de menos',
+      body: 'No abriste la taquilla de esta reserva, así que ha terminado sin reembolso. Si algo te impidió abrirla, llámanos.',
+    },
   },
   pages: {
     openApp: 'Abrir Paddlehatch',
     lost: 'Abre la app de Paddlehatch para continuar.',
-    door: {
-      body: 'En esta taquilla hay una tabla de paddle surf, un remo, un chaleco, una bolsa estanca y un leash. Resérvala y ábrela con el móvil.',
-      install:
-        '¿Aún no tienes la app? Descarga Paddlehatch en la tienda de tu móvil y vuelve a escanear.',
-    },
     bank: {
       title: 'Vuelve a tu reserva',
       body: 'Tu banco ha respondido. La app te muestra el resultado del pago.',
+    },
+    door: {
+      title: 'Alquila esta tabla',
+      available: 'Disponible ahora',
+      notNow: 'No disponible ahora. Puedes reservarla para más tarde',
+      notNow_locker_out_of_service: 'Fuera de servicio',
+      notNow_locker_not_ready: 'Aún se está instalando',
+      openApp: 'Abrir en la app',
+      call: '¿No puedes abrir? {{number}}',
     },
   },
   label: {
     scan: 'Escanea para alquilar',
     help: 'Ayuda',
+    anHour: 'la hora',
+  },
+  kit: {
+    board: 'Tabla',
+    paddle: 'Remo',
+    lifeJacket: 'Chaleco',
+    dryBag: 'Bolsa',
+    leash: 'Leash',
   },
 };

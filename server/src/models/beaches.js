@@ -26,8 +26,8 @@ export function listAllBeaches(db) {
 export function insertBeach(db, { beach, now }) {
   return db.row(
     `INSERT INTO beaches (name, lat, lon, time_zone, currency, hourly_rate_cents, opens_at,
-       closes_at, operator_phone, max_distance_m, emergency_phone, flag_updated_at, flag_since)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $12) RETURNING id`,
+       closes_at, operator_phone, max_distance_m, emergency_phone, notes, flag_updated_at, flag_since)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $13) RETURNING id`,
     [...columnValues(beach), now],
   );
 }
@@ -36,8 +36,8 @@ export async function updateBeach(db, beach) {
   await db.rows(
     `UPDATE beaches SET name = $1, lat = $2, lon = $3, time_zone = $4, currency = $5,
        hourly_rate_cents = $6, opens_at = $7, closes_at = $8, operator_phone = $9,
-       max_distance_m = $10, emergency_phone = $11
-     WHERE id = $12`,
+       max_distance_m = $10, emergency_phone = $11, notes = $12
+     WHERE id = $13`,
     [...columnValues(beach), beach.id],
   );
 }
@@ -55,6 +55,7 @@ function columnValues(beach) {
     beach.operatorPhone,
     beach.maxDistanceM,
     beach.emergencyPhone,
+    beach.notes,
   ];
 }
 

@@ -4,13 +4,35 @@
 
 export function insertHold(
   tx,
-  { userId, lockerId, startAt, endAt, freeAt, adults, children, priceCents, currency },
+  {
+    userId,
+    lockerId,
+    startAt,
+    endAt,
+    freeAt,
+    adults,
+    children,
+    jacketsConfirmed,
+    priceCents,
+    currency,
+  },
 ) {
   return tx.row(
     `INSERT INTO bookings (user_id, locker_id, start_at, end_at, free_at, adults, children,
-       price_cents, currency, weight_confirmed, state)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, true, 'held') RETURNING id`,
-    [userId, lockerId, startAt, endAt, freeAt, adults, children, priceCents, currency],
+       jackets_confirmed, price_cents, currency, weight_confirmed, state)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, true, 'held') RETURNING id`,
+    [
+      userId,
+      lockerId,
+      startAt,
+      endAt,
+      freeAt,
+      adults,
+      children,
+      jacketsConfirmed,
+      priceCents,
+      currency,
+    ],
   );
 }
 

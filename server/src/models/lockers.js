@@ -47,20 +47,21 @@ export function listLockersOnBeach(db, beachId) {
 }
 
 /** Returns undefined if the code is taken. */
-export function insertLocker(db, { beachId, name, lat, lon, code, secretHash }) {
+export function insertLocker(db, { beachId, name, lat, lon, spot = '', code, secretHash }) {
   return db.row(
-    `INSERT INTO lockers (beach_id, name, lat, lon, code, relay_secret_hash)
-     VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (code) DO NOTHING RETURNING id`,
-    [beachId, name, lat, lon, code, secretHash],
+    `INSERT INTO lockers (beach_id, name, lat, lon, spot, code, relay_secret_hash)
+     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (code) DO NOTHING RETURNING id`,
+    [beachId, name, lat, lon, spot, code, secretHash],
   );
 }
 
-export async function updateLocker(db, { id, name, lat, lon }) {
-  await db.rows('UPDATE lockers SET name = $2, lat = $3, lon = $4 WHERE id = $1', [
+export async function updateLocker(db, { id, name, lat, lon, spot }) {
+  await db.rows('UPDATE lockers SET name = $2, lat = $3, lon = $4, spot = $5 WHERE id = $1', [
     id,
     name,
     lat,
     lon,
+    spot,
   ]);
 }
 

@@ -53,6 +53,21 @@ export async function updateLanguage(db, { userId, language }) {
   ]);
 }
 
+export async function markSignedIn(db, { userId, language, now }) {
+  await db.rows('UPDATE users SET language = $2, signed_in_at = $3 WHERE id = $1', [
+    userId,
+    language,
+    now,
+  ]);
+}
+
+export async function markLessonSeen(db, { userId, now }) {
+  await db.rows('UPDATE users SET lesson_seen_at = $2 WHERE id = $1 AND lesson_seen_at IS NULL', [
+    userId,
+    now,
+  ]);
+}
+
 export async function updateProfile(db, { userId, name, phone, adults, children }) {
   await db.rows(
     'UPDATE users SET name = $2, phone = $3, adults = $4, children = $5 WHERE id = $1',
@@ -75,12 +90,15 @@ export async function markForDeletion(tx, { userId, now }) {
   ]);
 }
 
-/** Blanks the accounts whose deletion was asked for by then, and returns their ids. */
-export async function eraseUsers(tx, requestedBy) {
+/** Blanks the accounts that were deleted, or left unregistered, by then. Returns their ids. */
+export async function eraseUsers(tx, { deletedBy, unregisteredSince, now }) {
   const erased = await tx.rows(
-    `UPDATE users SET email = NULL, name = NULL, phone = NULL, adults = NULL, children = NULL
-     WHERE deletion_requested_at <= $1 AND email IS NOT NULL RETURNING id`,
-    [requestedBy],
+    `UPDATE users SET email = NULL, name = NULL, phone = NULL, adults = NULL, children = NULL,
+       deletion_requested_at = coalesce(deletion_requested_at, $3)
+     WHERE email IS NOT NULL
+       AND (deletion_requested_at <= $1 OR name IS NULL AND role = 'renter' AND signed_in_at <= $2)
+     RETURNING id`,
+    [deletedBy, unregisteredSince, now],
   );
   return erased.map((user) => user.id);
 }

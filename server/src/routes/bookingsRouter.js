@@ -51,6 +51,7 @@ const orderSchema = withOneCard(
     startAt: timeInput.nullable(),
     hours: z.literal(RENTAL_HOURS),
     weightConfirmed: z.literal(true, 'weight_unconfirmed'),
+    jacketsConfirmed: z.boolean().default(false),
     ...paymentFields,
   }),
 );

@@ -1,4 +1,4 @@
-import { RENTAL_HOURS, siteFields } from '@paddlehatch/rules';
+import { lockerFields, RENTAL_HOURS } from '@paddlehatch/rules';
 import express from 'express';
 import { z } from 'zod';
 
@@ -19,8 +19,8 @@ import { idInput, idSchema } from './schemas.js';
 const slotsSchema = idSchema.extend({
   hours: z.coerce.number().pipe(z.literal(RENTAL_HOURS)).default(1),
 });
-const addLockerSchema = z.object({ beachId: idInput, ...siteFields });
-const editLockerSchema = idSchema.extend(siteFields);
+const addLockerSchema = z.object({ beachId: idInput, ...lockerFields });
+const editLockerSchema = idSchema.extend(lockerFields);
 const serviceSchema = idSchema.extend({ outOfService: z.boolean() });
 
 export const lockersRouter = express.Router();

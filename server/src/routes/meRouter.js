@@ -8,6 +8,7 @@ import {
   editProfile,
   listCards,
   listPayments,
+  recordLessonSeen,
   register,
   removeCard,
   showProfile,
@@ -27,6 +28,7 @@ meRouter.put('/', requireUser, validate(profileSchema), editProfile);
 meRouter.delete('/', requireUser, deleteAccount);
 meRouter.put('/registration', requireUser, validate(registrationSchema), register);
 meRouter.put('/terms', requireUser, validate(z.object({ termsVersion })), acceptTerms);
+meRouter.put('/lesson', requireUser, recordLessonSeen);
 meRouter.get('/payments', requireUser, validate(pageSchema), listPayments);
 
 meRouter.get('/cards', requireUser, listCards);

@@ -7,6 +7,8 @@ import {
   openRentalInApp,
   printDoorLabel,
   returnFromBank,
+  showAndroidLinks,
+  showAppleLinks,
   showDoorPage,
 } from '../controllers/pagesController.js';
 import { validate } from '../middleware/validate.js';
@@ -22,3 +24,6 @@ pagesRouter.get('/l/:code', validate(codeSchema), showDoorPage);
 pagesRouter.get('/l/:code/label.pdf', validate(codeSchema), printDoorLabel);
 pagesRouter.get('/payments/:id/return', validate(idSchema), returnFromBank);
 pagesRouter.get('/operator/rentals/:id', validate(idSchema), openRentalInApp);
+
+pagesRouter.get('/.well-known/apple-app-site-association', showAppleLinks);
+pagesRouter.get('/.well-known/assetlinks.json', showAndroidLinks);

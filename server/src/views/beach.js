@@ -15,6 +15,7 @@ export function beachView(row) {
     maxDistanceM: row.maxDistanceM,
     operatorPhone: row.operatorPhone,
     emergencyPhone: row.emergencyPhone,
+    notes: row.notes,
     flag: row.flag,
     flagUpdatedAt: beachTime(row.flagUpdatedAt, row.timeZone),
     flagSince: beachTime(row.flagSince, row.timeZone),

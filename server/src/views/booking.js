@@ -30,6 +30,7 @@ export function bookingView(row) {
     adults: row.adults,
     children: row.children,
     weightConfirmed: row.weightConfirmed,
+    jacketsConfirmed: row.jacketsConfirmed,
 
     priceCents: row.priceCents,
     currency: row.currency,
@@ -66,6 +67,7 @@ export function bookingView(row) {
     help: row.help && { askedAt: local(row.help.askedAt), seenAt: local(row.help.seenAt) },
     maxDistanceM: row.maxDistanceM ?? row.beach.maxDistanceM,
     firstRental: !row.hasRentedBefore,
+    lessonSeen: row.renter.lessonSeenAt !== null,
     anotherBoardOut: row.anotherBoardOut,
 
     locker: lockerView({ ...row.locker, boardOut: row.boardOut }),

@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 
-import { phoneText } from '@paddlehatch/rules';
+import { KIT_ITEMS, moneyText, phoneText, rentalPrice } from '@paddlehatch/rules';
 import QRCode from 'qrcode';
 
 import { BRAND, MARK } from './brand.js';
@@ -10,7 +10,12 @@ import { translatorFor } from './translate.js';
 const packages = createRequire(import.meta.url);
 const REGULAR = packages.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
 const BOLD = packages.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
-const QR_SIDE = 200;
+const QR_SIDE = 170;
+
+function kitIn(locale) {
+  const t = translatorFor(locale);
+  return KIT_ITEMS.map((item) => t(`kit.${item}`)).join(' · ');
+}
 
 /** An A6 label for a locker's door, in both languages, as a PDF. */
 export async function doorLabel(locker, link) {
@@ -40,13 +45,17 @@ export async function doorLabel(locker, link) {
 
   // The highest error correction, because labels get scratched and salty.
   const qr = await QRCode.toDataURL(link, { errorCorrectionLevel: 'H', scale: 12 });
-  page.image(qr, (width - QR_SIDE) / 2, 104, { width: QR_SIDE });
+  page.image(qr, (width - QR_SIDE) / 2, 164, { width: QR_SIDE });
 
   const centred = { align: 'center', color: BRAND.ink };
-  line(inBoth('label.scan'), { ...centred, y: 302, size: 11, font: REGULAR });
-  line(locker.code, { ...centred, y: 324, size: 34, characterSpacing: 5 });
+  const price = moneyText(rentalPrice(locker.beach, 1), 'en');
+  line(`${price} ${inBoth('label.anHour')}`, { ...centred, y: 108, size: 18 });
+  line(kitIn('en'), { ...centred, y: 136, size: 10, font: REGULAR });
+  line(kitIn('es'), { ...centred, y: 150, size: 10, font: REGULAR });
+  line(inBoth('label.scan'), { ...centred, y: 328, size: 11, font: REGULAR });
+  line(locker.code, { ...centred, y: 344, size: 30, characterSpacing: 5 });
   const phone = phoneText(locker.beach.operatorPhone);
-  line(`${inBoth('label.help')}: ${phone}`, { ...centred, y: 382, size: 12 });
+  line(`${inBoth('label.help')}: ${phone}`, { ...centred, y: 388, size: 12 });
 
   page.end();
   return buffer(page);

@@ -12,6 +12,7 @@ export function lockerView(row) {
     id: row.id,
     beachId: row.beachId,
     name: row.name,
+    spot: row.spot,
     code: row.code,
     lat: row.lat,
     lon: row.lon,

@@ -32,6 +32,7 @@ const paymentFacts = (t, payment, locale) => [
 ];
 
 export const signInMail = mail((t, code) => ({
+  subject: t('mail.signIn.subject', { code }),
   title: t('mail.signIn.title'),
   highlight: code,
   paragraphs: [t('mail.signIn.body'), t('mail.signIn.notYou')],
@@ -82,23 +83,20 @@ export const refundRejectedMail = mail((t, refund) => ({
   facts: refundFacts(t, refund),
 }));
 
-export const lockerClosedMail = mail((t, booking) => ({
-  title: t('mail.lockerClosed.title'),
-  paragraphs: [t('mail.lockerClosed.body')],
-  facts: whereAndWhen(t, booking),
-}));
-
-export const boardLateMail = mail((t, booking) => ({
-  title: t('mail.boardLate.title'),
-  paragraphs: [t('mail.boardLate.body')],
-  facts: whereAndWhen(t, booking),
-}));
-
-export const boardBackMail = mail((t, booking) => ({
-  title: t('mail.boardBack.title'),
-  paragraphs: [t('mail.boardBack.body', checkInWindow(booking))],
-  facts: whereAndWhen(t, booking),
-}));
+/** A mail of one paragraph about a booking. `name` is that of its strings. */
+export function bookingMail(name) {
+  return mail((t, booking) => {
+    const values = { ...booking, ...checkInWindow(booking) };
+    return {
+      title: t(`mail.${name}.title`, { replace: values }),
+      paragraphs: [t(`mail.${name}.body`, { replace: values })],
+      facts: [
+        ...whereAndWhen(t, booking),
+        [t('mail.help'), phoneText(booking.beach.operatorPhone)],
+      ],
+    };
+  });
+}
 
 // The same in every language, so that one rule on a phone can ring for it.
 const URGENT_MARK = '[URGENT] ';

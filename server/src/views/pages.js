@@ -1,17 +1,5 @@
-import { doorLink, lockerText } from '@paddlehatch/rules';
-
 import { letterHtml } from './letter.js';
 import { translatorFor } from './translate.js';
-
-/** What a phone's own camera shows for the QR code on a door. */
-export function doorPage(locale, locker) {
-  const t = translatorFor(locale);
-  return letterHtml(locale, {
-    title: lockerText(locker),
-    paragraphs: [t('pages.door.body'), t('pages.door.install')],
-    action: { label: t('pages.openApp'), url: doorLink('paddlehatch:/', locker.code) },
-  });
-}
 
 export function backFromBankPage(locale) {
   const t = translatorFor(locale);

@@ -11,6 +11,7 @@ export function userView(row) {
     children: row.children,
     termsVersion: row.termsVersion,
     termsAcceptedAt: row.termsAcceptedAt,
+    lessonSeenAt: row.lessonSeenAt,
     deletionRequestedAt: row.deletionRequestedAt,
     registered: row.name !== null,
     termsCurrent: row.termsVersion !== null && row.termsVersion === row.currentTermsVersion,

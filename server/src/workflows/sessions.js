@@ -2,7 +2,7 @@ import { SECOND } from '@paddlehatch/rules';
 import { addHours } from 'date-fns/addHours';
 
 import { extendSession, findUserOfSession, insertSession } from '../models/sessions.js';
-import { findOrInsertUser, updateLanguage } from '../models/users.js';
+import { findOrInsertUser, markSignedIn } from '../models/users.js';
 import { Refusal } from '../utils/Refusal.js';
 
 const TOKEN_LIFE_HOURS = 30 * 24;
@@ -10,9 +10,8 @@ const TOKEN_LIFE_HOURS = 30 * 24;
 /** Signs this address in, and makes its account if there is none. */
 export async function startSession({ db, clock, tokens }, { email, language }) {
   const user = await findOrInsertUser(db, { email, language });
-  await updateLanguage(db, { userId: user.id, language });
-
   const now = clock.now();
+  await markSignedIn(db, { userId: user.id, language, now });
   const expiresAt = addHours(now, TOKEN_LIFE_HOURS);
   const session = await insertSession(db, { userId: user.id, expiresAt });
   return { user, token: tokens.sign({ user, sessionId: session.id, now, expiresAt }) };

@@ -1,4 +1,11 @@
-import { checkInWindow, hasEnded, lockerProblem, partyText, placeText } from '@paddlehatch/rules';
+import {
+  checkInWindow,
+  hasEnded,
+  isHeldByFlag,
+  lockerProblem,
+  partyText,
+  placeText,
+} from '@paddlehatch/rules';
 import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +20,7 @@ function headline(t, booking, now) {
     isBefore(now, until) &&
     t(`booking.headline.${name}`, { span: spanText(t, now, Date.parse(until)) });
 
+  if (isHeldByFlag(booking, now)) return t(`flags.${booking.beach.flag}`);
   if (booking.state === 'reserved') {
     if (cannotUseLocker(booking, now)) {
       return t(`booking.problems.${lockerProblem(booking, now).code}`);

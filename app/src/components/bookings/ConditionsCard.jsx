@@ -20,6 +20,8 @@ export function ConditionsCard({ booking }) {
   const { t } = useTranslation();
   const { flag, flagUpdatedAt } = booking.beach;
   const updated = useClockValue((now) => momentText(t, flagUpdatedAt, now));
+  const window = checkInWindow(booking);
+  const opens = useClockValue((now) => momentText(t, window.opensAt, now));
   const timing = WINDOWS[useClockValue((now) => windowRefusal(booking, now)?.code ?? 'now')];
 
   return (
@@ -34,7 +36,7 @@ export function ConditionsCard({ booking }) {
         standing={timing.standing}
         icon="clock-outline"
         title={t(timing.title)}
-        detail={t(timing.detail, checkInWindow(booking))}
+        detail={t(timing.detail, { ...window, opens })}
       />
       <DistanceCondition locker={booking.locker} />
     </Card>

@@ -1,10 +1,23 @@
-import { lockerProblem, waitingRefundCents, windowRefusal } from '@paddlehatch/rules';
+import {
+  checkInWindow,
+  isHeldByFlag,
+  lockerProblem,
+  refundableCents,
+  waitingRefundCents,
+  windowRefusal,
+} from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../../hooks/useClockValue';
+import { useProfile } from '../../queries/profile';
+import { flagLooks } from '../../theme';
 import { cannotUseLocker } from '../../utils/bookingStatus';
 import { WeatherWarnings } from '../beach/WeatherWarnings';
+import { LockerFinderCard } from '../map/LockerFinder';
 import { LowBatteryNotice } from '../rental/LaunchChecks';
+import { LessonItem } from '../rental/LessonItem';
+import { Card } from '../ui/Card';
+import { ListItem } from '../ui/ListItem';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { CancelButton } from './CancelSheet';
@@ -18,12 +31,17 @@ export function ReservationDetails({ booking }) {
   const problem = useClockValue((now) => lockerProblem(booking, now)?.code);
   const isLockerUnusable = useClockValue((now) => cannotUseLocker(booking, now));
   const isDue = useClockValue((now) => !windowRefusal(booking, now));
+  const isHeld = useClockValue((now) => isHeldByFlag(booking, now));
+  const hasSeenLesson = Boolean(useProfile().data?.lessonSeenAt);
   const isGreen = booking.beach.flag === 'green';
   const waited = { amountCents: waitingRefundCents(booking), currency: booking.currency };
 
   return (
     <>
-      {!isGreen && <Notice title={t('refusals.flag_not_green')} body={t('booking.neverPay')} />}
+      {isHeld && <FlagWaitCard booking={booking} />}
+      {!isGreen && !isHeld && (
+        <Notice title={t('refusals.flag_not_green')} body={t('booking.neverPay')} />
+      )}
       {problem && (
         <>
           <Notice
@@ -47,7 +65,13 @@ export function ReservationDetails({ booking }) {
       )}
       {isDue && <LowBatteryNotice />}
       <WeatherWarnings beach={booking.beach} />
-      {!isLockerUnusable && <ConditionsCard booking={booking} />}
+      {!isLockerUnusable && !isHeld && <ConditionsCard booking={booking} />}
+      {!isLockerUnusable && <LockerFinderCard locker={booking.locker} />}
+      {(booking.firstRental || !hasSeenLesson) && (
+        <Card>
+          <LessonItem bookingId={booking.id} />
+        </Card>
+      )}
       {!problem && (isGreen || !isDue) && <CancelButton variant="outline" booking={booking} />}
       {problem ? (
         <Row>
@@ -57,5 +81,27 @@ export function ReservationDetails({ booking }) {
         <ContactButtons booking={booking} />
       )}
     </>
+  );
+}
+
+function FlagWaitCard({ booking }) {
+  const { t } = useTranslation();
+  const { icon, tone } = flagLooks[booking.beach.flag];
+  const amount = { amountCents: refundableCents(booking), currency: booking.currency };
+  return (
+    <Card>
+      <ListItem
+        icon={icon}
+        tone={tone}
+        title={t('break.stayIn')}
+        detail={t('booking.tellIfGreen')}
+      />
+      <ListItem
+        icon="cash-refund"
+        tone="success"
+        title={t('booking.wontPay')}
+        detail={t('booking.backByItself', { ...checkInWindow(booking), amount })}
+      />
+    </Card>
   );
 }

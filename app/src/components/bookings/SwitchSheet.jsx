@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSwitchLocker } from '../../queries/bookings';
 import { useServices } from '../../stores/services';
-import { joinWithDots } from '../../utils/texts';
+import { joinWithDots, slotText } from '../../utils/texts';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { ListItem } from '../ui/ListItem';
 import { Sheet } from '../ui/Sheet';
@@ -10,7 +10,7 @@ import { Typography } from '../ui/Typography';
 
 export function SwitchSheet({ booking, lockers, onClose }) {
   const { t } = useTranslation();
-  const { uiStore } = useServices();
+  const { uiStore, clock } = useServices();
   const move = useSwitchLocker(booking.id, {
     onSuccess({ locker }) {
       onClose();
@@ -26,7 +26,7 @@ export function SwitchSheet({ booking, lockers, onClose }) {
           key={locker.id}
           icon="locker"
           title={locker.name}
-          detail={joinWithDots(t('common.away', locker), t('time.fromUntil', locker))}
+          detail={joinWithDots(t('common.away', locker), slotText(t, locker, clock.now()))}
           disabled={move.isPending}
           onPress={() => move.mutate(locker.id)}
         />

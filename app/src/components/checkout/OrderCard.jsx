@@ -4,13 +4,17 @@ import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../../hooks/useClockValue';
+import { usePermissions } from '../../queries/device';
 import { momentText, slotText } from '../../utils/texts';
+import { SettingsButton } from '../permissions/SettingsButton';
 import { Card } from '../ui/Card';
 import { ListItem } from '../ui/ListItem';
 import { Typography } from '../ui/Typography';
 
 export function OrderCard({ locker, slot, hours, price }) {
   const { t, i18n } = useTranslation();
+  const access = usePermissions()?.location;
+  const isLocationBlocked = ['denied', 'approximate', 'switchedOff'].includes(access);
   const when = useClockValue((now) =>
     slot.isNow
       ? t('time.nowUntil', { endAt: inOffsetOf(slot.endAt, addHours(now, hours)) })
@@ -36,6 +40,15 @@ export function OrderCard({ locker, slot, hours, price }) {
         }
         detail={t('confirm.flagRefund')}
       />
+      <ListItem
+        icon="map-marker-outline"
+        tone={isLocationBlocked ? 'danger' : 'info'}
+        title={t('confirm.needsLocation')}
+        detail={t(
+          isLocationBlocked ? `permissions.${access}.detail` : 'permissions.why.location.detail',
+        )}
+      />
+      {isLocationBlocked && <SettingsButton />}
     </Card>
   );
 }

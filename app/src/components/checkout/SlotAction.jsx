@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useClockValue } from '../../hooks/useClockValue';
 import { space } from '../../theme';
+import { slotText } from '../../utils/texts';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { Typography } from '../ui/Typography';
@@ -19,6 +21,9 @@ export function SlotAction({ locker, choice, party, isOffline }) {
   const navigation = useNavigation();
   const { slot, hours, query } = choice;
 
+  const when = useClockValue(
+    (now) => slot && (slot.isNow ? t('time.nowUntil', slot) : slotText(t, slot, now)),
+  );
   const obstacle = obstacleOf({ locker, slot, isOffline });
   if (obstacle) return <Button label={t('locker.book')} disabledReason={t(obstacle)} />;
 
@@ -27,9 +32,7 @@ export function SlotAction({ locker, choice, party, isOffline }) {
     <Row>
       <View accessible style={styles.summary}>
         <Typography variant="action">{moneyText(price, i18n.language)}</Typography>
-        <Typography variant="small">
-          {t(slot.isNow ? 'time.nowUntil' : 'time.fromUntil', slot)}
-        </Typography>
+        <Typography variant="small">{when}</Typography>
       </View>
       <Button
         grow

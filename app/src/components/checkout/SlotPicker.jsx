@@ -1,33 +1,25 @@
-import { clockText, dayText, refusalText, RENTAL_HOURS, weekdayText } from '@paddlehatch/rules';
-import { useState } from 'react';
+import { dayText, refusalText, RENTAL_HOURS, weekdayText } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { space } from '../../theme';
-import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { Grid } from '../ui/Grid';
+import { Notice } from '../ui/Notice';
 import { QueryStatus } from '../ui/QueryStatus';
 import { Row } from '../ui/Row';
-import { Typography } from '../ui/Typography';
+import { ScrollRow } from '../ui/ScrollRow';
+import { StartTimeCard } from './StartTimeCard';
 
-const SHOWN_AT_FIRST = 12;
-
-export function SlotPicker({ choice }) {
+/** Takes what `useSlotChoice` returns. Its children are what to do if "Start now" is refused. */
+export function SlotPicker({ choice, children }) {
   const { t, i18n } = useTranslation();
-  const [showsAll, setShowsAll] = useState(false);
-  const { query, days, day, hours, slot } = choice;
+  const { query, days, day, hours, slot, isNow } = choice;
   if (!day) return <QueryStatus query={query} />;
 
-  const slots = showsAll ? day.slots : day.slots.slice(0, SHOWN_AT_FIRST);
-  const notNow = day === days[0] && query.data.startNowRefusal;
+  const isToday = day === days[0];
+  const { startNowRefusal } = query.data;
   return (
     <>
-      <Typography variant="heading">{t('locker.when')}</Typography>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.days}
-        contentContainerStyle={styles.dayRow}>
+      <ScrollRow>
         {days.map(({ date }, index) => (
           <Chip
             key={date}
@@ -35,52 +27,43 @@ export function SlotPicker({ choice }) {
             caption={index === 0 ? t('time.today') : weekdayText(date, i18n.language)}
             label={Number(date.slice(8))}
             selected={date === day.date}
-            onPress={() => choice.pickDate(date)}
+            onPress={() => choice.pickDate(index === 0 ? null : date)}
           />
         ))}
-      </ScrollView>
+      </ScrollRow>
       <Row>
         {RENTAL_HOURS.map((count) => (
           <Chip
             key={count}
-            style={styles.third}
             label={t('locker.hours', { count })}
             selected={count === hours}
             onPress={() => choice.pickHours(count)}
           />
         ))}
       </Row>
-      {notNow && (
-        <Typography variant="small">
-          {t('locker.notNow', { reason: refusalText(t, notNow) })}
-        </Typography>
+      {isToday && startNowRefusal && (
+        <Notice
+          icon="clock-alert-outline"
+          title={t('locker.notNow')}
+          body={refusalText(t, startNowRefusal)}>
+          {children}
+        </Notice>
       )}
-      <Row>
-        {slots.map(({ key, isNow, startAt }) => (
+      {isToday && !startNowRefusal && (
+        <Grid>
           <Chip
-            key={key}
-            style={styles.third}
-            label={isNow ? t('locker.startNow') : clockText(startAt, i18n.language)}
-            selected={key === slot?.key}
-            onPress={() => choice.pickSlot(key)}
+            label={t('locker.startNow')}
+            selected={isNow}
+            onPress={() => choice.pickDate(null)}
           />
-        ))}
-      </Row>
-      {slots.length === 0 && <Typography centered>{t('locker.dayFull')}</Typography>}
-      {slots.length < day.slots.length && (
-        <Button
-          variant="quiet"
-          icon="chevron-down"
-          label={t('locker.later')}
-          onPress={() => setShowsAll(true)}
-        />
+          <Chip
+            label={t('locker.later')}
+            selected={!isNow}
+            onPress={() => choice.pickDate(day.date)}
+          />
+        </Grid>
       )}
+      {!isNow && <StartTimeCard slots={day.slots} chosen={slot} onPick={choice.pickStart} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  days: { flexGrow: 0, marginHorizontal: -space.side },
-  dayRow: { gap: space.sm, paddingHorizontal: space.side },
-  third: { minWidth: '30%' },
-});

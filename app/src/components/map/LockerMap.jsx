@@ -4,14 +4,19 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { pinImages } from '../../../assets/pins';
 import { useReducedMotion } from '../../queries/device';
 import { useServices } from '../../stores/services';
-import { indexLockers, isOneBeach, pinsIn, regionAround } from '../../utils/mapPins';
+import {
+  bestLocker,
+  indexLockers,
+  isOneBeach,
+  lockersBeside,
+  pinsIn,
+  regionAround,
+} from '../../utils/mapPins';
 import { joinWithDots } from '../../utils/texts';
-import { Sheet } from '../ui/Sheet';
 import { offerText } from './availability';
-import { LockerRows } from './LockerRows';
-import { pinImages } from './pinImages';
 
 function pinLabel(t, lockers) {
   const [locker] = lockers;
@@ -19,7 +24,9 @@ function pinLabel(t, lockers) {
   const count = t('map.lockers', { count: lockers.length });
   if (!isOneBeach(lockers)) return count;
   const what =
-    lockers.length > 1 ? [beach.name, count] : [lockerText(locker), offerText(t, locker)];
+    lockers.length > 1
+      ? [beach.name, count, offerText(t, bestLocker(lockers))]
+      : [lockerText(locker), offerText(t, locker)];
   return joinWithDots(...what, t(`flags.${beach.flag}`));
 }
 
@@ -30,7 +37,6 @@ export function LockerMap({ lockers, focus, showsUser, onFocus, onChoose }) {
   const { width } = useWindowDimensions();
   const isCalm = useReducedMotion();
   const [region, setRegion] = useState(focus);
-  const [sideBySide, setSideBySide] = useState(null);
 
   // Android's map ignores the removal of a pin while another screen covers it.
   const isFocused = useIsFocused();
@@ -47,33 +53,20 @@ export function LockerMap({ lockers, focus, showsUser, onFocus, onChoose }) {
   function openPin(pin) {
     const closer = regionAround(pin.lockers);
     const canZoomIn = closer.longitudeDelta < region.longitudeDelta / 2;
-    if (pin.lockers.length === 1) onChoose(pin.lockers[0]);
-    else if (canZoomIn && !isOneBeach(pin.lockers)) onFocus(closer);
-    else setSideBySide(lockers.filter((locker) => pin.lockers.includes(locker)));
-  }
-
-  function chooseFromSheet(locker) {
-    setSideBySide(null);
-    onChoose(locker);
+    const best = bestLocker(pin.lockers);
+    const standTogether = lockersBeside(pin.lockers, best).length === pin.lockers.length;
+    if (canZoomIn && !standTogether) onFocus(closer);
+    else onChoose(best);
   }
 
   return (
-    <>
-      <MapCanvas
-        focus={focus}
-        pins={pins}
-        showsUser={showsUser}
-        animated={!isCalm}
-        onPressPin={openPin}
-        onRegionChange={setRegion}
-      />
-      {sideBySide && (
-        <Sheet
-          title={isOneBeach(sideBySide) ? sideBySide[0].beach.name : pinLabel(t, sideBySide)}
-          onClose={() => setSideBySide(null)}>
-          <LockerRows lockers={sideBySide} onChoose={chooseFromSheet} />
-        </Sheet>
-      )}
-    </>
+    <MapCanvas
+      focus={focus}
+      pins={pins}
+      showsUser={showsUser}
+      animated={!isCalm}
+      onPressPin={openPin}
+      onRegionChange={setRegion}
+    />
   );
 }

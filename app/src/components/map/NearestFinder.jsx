@@ -1,7 +1,8 @@
 import { lockerText } from '@paddlehatch/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useLocateMe, usePermissions } from '../../queries/device';
 import { nearestLocker } from '../../utils/mapPins';
@@ -14,9 +15,10 @@ import { Row } from '../ui/Row';
 import { Typography } from '../ui/Typography';
 import { offerText } from './availability';
 
-/** The "Nearest" button, and the card of the locker that it finds. */
+/** The two ways to find a locker, and the card of the one that "Nearest" finds. */
 export function NearestFinder({ lockers, isOffline, onFound, onChoose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const mustExplain = usePermissions()?.location === 'askable';
   const [isExplaining, setIsExplaining] = useState(false);
   const locate = useLocateMe((position) => onFound(nearestLocker(lockers, position)));
@@ -29,7 +31,13 @@ export function NearestFinder({ lockers, isOffline, onFound, onChoose }) {
 
   return (
     <>
-      <View style={styles.button}>
+      <Row apart>
+        <Button
+          variant="outline"
+          icon="qrcode-scan"
+          label={t('map.scan')}
+          onPress={() => navigation.navigate('Scan')}
+        />
         <Button
           variant="outline"
           icon="crosshairs-gps"
@@ -37,7 +45,7 @@ export function NearestFinder({ lockers, isOffline, onFound, onChoose }) {
           busy={locate.isPending}
           onPress={mustExplain ? () => setIsExplaining(true) : find}
         />
-      </View>
+      </Row>
       {locate.data === null && <NotLocatedNotice />}
       {locker && (
         <Card>
@@ -71,7 +79,3 @@ export function NearestFinder({ lockers, isOffline, onFound, onChoose }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-end' },
-});

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { FieldError } from '../ui/FieldError';
 import { Stepper } from '../ui/Stepper';
 
-export function PartyFields({ control, disabled }) {
+export function PartyFields({ control, disabled, onChange }) {
   const { t } = useTranslation();
-  const adults = useController({ control, name: 'adults' }).field;
-  const children = useController({ control, name: 'children' }).field;
+  const adults = useController({ control, name: 'adults', rules: { onChange } }).field;
+  const children = useController({ control, name: 'children', rules: { onChange } }).field;
   const refusal = partyRefusal({ adults: adults.value, children: children.value });
 
   return (

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePermissions } from '../../queries/device';
+import { useAskForCamera, usePermissions } from '../../queries/device';
 import { useServices } from '../../stores/services';
 import { colors, radius, space } from '../../theme';
 import { SettingsButton } from '../permissions/SettingsButton';
@@ -15,7 +15,13 @@ export function ScanWindow({ onScan }) {
   const access = usePermissions()?.camera;
   const [torch, setTorch] = useState(false);
 
-  if (access && access !== 'granted') {
+  const { mutate: askForCamera, isIdle, isPending } = useAskForCamera();
+  useEffect(() => {
+    if (access === 'askable' && isIdle) askForCamera();
+  }, [access, askForCamera, isIdle]);
+
+  const isAsking = access === 'askable' && (isIdle || isPending);
+  if (access && access !== 'granted' && !isAsking) {
     return (
       <Notice icon="camera-off-outline" body={t('permissions.cameraOff')}>
         <SettingsButton />
@@ -24,7 +30,7 @@ export function ScanWindow({ onScan }) {
   }
   return (
     <View style={styles.window}>
-      {access && <Viewfinder torch={torch} onScan={onScan} />}
+      {access === 'granted' && <Viewfinder torch={torch} onScan={onScan} />}
       <View style={styles.target} />
       <View style={styles.torch}>
         <RoundButton

@@ -23,7 +23,9 @@ export function CodeScreen({ route }) {
     onMutate: signIn.reset,
     onSuccess: () => uiStore.showToast(t('signIn.resent')),
   });
-  const submit = form.handleSubmit(({ code }) => signIn.mutate(code));
+  const submit = form.handleSubmit(({ code }) => {
+    if (!signIn.isPending) signIn.mutate(code);
+  });
 
   return (
     <Screen
@@ -37,6 +39,7 @@ export function CodeScreen({ route }) {
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
+        onTyped={(text) => signInCodeInput.safeParse(text).success && submit()}
         onSubmitEditing={submit}
       />
       <ErrorNotice error={signIn.error ?? resend.error} />

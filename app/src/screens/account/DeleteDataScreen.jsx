@@ -3,15 +3,14 @@ import { isBefore } from 'date-fns/isBefore';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteAccountSheet } from '../../components/account/DeleteAccountSheet';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { ListItem } from '../../components/ui/ListItem';
 import { Screen } from '../../components/ui/Screen';
 import { Typography } from '../../components/ui/Typography';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useBookingList } from '../../queries/bookings';
-import { useDeleteAccount } from '../../queries/session';
 import { useRental } from '../../stores/services';
 
 export function DeleteDataScreen() {
@@ -19,7 +18,6 @@ export function DeleteDataScreen() {
   const isAfloat = useRental((rental) => Boolean(rental.booking));
   const reserved = useBookingList().data?.filter((booking) => booking.state === 'reserved') ?? [];
   const [isConfirming, setIsConfirming] = useState(false);
-  const remove = useDeleteAccount();
 
   const footer = (
     <Button
@@ -43,16 +41,7 @@ export function DeleteDataScreen() {
           <ReservationFate key={booking.id} booking={booking} />
         ))}
       </Card>
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('deletion.sure')}
-          body={t('deletion.sureDetail')}
-          label={t('deletion.confirm')}
-          variant="danger"
-          action={remove}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <DeleteAccountSheet onClose={() => setIsConfirming(false)} />}
     </Screen>
   );
 }

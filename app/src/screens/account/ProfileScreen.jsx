@@ -2,6 +2,7 @@ import { partyText, phoneText } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LessonItem } from '../../components/rental/LessonItem';
 import { Card } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { DividedList } from '../../components/ui/DividedList';
@@ -51,6 +52,7 @@ export function ProfileScreen({ navigation }) {
             title={t('savedCards.title')}
             onPress={() => navigation.navigate('SavedCards')}
           />
+          <LessonItem />
           <ListItem
             icon="file-document-outline"
             tone={profile.termsCurrent ? 'info' : 'warning'}

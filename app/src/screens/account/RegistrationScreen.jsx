@@ -1,13 +1,16 @@
 import { profileFields, withParty } from '@paddlehatch/rules';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { DeleteAccountSheet } from '../../components/account/DeleteAccountSheet';
 import { ProfileFields } from '../../components/account/ProfileFields';
 import { Button } from '../../components/ui/Button';
 import { CheckboxField } from '../../components/ui/CheckboxField';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { Hero } from '../../components/ui/Hero';
 import { QueryStatus } from '../../components/ui/QueryStatus';
+import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useProfile, useRegister } from '../../queries/profile';
@@ -22,6 +25,7 @@ export function RegistrationScreen({ navigation }) {
   const { device, session } = useServices();
   const profile = useProfile();
   const terms = useTerms();
+  const [isDeleting, setIsDeleting] = useState(false);
 
   const fields = profileFields(device.system.preferences().region);
   const form = useSchemaForm(
@@ -37,7 +41,16 @@ export function RegistrationScreen({ navigation }) {
   });
 
   const leave = (
-    <Button variant="quiet" label={t('registration.otherEmail')} onPress={session.signOut} />
+    <Row>
+      <Button grow variant="quiet" label={t('registration.otherEmail')} onPress={session.signOut} />
+      <Button
+        grow
+        variant="quiet"
+        label={t('deletion.title')}
+        onPress={() => setIsDeleting(true)}
+      />
+      {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
+    </Row>
   );
   if (!profile.data || !terms.data) {
     return (

@@ -40,6 +40,7 @@ export function BookingConfirmScreen({ navigation, route }) {
     weightConfirmed: false,
   });
   const chosenParty = useWatch({ control: party.control });
+  const isGroup = chosenParty.adults + chosenParty.children > 1;
   // The form lives here, so that closing the sheet or reading new Terms loses nothing.
   const card = useCardForm();
   const closeSheet = () => setIsPaying(false);
@@ -57,7 +58,13 @@ export function BookingConfirmScreen({ navigation, route }) {
   const price = rentalPrice(beach, hours);
 
   function pay(cardFields) {
-    const order = { ...chosenParty, lockerId, hours, startAt: slot.isNow ? null : slot.startAt };
+    const order = {
+      ...chosenParty,
+      jacketsConfirmed: isGroup,
+      lockerId,
+      hours,
+      startAt: slot.isNow ? null : slot.startAt,
+    };
     checkout.pay({
       purchase: {
         ...price,
@@ -75,7 +82,7 @@ export function BookingConfirmScreen({ navigation, route }) {
       <CheckboxField
         control={party.control}
         name="weightConfirmed"
-        label={t('confirm.weight', { kg: MAX_LOAD_KG })}
+        label={t(isGroup ? 'confirm.weightAndJackets' : 'confirm.weight', { kg: MAX_LOAD_KG })}
       />
       <Button
         icon="credit-card-outline"
@@ -103,7 +110,11 @@ export function BookingConfirmScreen({ navigation, route }) {
       )}
       <OrderCard locker={locker} slot={slot} hours={hours} price={price} />
       <Card title={t('confirm.party')}>
-        <PartyFields control={party.control} disabled={Boolean(checkout.payment)} />
+        <PartyFields
+          control={party.control}
+          disabled={Boolean(checkout.payment)}
+          onChange={() => party.setValue('weightConfirmed', false)}
+        />
         <JacketNotice party={chosenParty} />
       </Card>
       {isPaying && (

@@ -16,6 +16,7 @@ export function LockerDetailScreen({ route }) {
       <LockerOfferView
         key={locker.id}
         locker={locker}
+        lockers={query.data.lockers}
         hours={route.params.hours}
         party={route.params.party}
         offlineSince={isOffline && query.data.asOf}

@@ -1,25 +1,36 @@
-import { lockerText } from '@paddlehatch/rules';
+import { hoursText, lockerText, MAX_LOAD_KG } from '@paddlehatch/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ConditionsNotice, LocalNotes } from '../../components/beach/ConditionsNotice';
 import { WeatherWarnings } from '../../components/beach/WeatherWarnings';
 import { SlotAction } from '../../components/checkout/SlotAction';
 import { SlotPicker } from '../../components/checkout/SlotPicker';
 import { KitRow } from '../../components/drawings/KitRow';
+import { AVAILABILITY_LOOKS } from '../../components/map/availability';
 import { OfflineNotice } from '../../components/map/OfflineNotice';
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { Notice } from '../../components/ui/Notice';
+import { Chip } from '../../components/ui/Chip';
 import { Screen } from '../../components/ui/Screen';
-import { useClockValue } from '../../hooks/useClockValue';
+import { ScrollRow } from '../../components/ui/ScrollRow';
+import { Typography } from '../../components/ui/Typography';
 import { useSlotChoice } from '../../hooks/useSlotChoice';
-import { flagLooks } from '../../theme';
-import { joinWithDots, momentText, windText } from '../../utils/texts';
+import { lockersBeside, nearestLocker } from '../../utils/mapPins';
+import { joinWithDots } from '../../utils/texts';
 
-export function LockerOfferView({ locker, hours, party, offlineSince }) {
+export function LockerOfferView({ locker, lockers, hours, party, offlineSince }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { beach } = locker;
   const choice = useSlotChoice(locker, hours);
-  const moment = useClockValue((now) => momentText(t, beach.flagUpdatedAt, now));
-  const { tone, icon } = flagLooks[beach.flag];
+
+  const neighbours = lockersBeside(lockers, locker);
+  const free = lockers.filter(
+    (other) => other.beachId === beach.id && other.availability === 'free' && other !== locker,
+  );
+  const nextDoor = free.length > 0 && nearestLocker(free, locker);
+  const show = ({ code }) => navigation.setParams({ code, hours: choice.hours });
 
   return (
     <Screen
@@ -34,17 +45,44 @@ export function LockerOfferView({ locker, hours, party, offlineSince }) {
         />
       }>
       {offlineSince && <OfflineNotice asOf={offlineSince} />}
-      <Notice
-        tone={tone}
-        icon={icon}
-        title={t(`flags.${beach.flag}`)}
-        body={joinWithDots(t('weather.updated', { moment }), windText(t, beach))}
-      />
+      {neighbours.length > 1 && (
+        <ScrollRow>
+          {neighbours.map((other) => (
+            <Chip
+              key={other.id}
+              icon={AVAILABILITY_LOOKS[other.availability].icon}
+              label={other.name}
+              selected={other === locker}
+              onPress={() => show(other)}
+            />
+          ))}
+        </ScrollRow>
+      )}
+      <ConditionsNotice beach={beach} />
       <WeatherWarnings beach={beach} />
-      <Card title={t('locker.contents')}>
+      <Card>
         <KitRow />
+        <Typography variant="small" centered>
+          {joinWithDots(
+            t('locker.oneOfEach', { kg: MAX_LOAD_KG }),
+            t('water.limit', { limitM: beach.maxDistanceM }),
+            hoursText(t, beach),
+          )}
+        </Typography>
       </Card>
-      {!offlineSince && locker.availability !== 'closed' && <SlotPicker choice={choice} />}
+      {!offlineSince && locker.availability !== 'closed' && (
+        <SlotPicker choice={choice}>
+          {nextDoor && (
+            <Button
+              variant="outline"
+              icon="swap-horizontal"
+              label={t('switch.useInstead', nextDoor)}
+              onPress={() => show(nextDoor)}
+            />
+          )}
+        </SlotPicker>
+      )}
+      <LocalNotes beach={beach} />
     </Screen>
   );
 }

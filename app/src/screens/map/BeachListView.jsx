@@ -1,16 +1,19 @@
+import { distanceText, metresBetween } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
 import { FlagPill } from '../../components/beach/FlagPill';
-import { LockerRows } from '../../components/map/LockerRows';
+import { AVAILABILITY_LOOKS, offerText } from '../../components/map/availability';
 import { Card } from '../../components/ui/Card';
 import { CardList } from '../../components/ui/CardList';
 import { Column } from '../../components/ui/Column';
 import { Hero } from '../../components/ui/Hero';
+import { ListItem } from '../../components/ui/ListItem';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { Row } from '../../components/ui/Row';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { StatusView } from '../../components/ui/StatusView';
 import { Typography } from '../../components/ui/Typography';
+import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { colors } from '../../theme';
 
 function beachesByName(lockers) {
@@ -23,7 +26,8 @@ function beachesByName(lockers) {
 }
 
 export function BeachListView({ query, onShowMap, onChoose, children }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const position = useOwnPosition();
   const toMap = onShowMap && (
     <RoundButton icon="map-outline" label={t('map.showMap')} onPress={onShowMap} />
   );
@@ -39,7 +43,22 @@ export function BeachListView({ query, onShowMap, onChoose, children }) {
         <Typography variant="heading">{beach.name}</Typography>
         <FlagPill flag={beach.flag} />
       </Row>
-      <LockerRows lockers={beach.lockers} onChoose={onChoose} />
+      {beach.lockers.map((locker) => (
+        <ListItem
+          key={locker.id}
+          {...AVAILABILITY_LOOKS[locker.availability]}
+          title={locker.name}
+          detail={offerText(t, locker)}
+          end={
+            position && (
+              <Typography variant="pill">
+                {distanceText(metresBetween(position, locker), i18n.language)}
+              </Typography>
+            )
+          }
+          onPress={() => onChoose(locker)}
+        />
+      ))}
     </Card>
   );
 

@@ -35,6 +35,7 @@ const typedValues = (beach) => ({
   maxDistanceM: String(beach.maxDistanceM),
   operatorPhone: beach.operatorPhone,
   emergencyPhone: beach.emergencyPhone,
+  notes: beach.notes ?? '',
 });
 
 const withRateInCents = (typed) => ({
@@ -76,6 +77,7 @@ export function BeachFormScreen({ route }) {
         {field('maxDistanceM', { inputMode: 'numeric' })}
         {field('operatorPhone', { inputMode: 'tel' })}
         {field('emergencyPhone', { inputMode: 'tel' })}
+        {field('notes', { multiline: true, hint: t('beaches.notesHint') })}
       </Card>
     </FormScreen>
   );

@@ -9,10 +9,10 @@ import { hasUnansweredEmergency, isAwayFromLocker, isOnBreak } from '../../track
 import { doorActivity, isForStowing } from '../../utils/door';
 import { overBookings } from '../../utils/routes';
 import { BreakView } from './BreakView';
-import { BriefingView } from './BriefingScreen';
 import { CollectView } from './CollectView';
 import { DoorShutView } from './DoorShutView';
 import { DoorView } from './DoorView';
+import { LessonView } from './LessonScreen';
 import { OnWaterView } from './OnWaterView';
 import { StayingInView } from './StayingInView';
 import { StowingView } from './StowingView';
@@ -94,7 +94,7 @@ function RentalView({ view, booking }) {
     case 'door':
       return <DoorView booking={booking} onLeave={tracker.leaveDoor} />;
     case 'briefing':
-      return <BriefingView booking={booking} onDone={tracker.finishBriefing} />;
+      return <LessonView booking={booking} onDone={tracker.finishBriefing} />;
     case 'stowing':
       return <StowingView booking={booking} />;
     case 'water':

@@ -70,7 +70,9 @@ export function OnWaterView({ booking }) {
           variant="quiet"
           icon="lifebuoy"
           label={t('briefing.tips')}
-          onPress={() => navigation.navigate('Briefing', { bookingId: booking.id })}
+          onPress={() =>
+            navigation.navigate('Lesson', { bookingId: booking.id, startsAtTips: true })
+          }
         />
         <ReportButton booking={booking} />
       </Row>

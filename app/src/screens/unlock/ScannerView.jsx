@@ -1,4 +1,4 @@
-import { lockerCodeRefusal, refusalText } from '@paddlehatch/rules';
+import { readLockerCode, refusalText } from '@paddlehatch/rules';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,10 +10,12 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { ScanWindow } from '../../components/unlock/ScanWindow';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../stores/services';
 
-/** Calls `onPass` once, with the right code or, if it is skipped, with nothing. */
-export function ScannerView({ title, locker, canSkip, onPass }) {
+/** Calls `onPass` once, with a code that `refusalOf` lets through or, if skipped, with nothing. */
+export function ScannerView({ title, lead, submitLabel, refusalOf, canSkip, onPass }) {
   const { t } = useTranslation();
+  const { scans } = useServices();
   const [isTyping, setIsTyping] = useState(false);
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState(null);
@@ -24,13 +26,14 @@ export function ScannerView({ title, locker, canSkip, onPass }) {
   function pass(code) {
     if (hasPassed.current) return;
     hasPassed.current = true;
+    if (code) scans.remember(code);
     onPass(code);
   }
 
-  function check(code) {
-    const refusal = lockerCodeRefusal(locker, code);
+  function check(text) {
+    const refusal = refusalOf(text);
     if (refusal) setProblem(refusalText(t, refusal));
-    else pass(code);
+    else pass(readLockerCode(text));
   }
 
   const problemNotice = problem && <Notice tone="danger" body={problem} />;
@@ -49,9 +52,7 @@ export function ScannerView({ title, locker, canSkip, onPass }) {
 
   if (isTyping) {
     return (
-      <Screen
-        title={title}
-        footer={<Button label={t('scanner.useCode')} onPress={() => check(typed)} />}>
+      <Screen title={title} footer={<Button label={submitLabel} onPress={() => check(typed)} />}>
         <PageTitle title={t('scanner.code')} />
         <Input
           label={t('scanner.code')}
@@ -68,10 +69,7 @@ export function ScannerView({ title, locker, canSkip, onPass }) {
   }
   return (
     <Screen title={title} footer={otherWays}>
-      <PageTitle
-        title={t('scanner.scan')}
-        lead={canSkip ? t('scanner.lead', { locker: locker.name }) : t('refusals.code_needed')}
-      />
+      <PageTitle title={t('scanner.scan')} lead={lead} />
       {problemNotice}
       <ScanWindow onScan={check} />
     </Screen>

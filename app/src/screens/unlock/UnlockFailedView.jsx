@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CallOperatorButton, ReportButton } from '../../components/bookings/ContactButtons';
 import { WaysOutCard } from '../../components/bookings/WaysOut';
+import { LockerOnMap } from '../../components/map/LockerFinder';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
@@ -35,6 +36,7 @@ export function UnlockFailedView({ title, booking, error, onRetry }) {
         tone={isOurs ? 'danger' : 'warning'}
         title={error.message}
         body={advice && t(advice)}>
+        {error.code === 'too_far' && <LockerOnMap locker={booking.locker} />}
         {isOurs ? (
           <>
             <WaysOutCard booking={booking} />

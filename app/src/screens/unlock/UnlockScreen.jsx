@@ -1,4 +1,4 @@
-import { placeText } from '@paddlehatch/rules';
+import { lockerCodeRefusal, placeText } from '@paddlehatch/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +49,13 @@ export function UnlockScreen({ navigation, route }) {
       return (
         <ScannerView
           title={title}
-          locker={booking.locker}
+          lead={
+            step.canSkip
+              ? t('scanner.lead', { locker: booking.locker.name })
+              : t('refusals.code_needed')
+          }
+          submitLabel={t('scanner.useCode')}
+          refusalOf={(text) => lockerCodeRefusal(booking.locker, text)}
           canSkip={step.canSkip}
           onPass={passScanner}
         />

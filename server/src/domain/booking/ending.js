@@ -7,6 +7,7 @@ import {
 } from '@paddlehatch/rules';
 import { isBefore } from 'date-fns/isBefore';
 
+import { queueMail } from '../../models/mails.js';
 import { deleteReturnAttempts } from '../../models/returnAttempts.js';
 import { throwIfRefused } from '../../utils/Refusal.js';
 import { withdrawFaultyLocker } from '../locker/service.js';
@@ -28,6 +29,14 @@ export async function endBooking(scope, reason) {
     });
   }
 
+  if (reason === 'no_show') {
+    await queueMail(scope.tx, {
+      kind: 'no_show',
+      userId: booking.userId,
+      aboutId: booking.id,
+      now,
+    });
+  }
   if (reason === 'door_stuck') await fileDoorFault(scope, 'door_stuck');
   if (reason === 'door_not_closed') {
     await fileDoorFault(scope, booking.unlock.openedAt ? 'door_not_closed' : 'door_never_opened');

@@ -48,7 +48,7 @@ export async function createLocker(tx, { site, secretHash, actorId, now }) {
 
 export async function changeLocker(scope, site) {
   await requireNearBeach(scope.tx, { beachId: scope.locker.beachId, site });
-  await updateLocker(scope.tx, site);
+  await updateLocker(scope.tx, { ...scope.locker, ...site });
   await recordLockerEvent(scope, 'edited');
 }
 
