@@ -73,3 +73,8 @@ test('every refusal that the server can give is worded', () => {
   );
   expect(codes.filter((code) => !sharedEn.refusals[code])).toEqual([]);
 });
+
+test('a refund’s mail can say why any reservation was refunded', () => {
+  const reasons = Object.keys(ENDINGS).filter((reason) => ENDINGS[reason].to.includes('cancel'));
+  expect(reasons.filter((reason) => !serverEn.mail.refund.reasons[reason])).toEqual([]);
+});

@@ -8,10 +8,11 @@ export async function startMailInbox() {
   const inbox = { mails: [], isDown: false, delay: 0 };
 
   async function receive(stream, session) {
-    const { subject, text, html } = await simpleParser(stream);
+    const { subject, text, html, attachments: files } = await simpleParser(stream);
+    const attachments = files.map(({ filename, content }) => ({ filename, text: String(content) }));
     await new Promise((resolve) => setTimeout(resolve, inbox.delay));
     if (inbox.isDown) throw new Error('The inbox is down');
-    inbox.mails.push({ to: session.envelope.rcptTo[0].address, subject, text, html });
+    inbox.mails.push({ to: session.envelope.rcptTo[0].address, subject, text, html, attachments });
   }
 
   const smtp = new SMTPServer({

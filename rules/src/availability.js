@@ -1,5 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
+import { closureRefusal } from './closure.js';
+
 const UNRELIABLE_FOR_MINUTES = 15;
 
 export function isAlwaysOpen({ opensAt, closesAt }) {
@@ -25,6 +27,7 @@ export function lockerClosedRefusal(locker) {
 export function rentNowRefusal({ beach, locker }, now) {
   const closed = lockerClosedRefusal(locker);
   if (closed) return closed;
+  if (beach.closedNow) return closureRefusal(beach);
   if (locker.booked) return { code: 'slot_taken' };
   if (!beach.openNow) {
     return { code: 'outside_hours', values: { opensAt: beach.opensAt, closesAt: beach.closesAt } };

@@ -3,6 +3,7 @@ export * from './artwork/beachScene.js';
 export * from './artwork/kitItems.js';
 export * from './availability.js';
 export * from './cancelling.js';
+export * from './closure.js';
 export * from './distance.js';
 export * from './fixTime.js';
 export * from './flags.js';

@@ -15,7 +15,8 @@ export function isStuckDoorInDoubt(booking, now) {
 
 /** Whether a booking that ends for this reason is refunded: 'no', 'at_once' or 'if_approved'. */
 export function refundOnEnding({ booking, reason, now }) {
-  if (reason === 'no_show' || reason === 'operator') return 'no';
+  if (['no_show', 'operator', 'kit_not_returned'].includes(reason)) return 'no';
+  if (reason === 'operator_cancelled') return 'at_once';
 
   if (['returned', 'break_ran_out', 'door_not_closed'].includes(reason)) {
     // Either the renter never got the board or the contact is dead. An operator can tell which.

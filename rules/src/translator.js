@@ -56,11 +56,13 @@ export function refusalText(t, { code, values }) {
   return t(`refusals.${code}`, { replace: values ?? {}, context: values?.cause });
 }
 
-export function alertText(t, { kind, details, position, beachName, lockerName }) {
+export function alertText(t, { kind, details, position, beachName, lockerName, reportText }) {
   return {
     title: t(`alerts.${kind}.title`),
     place: namedPlaceText({ beachName, lockerName }),
-    advice: t(`alerts.${kind}.advice`, { replace: details, context: details.cause }),
+    advice: reportText
+      ? t('alerts.quoted', { reportText })
+      : t(`alerts.${kind}.advice`, { replace: details, context: details.cause }),
     lastPosition: position && t('alerts.lastPosition', { position }),
   };
 }

@@ -36,7 +36,10 @@
  * @property {string} flagSince When its colour last changed
  * @property {?number} windKn
  * @property {?number} gustsKn
+ * @property {?string} windUpdatedAt
  * @property {boolean} offshore
+ * @property {?{from: string, until: string, reason: string}} closure
+ * @property {number} version Rises with each edit
  */
 
 /**
@@ -56,9 +59,9 @@
  */
 
 /**
- * On the map, `openNow` and `booked` speak of an hour that starts now.
+ * On the map, `openNow`, `closedNow` and `booked` speak of an hour that starts now.
  *
- * @typedef {Beach & {openNow: boolean}} MapBeach
+ * @typedef {Beach & {openNow: boolean, closedNow: boolean}} MapBeach
  * @typedef {Locker & {booked: boolean}} MapLocker
  */
 
@@ -103,6 +106,7 @@
  * @property {boolean} hasUsedSwitch It has left a locker whose lock had answered
  * @property {?string} closedAt
  * @property {?string} endReason
+ * @property {?string} endNote Why the operator cancelled it
  * @property {boolean} turnedAway The flag or the locker kept the renter from starting
  * @property {boolean} lockerFailed
  * @property {boolean} mayHaveReachedKit

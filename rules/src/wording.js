@@ -38,6 +38,11 @@ export function dateText(iso, locale) {
   return calendarText(iso, locale, { day: 'numeric', month: 'short', year: 'numeric' });
 }
 
+/** Takes YYYY-MM. */
+export function monthText(month, locale) {
+  return calendarText(`${month}-01`, locale, { month: 'long', year: 'numeric' });
+}
+
 export function weekdayText(iso, locale) {
   return calendarText(iso, locale, { weekday: 'short' });
 }

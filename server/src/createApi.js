@@ -22,7 +22,7 @@ export function createApi(context, { trustProxy = 'loopback' }) {
     next();
   });
 
-  for (const [path, router] of Object.entries(ROUTERS)) app.use(path, router);
+  for (const [path, router] of ROUTERS) app.use(path, router);
 
   app.use((_req, _res, next) => next(new Refusal('not_found')));
   app.use(answerErrors);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addRenter, book, freshWorld, goOut, refusalOf } from '@paddlehatch/dev';
+import { addLocker, addRenter, book, freshWorld, goOut, refusalOf } from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
 
 import { ALERT_KINDS } from '../src/domain/alerts/kinds.js';
@@ -33,6 +33,12 @@ async function openAndShut(unlock) {
 function configureInputMode(mode, state) {
   world.locker.relay.configure('switch:0', { in_mode: mode });
   return world.locker.waitFor({ state });
+}
+
+async function cancelForKit() {
+  booking = await goOut(world, { locker: await addLocker(world) });
+  await booking.report({ category: 'missing_item', items: ['paddle'] });
+  await booking.cancel();
 }
 
 const reporting = (report) => ({
@@ -119,6 +125,11 @@ const SCENARIOS = {
       () => wait(24 * 60),
     ],
     cure: [() => (world.gateway.refundOutcome = 'succeeded')],
+  },
+  renter_blocked: {
+    first: [cancelForKit, cancelForKit],
+    cause: [cancelForKit],
+    cure: [() => world.operator.put(`/rentals/${booking.id}/block`, { blocked: false })],
   },
   unsafe_relay: {
     cause: [() => configureInputMode('follow', 'out_of_service')],

@@ -25,7 +25,7 @@ export const siteFields = {
   lon: typedNumber(numberBetween(-180, 180, 'longitude_invalid')),
 };
 
-export const lockerFields = { ...siteFields, spot: freeText(120, 'spot_too_long').optional() };
+export const lockerFields = { ...siteFields, spot: freeText(120, 'line_too_long').optional() };
 
 /** Whether the zone and the currency exist is for the server to say: phones lack the lists. */
 export function beachInput(region) {
@@ -60,8 +60,22 @@ const knotsInput = typedNumber(
   numberBetween(0, 150, 'wind_invalid').transform(Math.round).nullable(),
 );
 
-export const weatherFields = {
-  windKn: knotsInput.optional(),
-  gustsKn: knotsInput.optional(),
-  offshore: z.boolean().optional(),
-};
+export const weatherInput = z
+  .object({
+    windKn: knotsInput.optional(),
+    gustsKn: knotsInput.optional(),
+    offshore: z.boolean().optional(),
+  })
+  .refine(({ windKn, gustsKn }) => (gustsKn ?? Infinity) >= (windKn ?? 0), {
+    path: ['gustsKn'],
+    error: 'gusts_below_wind',
+  });
+
+/** Renters read it. */
+export const reasonInput = freeText(120, 'line_too_long').min(1, 'reason_missing');
+
+export const dateInput = z.iso.date('date_invalid').regex(/^20/, 'date_invalid');
+
+export const closureInput = z
+  .object({ from: dateInput, until: dateInput, reason: reasonInput })
+  .refine(({ from, until }) => from <= until, { path: ['until'], error: 'until_before_from' });

@@ -97,10 +97,26 @@ export const en = {
     own_overlap_adding: 'You have another booking. This one can run until {{until, clock}}.',
     outside_hours_adding: 'The beach closes. The locker is free until {{until, clock}}.',
     too_early_another_day: 'Opens {{opensAt, day}}, at {{opensAt, clock}}',
-    spot_too_long: 'Keep it to 120 characters.',
     notes_too_long: 'Keep it to 300 characters.',
     not_a_door_code: 'That is not a Paddlehatch code. A door’s has six letters and digits.',
     slot_taken_now: 'It is booked for part of that time.',
+    line_too_long: 'Keep it to 120 characters.',
+    beach_closed: 'The beach is closed from {{from, day}} to {{until, day}}: {{reason}}',
+    closure_unconfirmed:
+      'Bookings on those days: {{bookings}}. Confirm that they are to be refunded.',
+    reason_missing: 'Give a reason. Renters will read it.',
+    date_invalid: 'Enter a date, like 2027-11-01.',
+    date_past: 'That day has passed.',
+    until_before_from: 'The last day cannot come before the first.',
+    gusts_below_wind: 'Gusts cannot be weaker than the wind.',
+    edited_meanwhile:
+      'Another operator has just changed this. Check their changes, then save again.',
+    beach_far_from_lockers:
+      'That is {{distanceM, distance}} from its lockers. Check the latitude and longitude.',
+    locker_has_bookings: 'This locker still has open bookings. Cancel them first.',
+    last_operator:
+      'You are the only operator, so alerts would reach nobody. Add another operator first.',
+    renter_blocked: 'Your account cannot book or add time for now. Please call the operator.',
   },
   alerts: {
     lastPosition:
@@ -193,6 +209,12 @@ export const en = {
     flag_lapsed: {
       title: 'Flag turned yellow',
       advice: 'Nobody confirmed the green flag for 36 hours. No board goes out until you set it.',
+    },
+    quoted: '“{{reportText}}”',
+    renter_blocked: {
+      title: 'Renter blocked',
+      advice:
+        'They cancelled for a stuck door or the kit three times in a day. Check those lockers.',
     },
   },
   parties: {

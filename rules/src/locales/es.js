@@ -98,11 +98,25 @@ export const es = {
     own_overlap_adding: 'Tienes otra reserva. Esta puede durar hasta las {{until, clock}}.',
     outside_hours_adding: 'La playa cierra. La taquilla está libre hasta las {{until, clock}}.',
     too_early_another_day: 'Se abre el {{opensAt, day}}, a las {{opensAt, clock}}',
-    spot_too_long: 'Escribe 120 caracteres como máximo.',
     notes_too_long: 'Escribe 300 caracteres como máximo.',
     not_a_door_code:
       'Ese código no es de Paddlehatch. El de una puerta tiene seis letras y cifras.',
     slot_taken_now: 'Está reservada durante parte de ese tiempo.',
+    line_too_long: 'Escribe 120 caracteres como máximo.',
+    beach_closed: 'La playa está cerrada del {{from, day}} al {{until, day}}: {{reason}}',
+    closure_unconfirmed: 'Reservas en esos días: {{bookings}}. Confirma que se reembolsen.',
+    reason_missing: 'Indica un motivo. Los clientes lo leerán.',
+    date_invalid: 'Escribe una fecha, como 2027-11-01.',
+    date_past: 'Ese día ya ha pasado.',
+    until_before_from: 'El último día no puede ser anterior al primero.',
+    gusts_below_wind: 'Las rachas no pueden ser más flojas que el viento.',
+    edited_meanwhile: 'Otro operador acaba de cambiar esto. Revisa sus cambios y vuelve a guardar.',
+    beach_far_from_lockers:
+      'Eso queda a {{distanceM, distance}} de sus taquillas. Revisa la latitud y la longitud.',
+    locker_has_bookings: 'Esta taquilla aún tiene reservas abiertas. Cancélalas primero.',
+    last_operator:
+      'Eres el único operador, así que las alertas no llegarían a nadie. Añade antes otro operador.',
+    renter_blocked: 'De momento tu cuenta no puede reservar ni añadir tiempo. Llama al operador.',
   },
   alerts: {
     lastPosition:
@@ -197,6 +211,11 @@ export const es = {
       title: 'La bandera pasó a amarilla',
       advice:
         'Nadie confirmó la bandera verde en 36 horas. No saldrá ninguna tabla hasta que la pongas.',
+    },
+    quoted: '«{{reportText}}»',
+    renter_blocked: {
+      title: 'Cliente bloqueado',
+      advice: 'Ha cancelado tres veces en un día por la puerta o el equipo. Revisa esas taquillas.',
     },
   },
   parties: {

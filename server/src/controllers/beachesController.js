@@ -1,20 +1,28 @@
 import { changeBeach, changeFlag, createBeach } from '../domain/beaches.js';
+import { closeBeach, reopenBeach } from '../domain/closures.js';
 import { findBeach, searchBeaches } from '../models/beaches.js';
 import { listEventsOfBeach } from '../models/events.js';
 import { pageBounds, paged } from '../utils/paging.js';
 import { orNotFound } from '../utils/Refusal.js';
 import { beachView, operatorBeachView } from '../views/beach.js';
 import { eventViews } from '../views/event.js';
+import { afterUnlockSettles } from '../workflows/unlocking.js';
 
 export async function listBeaches(req, res) {
   const { search, page } = req.input;
   const rows = await searchBeaches(req.context.db, { search, ...pageBounds(page) });
-  res.json(paged('beaches', rows.map(operatorBeachView), page));
+  res.json(
+    paged(
+      'beaches',
+      rows.map((row) => operatorBeachView(row, req.context.clock.now())),
+      page,
+    ),
+  );
 }
 
 export async function showBeach(req, res) {
-  const { db } = req.context;
-  const beach = operatorBeachView(orNotFound(await findBeach(db, req.input.id)));
+  const { db, clock } = req.context;
+  const beach = operatorBeachView(orNotFound(await findBeach(db, req.input.id)), clock.now());
   const events = await listEventsOfBeach(db, beach.id);
   res.json({ ...beach, events: eventViews(events, beach.timeZone) });
 }
@@ -41,6 +49,26 @@ export async function setFlag(req, res) {
   const { id: beachId, ...conditions } = req.input;
   await db.transaction((tx) =>
     changeFlag(tx, { beachId, conditions, actorId: req.user.id, now: clock.now() }),
+  );
+  res.json(beachView(await findBeach(db, beachId)));
+}
+
+export async function setClosure(req, res) {
+  const { db, clock } = req.context;
+  const { id: beachId, bookings: confirmedCount, ...closure } = req.input;
+  await afterUnlockSettles(req.context, () =>
+    db.transaction((tx) =>
+      closeBeach(tx, { beachId, closure, confirmedCount, actorId: req.user.id, now: clock.now() }),
+    ),
+  );
+  res.json(beachView(await findBeach(db, beachId)));
+}
+
+export async function liftClosure(req, res) {
+  const { db, clock } = req.context;
+  const beachId = req.input.id;
+  await db.transaction((tx) =>
+    reopenBeach(tx, { beachId, actorId: req.user.id, now: clock.now() }),
   );
   res.json(beachView(await findBeach(db, beachId)));
 }

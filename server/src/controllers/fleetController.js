@@ -4,8 +4,8 @@ import { operatorLockerView } from '../views/locker.js';
 
 export async function listFleet(req, res) {
   const { db } = req.context;
-  const { search, page } = req.input;
-  const ids = await searchLockerIds(db, { search, ...pageBounds(page) });
+  const { search, beachId, page } = req.input;
+  const ids = await searchLockerIds(db, { search, beachId, ...pageBounds(page) });
   const rows = await findLockers(db, ids);
   res.json(paged('lockers', rows.map(operatorLockerView), page));
 }

@@ -3,12 +3,14 @@ import { gzip } from 'node:zlib';
 
 import { prepareUnlock } from '../domain/booking/unlocks.js';
 import { recordLockerEvent } from '../domain/events.js';
+import { foldDoorSignals } from '../domain/history.js';
 import { reinstateLocker, withdrawLocker } from '../domain/locker/service.js';
 import {
   changeLocker,
   changeRelaySecret,
   createLocker,
-  newRelayAddress,
+  relayAddress,
+  retireLocker,
 } from '../domain/locker/setup.js';
 import { withLocker } from '../domain/locker/withLocker.js';
 import { loadMap } from '../domain/map.js';
@@ -57,12 +59,21 @@ export async function listSlots(req, res) {
 }
 
 export async function addLocker(req, res) {
-  const { db, clock, publicUrl } = req.context;
-  const { relayUrl, secretHash } = newRelayAddress(publicUrl);
+  const { db, clock, tokens, publicUrl } = req.context;
+  const { requestId } = req.input;
+  // The secret follows from the request id, so that a repeat is given the same address.
+  const secret = requestId && tokens.fingerprint(`relay ${requestId}`).slice(0, 32);
+  const { relayUrl, secretHash } = relayAddress(publicUrl, secret);
+
   const lockerId = await db.transaction((tx) =>
     createLocker(tx, { site: req.input, secretHash, actorId: req.user.id, now: clock.now() }),
   );
   res.json({ ...operatorLockerView(await findLocker(db, lockerId)), relayUrl });
+}
+
+export async function retire(req, res) {
+  await withLocker(req.context, lockerAction(req), retireLocker);
+  res.status(204).end();
 }
 
 export async function showLocker(req, res) {
@@ -74,6 +85,7 @@ export async function showLocker(req, res) {
     ...locker,
     rentals: bookings.map(operatorBookingView),
     events: eventViews(events, locker.beach.timeZone),
+    history: foldDoorSignals(eventViews(events, locker.beach.timeZone)),
   });
 }
 
@@ -101,7 +113,7 @@ export async function openRemotely(req, res) {
 }
 
 export async function replaceRelayUrl(req, res) {
-  const { relayUrl, secretHash } = newRelayAddress(req.context.publicUrl);
+  const { relayUrl, secretHash } = relayAddress(req.context.publicUrl);
   await withLocker(req.context, lockerAction(req), (scope) => changeRelaySecret(scope, secretHash));
   res.json({ relayUrl });
 }

@@ -27,7 +27,9 @@ export async function editProfile(req, res) {
 export async function deleteAccount(req, res) {
   const { db, clock } = req.context;
   await afterUnlockSettles(req.context, () =>
-    db.transaction((tx) => closeAccount(tx, { userId: req.user.id, clock })),
+    db.transaction((tx) =>
+      closeAccount(tx, { userId: req.user.id, isOperator: req.user.role === 'operator', clock }),
+    ),
   );
   res.status(204).end();
 }

@@ -6,6 +6,7 @@ import {
   findReport,
   findReportsWithPeople,
   listOpenReportIds,
+  listResolvedReportIds,
 } from '../models/reports.js';
 import { cleanPhoto } from '../services/photos.js';
 import { pageBounds, paged } from '../utils/paging.js';
@@ -34,16 +35,22 @@ export async function showPhoto(req, res) {
 
 export async function listReports(req, res) {
   const { db } = req.context;
-  const { page } = req.input;
-  const rows = await findReportsWithPeople(db, await listOpenReportIds(db, pageBounds(page)));
+  const { status, page } = req.input;
+  const listIds = status === 'open' ? listOpenReportIds : listResolvedReportIds;
+  const rows = await findReportsWithPeople(db, await listIds(db, pageBounds(page)));
   res.json(paged('reports', rows.map(operatorReportView), page));
+}
+
+export async function showReport(req, res) {
+  const [row] = await findReportsWithPeople(req.context.db, [req.input.id]);
+  res.json(operatorReportView(orNotFound(row)));
 }
 
 export async function resolveReport(req, res) {
   const { db, clock } = req.context;
-  const reportId = req.input.id;
+  const { id: reportId, note } = req.input;
   await db.transaction((tx) =>
-    resolveByOperator(tx, { reportId, actorId: req.user.id, now: clock.now() }),
+    resolveByOperator(tx, { reportId, note, actorId: req.user.id, now: clock.now() }),
   );
   res.json(reportView(await findReport(db, reportId)));
 }

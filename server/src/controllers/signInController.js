@@ -8,6 +8,7 @@ import { saveSignInCode, trySignInCode } from '../models/signInCodes.js';
 import { localeOf } from '../utils/locale.js';
 import { Refusal } from '../utils/Refusal.js';
 import { signInMail } from '../views/mails.js';
+import { sendAtOnce } from '../workflows/mailing.js';
 import { renewSession, startSession } from '../workflows/sessions.js';
 
 const CODE_LIFE_MINUTES = 10;
@@ -19,7 +20,7 @@ function hashesOf(tokens, { email, code }) {
 
 /** Never looks at the users, so that neither its answer nor its speed tells who has an account. */
 export async function sendSignInCode(req, res) {
-  const { db, clock, tokens, rateLimit, mailer, logger } = req.context;
+  const { db, clock, tokens, rateLimit } = req.context;
   const { email } = req.input;
   await rateLimit('codesPerIp', req.ip);
   await rateLimit('codesPerEmail', email);
@@ -30,12 +31,7 @@ export async function sendSignInCode(req, res) {
   await saveSignInCode(db, { ...hashesOf(tokens, { email, code }), tries: CODE_TRIES, expiresAt });
 
   // Sent at once: the outbox would have to store the code in the clear.
-  try {
-    await mailer.send({ to: email, ...signInMail(localeOf(req), code) });
-  } catch (err) {
-    logger.warn({ err }, 'sign-in code not sent');
-    throw new Refusal('mail_not_sent');
-  }
+  await sendAtOnce(req.context, { to: email, ...signInMail(localeOf(req), code) });
   res.status(204).end();
 }
 

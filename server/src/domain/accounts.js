@@ -8,6 +8,7 @@ import { revokeSessionsOf } from '../models/sessions.js';
 import {
   findOrInsertUser,
   findUser,
+  lockOperators,
   lockUser,
   markForDeletion,
   updateRole,
@@ -24,7 +25,9 @@ export async function grantOperatorRole(db, email) {
 }
 
 export async function revokeOperatorRole(db, email) {
-  orNotFound(await updateRole(db, { email, role: 'renter' }));
+  const { id: userId } = orNotFound(await updateRole(db, { email, role: 'renter' }));
+  // Their phone reconnects, reads its new role and drops what it had loaded.
+  await publishMessage(db, 'revoked', { userId });
 }
 
 export async function loadUser(db, userId) {
@@ -39,7 +42,10 @@ export async function lockRenter(tx, userId) {
 }
 
 /** Ends what is booked and signs out everywhere. A job erases the personal data later. */
-export async function closeAccount(tx, { userId, clock }) {
+export async function closeAccount(tx, { userId, isOperator, clock }) {
+  if (isOperator && (await lockOperators(tx)).every((id) => id === userId)) {
+    throw new Refusal('last_operator');
+  }
   await lockUser(tx, userId);
   await lockLockersOfUser(tx, userId);
 

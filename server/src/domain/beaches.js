@@ -1,13 +1,25 @@
 import {
   DEFAULT_EMERGENCY_PHONE,
   DEFAULT_MAX_DISTANCE_M,
+  FLAG_MATTERS_HOURS,
   isCurrencySupported,
+  metresBetween,
 } from '@paddlehatch/rules';
+import { addHours } from 'date-fns/addHours';
 import { isAfter } from 'date-fns/isAfter';
 
-import { insertBeach, lockBeach, updateBeach, updateFlag } from '../models/beaches.js';
+import {
+  findBeachByRequest,
+  insertBeach,
+  lockBeach,
+  updateBeach,
+  updateFlag,
+} from '../models/beaches.js';
+import { listLockersOnBeach } from '../models/lockers.js';
+import { queueMailToBooked } from '../models/mails.js';
 import { knownTimeZone } from '../utils/beachTime.js';
 import { InputRefusal, orNotFound } from '../utils/Refusal.js';
+import { MAX_LOCKER_FROM_BEACH_M, requireCurrentVersion } from './editing.js';
 import { recordAndPublish } from './events.js';
 
 const DEFAULTS = {
@@ -28,27 +40,53 @@ function withKnownZoneAndCurrency(beach) {
   return { ...beach, timeZone };
 }
 
-/** Returns the new beach's id. */
+/** Returns the new beach's id. Whatever is sent again under its request id replaces it. */
 export async function createBeach(tx, { details, actorId, now }) {
   const beach = withKnownZoneAndCurrency({ ...DEFAULTS, ...details });
-  const { id: beachId } = await insertBeach(tx, { beach, now });
-  await recordAndPublish(tx, { kind: 'added', beachId, actorId, now });
+  const added = await insertBeach(tx, { beach, now });
+  if (added) {
+    await recordAndPublish(tx, { kind: 'added', beachId: added.id, actorId, now });
+    return added.id;
+  }
+
+  const { id: beachId } = await findBeachByRequest(tx, details.requestId);
+  await changeBeach(tx, { beachId, changes: details, actorId, now });
   return beachId;
 }
 
 /** What `changes` leaves out stays as it was. */
 export async function changeBeach(tx, { beachId, changes, actorId, now }) {
   const beach = orNotFound(await lockBeach(tx, beachId));
+  requireCurrentVersion(beach, changes);
+  for (const locker of await listLockersOnBeach(tx, beachId)) {
+    const distanceM = metresBetween(changes, locker);
+    if (distanceM > MAX_LOCKER_FROM_BEACH_M) {
+      throw new InputRefusal('beach_far_from_lockers', { field: 'lat', distanceM });
+    }
+  }
+
   await updateBeach(tx, withKnownZoneAndCurrency({ ...beach, ...changes }));
   await recordAndPublish(tx, { kind: 'edited', beachId, actorId, now });
 }
 
-/** Weather that `conditions` leaves out stays as it was. */
+/** Wind that `conditions` leaves out stays as it was, with its own time. */
 export async function changeFlag(tx, { beachId, conditions, actorId, now }) {
   const beach = orNotFound(await lockBeach(tx, beachId));
-  await updateFlag(tx, { ...beach, ...conditions, flagLapsed: !actorId, now });
-  const details = { flag: conditions.flag };
-  await recordAndPublish(tx, { kind: 'flag_set', details, beachId, actorId, now });
+  const { flag, windKn = null, gustsKn = null } = conditions;
+  const hasWind = 'windKn' in conditions || 'gustsKn' in conditions;
+  const wind = hasWind ? { windKn, gustsKn, windUpdatedAt: now } : {};
+
+  await updateFlag(tx, { ...beach, ...conditions, ...wind, flagLapsed: !actorId, now });
+  await recordAndPublish(tx, { kind: 'flag_set', details: { flag }, beachId, actorId, now });
+
+  if ((flag === 'green') === (beach.flag === 'green')) return;
+  const kind = flag === 'green' ? 'flag_restored' : 'flag_lowered';
+  await queueMailToBooked(tx, {
+    kind,
+    beachId,
+    startingBy: addHours(now, FLAG_MATTERS_HOURS),
+    now,
+  });
 }
 
 /** Turns the flag yellow, unless an operator has set it since `setAt`. */

@@ -1,4 +1,4 @@
-import { RENTAL_HOURS } from '@paddlehatch/rules';
+import { isClosedFor, RENTAL_HOURS } from '@paddlehatch/rules';
 import { addHours } from 'date-fns/addHours';
 
 import { listAllBeaches } from '../models/beaches.js';
@@ -7,7 +7,7 @@ import { listAllLockers } from '../models/lockers.js';
 import { beachView } from '../views/beach.js';
 import { lockerView } from '../views/locker.js';
 import { isLockerTaken, lockerFreeAt } from './slots.js';
-import { fitsOpeningHours } from './timetable.js';
+import { fitsOpeningHours, slotStartingNow } from './timetable.js';
 
 const SHORTEST_RENTAL_HOURS = Math.min(...RENTAL_HOURS);
 
@@ -16,7 +16,12 @@ function shortestSlotFrom(now) {
 }
 
 export function toMapBeach(row, now) {
-  return { ...beachView(row), openNow: fitsOpeningHours(row, shortestSlotFrom(now)) };
+  const slot = slotStartingNow({ beach: row, hours: SHORTEST_RENTAL_HOURS, now });
+  return {
+    ...beachView(row),
+    openNow: fitsOpeningHours(row, slot),
+    closedNow: isClosedFor(row, slot.times),
+  };
 }
 
 export async function toMapLockers(db, { rows, now }) {
@@ -27,6 +32,7 @@ export async function toMapLockers(db, { rows, now }) {
   }
   return rows.map((locker) => ({
     ...lockerView(locker),
+    ...(locker.retired && { retired: true }),
     booked: isLockerTaken(slot, { locker, taken: takenByLocker.get(locker.id) }),
   }));
 }

@@ -72,7 +72,7 @@ export async function refundTimeWaited(scope) {
   }
 }
 
-export async function refundByOperator(scope, { requestId, amountCents }) {
+export async function grantRefundOnce(scope, { requestId, amountCents }) {
   const { booking } = scope;
   const sentCents = sumOfCents(booking.refunds.filter((refund) => refund.groupId === requestId));
   if (sentCents === amountCents) return;

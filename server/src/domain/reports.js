@@ -97,8 +97,15 @@ export async function fileDoorFault(scope, cause) {
   await withdrawFaultyLocker(scope);
 }
 
-export async function resolveByOperator(tx, { reportId, actorId, now }) {
+export async function resolveByOperator(tx, { reportId, note, actorId, now }) {
   const { bookingId, lockerId } = orNotFound(await findReport(tx, reportId));
-  if (!(await markReportResolved(tx, reportId))) return;
-  await recordAndPublish(tx, { kind: 'report_resolved', bookingId, lockerId, actorId, now });
+  if (!(await markReportResolved(tx, { reportId, note }))) return;
+  await recordAndPublish(tx, {
+    kind: 'report_resolved',
+    details: { reportId },
+    bookingId,
+    lockerId,
+    actorId,
+    now,
+  });
 }

@@ -1,5 +1,11 @@
 // Whether a slot can be had. `taken` is always a list of open bookings, as `listTakenSlots` gives.
-import { lockerClosedRefusal, MINUTE, rentNowRefusal } from '@paddlehatch/rules';
+import {
+  closureRefusal,
+  isClosedFor,
+  lockerClosedRefusal,
+  MINUTE,
+  rentNowRefusal,
+} from '@paddlehatch/rules';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 
 import { listTakenSlots } from '../models/bookings.js';
@@ -7,7 +13,7 @@ import { findLocker } from '../models/lockers.js';
 import { orNotFound } from '../utils/Refusal.js';
 import { beachView } from '../views/beach.js';
 import { lockerView } from '../views/locker.js';
-import { closingTime, fitsOpeningHours } from './timetable.js';
+import { closingTime, closureStart, fitsOpeningHours } from './timetable.js';
 
 // The gap that is kept between two renters of one locker.
 export const TURNAROUND_MS = 15 * MINUTE;
@@ -34,7 +40,7 @@ export function isRenterBusy(slot, { userId, taken }) {
 
 /** The latest end, in milliseconds, that a slot from `start` could have for this renter here. */
 export function freeUntil(start, { beach, locker, userId, taken }) {
-  const limits = [closingTime(beach, start)];
+  const limits = [closingTime(beach, start), closureStart(beach, start)];
   for (const other of taken.filter(({ startAt }) => startAt.getTime() >= start)) {
     if (other.lockerId === locker.id) limits.push(other.startAt.getTime() - TURNAROUND_MS);
     if (other.userId === userId) limits.push(other.startAt.getTime());
@@ -54,6 +60,7 @@ export function slotRefusal(slot, offer) {
   const { beach, locker } = offer;
   const closed = lockerClosedRefusal(locker);
   if (closed) return closed;
+  if (isClosedFor(beach, slot.times)) return closureRefusal(beach);
   if (isRenterBusy(slot, offer)) return { code: 'own_overlap' };
   if (isLockerTaken(slot, offer)) {
     return { code: 'slot_taken', values: slot.isNow ? { cause: 'now' } : {} };

@@ -7,7 +7,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { startOfDay } from 'date-fns/startOfDay';
 import { LRUCache } from 'lru-cache';
 
-import { beachTime, QUARTER_HOUR } from '../utils/beachTime.js';
+import { beachTime, dateSpans, QUARTER_HOUR } from '../utils/beachTime.js';
 
 const DAYS_ON_OFFER = 7;
 
@@ -38,6 +38,13 @@ export function closingTime(beach, time) {
   if (isAlwaysOpen(beach)) return Infinity;
   const [hours, minutes] = beach.closesAt.split(':').map(Number);
   return new TZDate(time, beach.timeZone).setHours(hours, minutes, 0, 0);
+}
+
+/** When a closure that is not over by this `time` begins, in milliseconds. */
+export function closureStart({ closure, timeZone }, time) {
+  if (!closure || closure.until < calendarDateOf(beachTime(time, timeZone))) return Infinity;
+  const [firstDay] = dateSpans({ dates: [closure.from], timeZones: [timeZone] });
+  return Date.parse(firstDay.start);
 }
 
 /** The grid of a beach's week, as `[{date, slots}]`, before any booking is taken off. */

@@ -1,5 +1,10 @@
 import { ALERT_KINDS } from '../domain/alerts/kinds.js';
-import { listOpenAlertsWithSubjects, markAlertCleared } from '../models/alerts.js';
+import { isClosedToday } from '../domain/closures.js';
+import {
+  listOpenAlertsWithSubjects,
+  markAlertCleared,
+  markAlertSetAside,
+} from '../models/alerts.js';
 import { publishMessage } from '../models/messages.js';
 import { forEachRow } from './forEachRow.js';
 
@@ -9,8 +14,11 @@ export async function clearFinishedAlerts(context) {
 
   await forEachRow(context, await listOpenAlertsWithSubjects(db), async (subjects) => {
     const { id: alertId, kind } = subjects.alert;
-    if (!ALERT_KINDS[kind].isOver(subjects)) return;
-    await markAlertCleared(db, { alertId, now });
+    const { isOver, restsWhileClosed } = ALERT_KINDS[kind];
+    if (isOver(subjects)) await markAlertCleared(db, { alertId, now });
+    else if (restsWhileClosed && isClosedToday(subjects.beach, now)) {
+      await markAlertSetAside(db, { alertId, now });
+    } else return;
     await publishMessage(db, 'changed');
   });
 }

@@ -24,8 +24,8 @@ async function payRefund({ db, gateway, clock, logger }, refund) {
 
   if (status === 'succeeded') {
     await db.transaction(async (tx) => {
-      if (!(await markRefundPaid(tx, refundId))) return;
       const now = clock.now();
+      if (!(await markRefundPaid(tx, { refundId, now }))) return;
       await queueMail(tx, { userId, kind: 'refund', aboutId: refundId, now });
       await recordAndPublish(tx, { kind: 'refund_paid', userId, bookingId, now });
     });

@@ -18,8 +18,24 @@ const MAIL_KINDS = {
   time_added: { load: loadPayment, write: timeAddedMail },
   refund: { load: loadRefund, write: refundMail },
   refund_rejected: { load: loadRefund, write: refundRejectedMail },
-  alert: { load: loadAlert, write: alertMail, isOutdated: (alert) => alert.clearedAt !== null },
+  alert: {
+    load: loadAlert,
+    write: alertMail,
+    isOutdated: (alert, recipient) => alert.clearedAt !== null || recipient.role !== 'operator',
+  },
   no_show: { load: loadBooking, write: bookingMail('noShow') },
+  operator_cancelled: { load: loadBooking, write: bookingMail('operatorCancelled') },
+  kit_not_returned: { load: loadBooking, write: bookingMail('kitNotReturned') },
+  flag_lowered: {
+    load: loadBooking,
+    write: bookingMail('flagLowered'),
+    isOutdated: ({ state, beach }) => state !== 'reserved' || beach.flag === 'green',
+  },
+  flag_restored: {
+    load: loadBooking,
+    write: bookingMail('flagRestored'),
+    isOutdated: ({ state, beach }) => state !== 'reserved' || beach.flag !== 'green',
+  },
   board_late: {
     load: loadBooking,
     write: bookingMail('boardLate'),
@@ -43,10 +59,10 @@ export async function sendDueMail(context) {
   await Promise.all(mails.map((mail) => deliver(context, mail).catch(logFailure)));
 }
 
-async function deliver({ db, mailer, publicUrl }, { id, kind, aboutId, email, language }) {
+async function deliver({ db, mailer, publicUrl }, { id, kind, aboutId, email, language, role }) {
   const { load, write, isOutdated } = MAIL_KINDS[kind];
   const about = await load(db, aboutId);
-  if (email && !isOutdated?.(about)) {
+  if (email && !isOutdated?.(about, { role })) {
     await mailer.send({ to: email, ...write(language, { ...about, publicUrl }) });
   }
   await deleteMail(db, id);

@@ -36,6 +36,7 @@ export const en = {
         board_late: 'It is for the time that you waited for your board.',
         operator: 'The operator has granted it for this booking.',
         not_booked: 'Your payment came through too late, and bought nothing.',
+        operator_cancelled: 'We had to cancel your booking.',
       },
     },
     lockerClosed: {
@@ -65,6 +66,26 @@ export const en = {
       title: 'We missed you',
       body: 'You did not open the locker for this booking, so it has ended with no refund. If something kept you from opening it, call us.',
     },
+    operatorCancelled: {
+      title: 'We have had to cancel your booking',
+      body: 'We are sorry. You get back all that you paid.',
+    },
+    kitNotReturned: {
+      title: 'The kit has not come back',
+      body: 'We have closed your rental, but the kit is not in its locker. Please call us. Until then you cannot make new bookings.',
+    },
+    flagLowered: {
+      title: 'Boards stay in at {{beach.name}}',
+      body: 'The flag is no longer green. We will write if it turns back. You can cancel in the app for a full refund, and if it is not green by {{closesAt, clock}} we refund you without your asking.',
+    },
+    flagRestored: {
+      title: 'The flag is green again at {{beach.name}}',
+      body: 'Your booking stands. Open the locker between {{opensAt, clock}} and {{closesAt, clock}}.',
+    },
+    takings: {
+      title: 'Takings for {{month}}',
+      body: 'The spreadsheet has a row for each payment and each refund, in beach time.',
+    },
   },
   pages: {
     openApp: 'Open Paddlehatch',
@@ -81,6 +102,7 @@ export const en = {
       notNow_locker_not_ready: 'Still being set up',
       openApp: 'Open in the app',
       call: 'Locked out? {{number}}',
+      notNow_beach_closed: 'Closed until {{until, day}}: {{reason}}',
     },
   },
   label: {
@@ -94,5 +116,23 @@ export const en = {
     lifeJacket: 'Jacket',
     dryBag: 'Dry bag',
     leash: 'Leash',
+  },
+  csv: {
+    kinds: {
+      payment: 'Payment',
+      refund: 'Refund',
+    },
+    columns: {
+      time: 'Date',
+      kind: 'Type',
+      reference: 'Reference',
+      payment: 'Payment',
+      beach: 'Beach',
+      locker: 'Locker',
+      renter: 'Renter',
+      card: 'Card',
+      amount: 'Amount',
+      currency: 'Currency',
+    },
   },
 };

@@ -36,6 +36,7 @@ export const es = {
         board_late: 'Es por el tiempo que esperaste tu tabla.',
         operator: 'El operador lo ha concedido por esta reserva.',
         not_booked: 'Tu pago llegó demasiado tarde y no compró nada.',
+        operator_cancelled: 'Tuvimos que cancelar tu reserva.',
       },
     },
     lockerClosed: {
@@ -65,6 +66,26 @@ export const es = {
       title: 'Te hemos echado de menos',
       body: 'No abriste la taquilla de esta reserva, así que ha terminado sin reembolso. Si algo te impidió abrirla, llámanos.',
     },
+    operatorCancelled: {
+      title: 'Hemos tenido que cancelar tu reserva',
+      body: 'Lo sentimos. Te devolvemos todo lo que pagaste.',
+    },
+    kitNotReturned: {
+      title: 'El equipo no ha vuelto',
+      body: 'Hemos cerrado tu alquiler, pero el equipo no está en su taquilla. Llámanos, por favor. Hasta entonces no podrás hacer reservas.',
+    },
+    flagLowered: {
+      title: 'No salen tablas en {{beach.name}}',
+      body: 'La bandera ya no es verde. Te escribiremos si vuelve a serlo. Puedes cancelar en la app con reembolso completo, y si a las {{closesAt, clock}} no es verde te reembolsaremos sin que lo pidas.',
+    },
+    flagRestored: {
+      title: 'Vuelve a haber bandera verde en {{beach.name}}',
+      body: 'Tu reserva sigue en pie. Abre la taquilla entre las {{opensAt, clock}} y las {{closesAt, clock}}.',
+    },
+    takings: {
+      title: 'Ingresos de {{month}}',
+      body: 'La hoja de cálculo tiene una fila por cada pago y cada reembolso, en hora de la playa.',
+    },
   },
   pages: {
     openApp: 'Abrir Paddlehatch',
@@ -81,6 +102,7 @@ export const es = {
       notNow_locker_not_ready: 'Aún se está instalando',
       openApp: 'Abrir en la app',
       call: '¿No puedes abrir? {{number}}',
+      notNow_beach_closed: 'Cerrada hasta el {{until, day}}: {{reason}}',
     },
   },
   label: {
@@ -94,5 +116,23 @@ export const es = {
     lifeJacket: 'Chaleco',
     dryBag: 'Bolsa',
     leash: 'Leash',
+  },
+  csv: {
+    kinds: {
+      payment: 'Pago',
+      refund: 'Reembolso',
+    },
+    columns: {
+      time: 'Fecha',
+      kind: 'Tipo',
+      reference: 'Referencia',
+      payment: 'Pago',
+      beach: 'Playa',
+      locker: 'Taquilla',
+      renter: 'Cliente',
+      card: 'Tarjeta',
+      amount: 'Importe',
+      currency: 'Moneda',
+    },
   },
 };

@@ -1,5 +1,6 @@
 // What has lasted long enough to raise an alert. Each row names its subjects as an alert does.
 import { IS_WATCHED } from './bookings.js';
+import { BOARD_OUT } from './lockers.js';
 
 export function listRentalsDueBackBy(db, time) {
   return db.rows(
@@ -60,8 +61,8 @@ export function listDoorsStillShutSince(db, time) {
 
 export function listLockersOfflineSince(db, time) {
   return db.rows(
-    `SELECT id AS locker_id, beach_id, last_seen_at AS since FROM lockers
-     WHERE online_since IS NULL AND NOT withdrawn AND last_seen_at <= $1`,
+    `SELECT id AS locker_id, beach_id, last_seen_at AS since FROM lockers locker
+     WHERE online_since IS NULL AND last_seen_at <= $1 AND (NOT withdrawn OR ${BOARD_OUT})`,
     [time],
   );
 }

@@ -1,11 +1,13 @@
 const SELECT_ALERTS = `
   SELECT alert.*, beach.name AS beach_name, beach.time_zone, locker.name AS locker_name,
-    to_jsonb(booking) AS booking, to_jsonb(renter) AS renter, watch.range -> 'fix' AS fix
+    to_jsonb(booking) AS booking, to_jsonb(renter) AS renter, watch.range -> 'fix' AS fix,
+    report.text AS report_text
   FROM alerts alert
   JOIN beaches beach ON beach.id = alert.beach_id
   LEFT JOIN lockers locker ON locker.id = alert.locker_id
   LEFT JOIN bookings booking ON booking.id = alert.booking_id
-  LEFT JOIN users renter ON renter.id = booking.user_id
+  LEFT JOIN reports report ON report.id = alert.report_id
+  LEFT JOIN users renter ON renter.id = coalesce(booking.user_id, report.user_id)
   LEFT JOIN watches watch ON watch.booking_id = booking.id`;
 
 export function findAlert(db, alertId) {
@@ -28,6 +30,10 @@ export function listOpenAlertsOfBookings(db, { bookingIds, kindsInOrder }) {
   );
 }
 
+export function listAlertsOfBooking(db, bookingId) {
+  return db.rows('SELECT id, kind, created_at FROM alerts WHERE booking_id = $1', [bookingId]);
+}
+
 /** An open one, if there is one. Otherwise the one that was cleared last. */
 export function findNewestAlert(db, { kind, lockerId, bookingId, reportId }) {
   return db.row(
@@ -47,7 +53,8 @@ export function listOpenAlertsWithSubjects(db) {
        (SELECT to_jsonb(unlock) FROM unlocks unlock
         WHERE locker_id = locker.id ORDER BY id DESC LIMIT 1) AS unlock,
        EXISTS (SELECT FROM help_calls
-               WHERE booking_id = booking.id AND ended_at IS NULL) AS needs_help
+               WHERE booking_id = booking.id AND ended_at IS NULL) AS needs_help,
+       (SELECT blocked FROM users WHERE id = booking.user_id) AS is_blocked
      FROM alerts alert
      JOIN beaches beach ON beach.id = alert.beach_id
      LEFT JOIN lockers locker ON locker.id = alert.locker_id
@@ -95,6 +102,20 @@ export function markAlertCleared(db, { alertId, details = {}, now }) {
     `UPDATE alerts SET cleared_at = $2, details = details || $3
      WHERE id = $1 AND cleared_at IS NULL RETURNING id`,
     [alertId, now, details],
+  );
+}
+
+/** Gives its key up too, so that the same cause can raise it again. */
+export async function markAlertSetAside(db, { alertId, now }) {
+  await db.rows('UPDATE alerts SET cleared_at = $2, dedupe_key = id WHERE id = $1', [alertId, now]);
+}
+
+/** Those that are about the locker alone, and not about a booking or a report. */
+export async function markAlertsOfLockerCleared(tx, { lockerId, now }) {
+  await tx.rows(
+    `UPDATE alerts SET cleared_at = $2
+     WHERE locker_id = $1 AND booking_id IS NULL AND report_id IS NULL AND cleared_at IS NULL`,
+    [lockerId, now],
   );
 }
 

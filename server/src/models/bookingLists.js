@@ -1,13 +1,37 @@
 // Each of these picks and orders bookings, and returns their ids for `findBookings`.
+import { SPANS } from './takings.js';
 
 const idsOf = (rows) => rows.map((row) => row.id);
 
-/** Active first, then upcoming, then past. */
-export async function listBookingIdsOfUsers(db, { userIds, limit, offset }) {
+/** Those of these users, and any others in `bookingIds`. Active first, then upcoming, then past. */
+export async function listBookingIdsOfUsers(db, { userIds, bookingIds = [], limit, offset }) {
   const rows = await db.rows(
-    `SELECT id FROM bookings WHERE user_id = ANY ($1) AND state <> 'held'
-     ORDER BY state <> 'active', closed_at DESC NULLS FIRST, start_at, id LIMIT $2 OFFSET $3`,
-    [userIds, limit, offset],
+    `SELECT id FROM bookings WHERE (user_id = ANY ($1) OR id = ANY ($2)) AND state <> 'held'
+     ORDER BY state <> 'active', closed_at DESC NULLS FIRST, start_at, id LIMIT $3 OFFSET $4`,
+    [userIds, bookingIds, limit, offset],
+  );
+  return idsOf(rows);
+}
+
+/** Those that start within the `spans` of `dateSpans`, beach by beach. */
+export async function listBookingIdsStartingIn(db, { spans, beachId, limit, offset }) {
+  const rows = await db.rows(
+    `SELECT booking.id FROM ${SPANS}
+     JOIN bookings booking ON start_at >= span.start AND start_at < span.finish
+     JOIN lockers locker ON locker.id = booking.locker_id
+     JOIN beaches beach ON beach.id = locker.beach_id AND beach.time_zone = span.zone
+     WHERE state <> 'held' AND (beach.id = $2 OR $2 IS NULL)
+     ORDER BY fold(beach.name), beach.id, start_at, booking.id LIMIT $3 OFFSET $4`,
+    [JSON.stringify(spans), beachId, limit, offset],
+  );
+  return idsOf(rows);
+}
+
+export async function listPastRentalIdsAtLocker(db, { lockerId, limit, offset }) {
+  const rows = await db.rows(
+    `SELECT id FROM bookings WHERE locker_id = $1 AND closed_at IS NOT NULL AND checked_in_at IS NOT NULL
+     ORDER BY closed_at DESC, id LIMIT $2 OFFSET $3`,
+    [lockerId, limit, offset],
   );
   return idsOf(rows);
 }

@@ -58,3 +58,7 @@ export function markBoardBack(tx, { lockerId, now }) {
     [lockerId, now],
   );
 }
+
+export async function updateEndNote(tx, { bookingId, note }) {
+  await tx.rows('UPDATE bookings SET end_note = $2 WHERE id = $1', [bookingId, note]);
+}

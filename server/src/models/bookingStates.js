@@ -13,14 +13,15 @@ export function insertHold(
     adults,
     children,
     jacketsConfirmed,
+    termsVersion,
     priceCents,
     currency,
   },
 ) {
   return tx.row(
     `INSERT INTO bookings (user_id, locker_id, start_at, end_at, free_at, adults, children,
-       jackets_confirmed, price_cents, currency, weight_confirmed, state)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, true, 'held') RETURNING id`,
+       jackets_confirmed, terms_version, price_cents, currency, weight_confirmed, state)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, true, 'held') RETURNING id`,
     [
       userId,
       lockerId,
@@ -30,6 +31,7 @@ export function insertHold(
       adults,
       children,
       jacketsConfirmed,
+      termsVersion,
       priceCents,
       currency,
     ],

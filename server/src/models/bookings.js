@@ -1,4 +1,5 @@
 // Reads bookings. views/booking.js decides what is shown of these rows.
+import { ACCOUNTS_OF_SAME_EMAIL } from './users.js';
 
 export const IS_WATCHED = `booking.state = 'active' AND booking.phase <> 'break'`;
 
@@ -59,6 +60,25 @@ export function listTakenSlots(db, { lockerIds, userId }) {
      WHERE closed_at IS NULL AND (locker_id = ANY ($1) OR user_id = $2)`,
     [lockerIds, userId],
   );
+}
+
+/** Holds and reservations. */
+export function listUnstartedSlots(db, lockerIds) {
+  return db.rows(
+    `SELECT id, locker_id, state, start_at, end_at FROM bookings
+     WHERE locker_id = ANY ($1) AND closed_at IS NULL AND state <> 'active'`,
+    [lockerIds],
+  );
+}
+
+/** Counted over every account that has had this user's email. */
+export async function countEndingsSince(db, { userId, reasons, since }) {
+  const { count } = await db.row(
+    `SELECT count(*)::int FROM bookings
+     WHERE user_id IN (${ACCOUNTS_OF_SAME_EMAIL}) AND end_reason = ANY ($2) AND closed_at > $3`,
+    [userId, reasons, since],
+  );
+  return count;
 }
 
 export function listTakenSlotsStartingBefore(db, time) {

@@ -32,3 +32,12 @@ export function listEventsOfLocker(db, lockerId) {
 export function listEventsOfBeach(db, beachId) {
   return db.rows(`${SELECT_EVENTS} WHERE beach_id = $1 ORDER BY event.id DESC LIMIT 15`, [beachId]);
 }
+
+/** The flags that were set, and the doors that operators opened, while a rental ran. */
+export function listEventsAroundRental(db, { beachId, lockerId, from, until }) {
+  return db.rows(
+    `${SELECT_EVENTS} WHERE at BETWEEN $3 AND $4
+       AND (beach_id = $1 AND kind = 'flag_set' OR locker_id = $2 AND kind = 'opened_remotely')`,
+    [beachId, lockerId, from, until],
+  );
+}

@@ -22,3 +22,9 @@ export async function lockLockersOfUser(tx, userId) {
     [userId],
   );
 }
+
+export function lockLockersOfBeach(tx, beachId) {
+  return tx.rows('SELECT * FROM lockers WHERE beach_id = $1 ORDER BY id FOR NO KEY UPDATE', [
+    beachId,
+  ]);
+}

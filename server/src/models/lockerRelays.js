@@ -1,7 +1,9 @@
 // The columns of `lockers` that mirror its relay.
 
 export function findLockerBySecret(db, secretHash) {
-  return db.row('SELECT id FROM lockers WHERE relay_secret_hash = $1', [secretHash]);
+  return db.row('SELECT id FROM lockers WHERE relay_secret_hash = $1 AND NOT retired', [
+    secretHash,
+  ]);
 }
 
 export async function updateRelaySecret(db, { lockerId, secretHash }) {

@@ -1,4 +1,4 @@
-const BOARD_OUT = `EXISTS (SELECT FROM bookings WHERE locker_id = locker.id AND state = 'active')`;
+export const BOARD_OUT = `EXISTS (SELECT FROM bookings WHERE locker_id = locker.id AND state = 'active')`;
 
 const SELECT_LOCKERS = `SELECT locker.*, ${BOARD_OUT} AS board_out FROM lockers locker`;
 
@@ -14,7 +14,7 @@ export function findLocker(db, lockerId) {
 }
 
 export function findLockerByCode(db, code) {
-  return db.row(`${SELECT_WITH_BEACH} WHERE locker.code = $1`, [code]);
+  return db.row(`${SELECT_WITH_BEACH} WHERE locker.code = $1 AND NOT retired`, [code]);
 }
 
 /** In the order of the ids. */
@@ -25,50 +25,61 @@ export function findLockers(db, lockerIds) {
   );
 }
 
-/** Those that are out of service or offline come first. */
-export async function searchLockerIds(db, { search, limit, offset }) {
+/** Beach by beach. */
+export async function searchLockerIds(db, { search, beachId, limit, offset }) {
   const lockers = await db.rows(
     `SELECT locker.id FROM lockers locker JOIN beaches beach ON beach.id = locker.beach_id
-     WHERE $1 = ''
-       OR strpos(lower(concat_ws(' ', beach.name, locker.name, locker.code)), lower($1)) > 0
-     ORDER BY locker.in_service AND locker.online_since IS NOT NULL, beach.name, ${BY_NAME}
-     LIMIT $2 OFFSET $3`,
-    [search, limit, offset],
+     WHERE NOT retired AND (beach.id = $2 OR $2 IS NULL)
+       AND ($1 = '' OR strpos(fold(concat_ws(' ', beach.name, locker.name, code)), fold($1)) > 0)
+     ORDER BY fold(beach.name), beach.id, ${BY_NAME}
+     LIMIT $3 OFFSET $4`,
+    [search, beachId, limit, offset],
   );
   return lockers.map((locker) => locker.id);
 }
 
 export function listAllLockers(db) {
-  return db.rows(`${SELECT_LOCKERS} ORDER BY locker.beach_id, ${BY_NAME}`);
+  return db.rows(`${SELECT_LOCKERS} WHERE NOT retired ORDER BY locker.beach_id, ${BY_NAME}`);
 }
 
 export function listLockersOnBeach(db, beachId) {
-  return db.rows(`${SELECT_LOCKERS} WHERE locker.beach_id = $1 ORDER BY ${BY_NAME}`, [beachId]);
-}
-
-/** Returns undefined if the code is taken. */
-export function insertLocker(db, { beachId, name, lat, lon, spot = '', code, secretHash }) {
-  return db.row(
-    `INSERT INTO lockers (beach_id, name, lat, lon, spot, code, relay_secret_hash)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (code) DO NOTHING RETURNING id`,
-    [beachId, name, lat, lon, spot, code, secretHash],
+  return db.rows(
+    `${SELECT_LOCKERS} WHERE locker.beach_id = $1 AND NOT retired ORDER BY ${BY_NAME}`,
+    [beachId],
   );
 }
 
+export function findLockerByRequest(db, requestId) {
+  return db.row('SELECT * FROM lockers WHERE request_id = $1', [requestId]);
+}
+
+/** Returns undefined if the code or the request id is taken. */
+export function insertLocker(
+  db,
+  { requestId, beachId, name, lat, lon, spot = '', code, secretHash },
+) {
+  return db.row(
+    `INSERT INTO lockers (request_id, beach_id, name, lat, lon, spot, code, relay_secret_hash)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT DO NOTHING RETURNING id`,
+    [requestId, beachId, name, lat, lon, spot, code, secretHash],
+  );
+}
+
+export async function markLockerRetired(tx, lockerId) {
+  await tx.rows('UPDATE lockers SET retired = true, withdrawn = true WHERE id = $1', [lockerId]);
+}
+
 export async function updateLocker(db, { id, name, lat, lon, spot }) {
-  await db.rows('UPDATE lockers SET name = $2, lat = $3, lon = $4, spot = $5 WHERE id = $1', [
-    id,
-    name,
-    lat,
-    lon,
-    spot,
-  ]);
+  await db.rows(
+    'UPDATE lockers SET name = $2, lat = $3, lon = $4, spot = $5, version = version + 1 WHERE id = $1',
+    [id, name, lat, lon, spot],
+  );
 }
 
 /** Returns undefined if the locker already had this value. */
 export function updateWithdrawn(db, { lockerId, withdrawn }) {
   return db.row(
-    'UPDATE lockers SET withdrawn = $2 WHERE id = $1 AND withdrawn <> $2 RETURNING id',
+    'UPDATE lockers SET withdrawn = $2 WHERE id = $1 AND withdrawn <> $2 AND NOT retired RETURNING id',
     [lockerId, withdrawn],
   );
 }

@@ -27,6 +27,15 @@ export async function queueLockerClosedMails(tx, { lockerId, now }) {
   );
 }
 
+export async function queueMailToBooked(tx, { kind, beachId, startingBy, now }) {
+  await tx.rows(
+    `INSERT INTO mails (user_id, kind, about_id, due_at)
+     SELECT user_id, $1, booking.id, $4 FROM bookings booking JOIN lockers ON lockers.id = locker_id
+     WHERE beach_id = $2 AND closed_at IS NULL AND state = 'reserved' AND start_at <= $3`,
+    [kind, beachId, startingBy, now],
+  );
+}
+
 /** Takes due mail for this process, urgent first. Each comes due again after 1 to 60 minutes. */
 export function claimDueMails(db, { now, limit }) {
   return db.rows(
@@ -37,7 +46,7 @@ export function claimDueMails(db, { now, limit }) {
      UPDATE mails mail
      SET tries = tries + 1, due_at = $1::timestamptz + least(tries + 1, 60) * interval '1 min'
      FROM due, users recipient WHERE mail.id = due.id AND recipient.id = mail.user_id
-     RETURNING mail.*, recipient.email, recipient.language`,
+     RETURNING mail.*, recipient.email, recipient.language, recipient.role`,
     [now, limit],
   );
 }

@@ -46,11 +46,11 @@ export function lockPayment(tx, paymentId) {
   return tx.row('SELECT * FROM payments WHERE id = $1 FOR NO KEY UPDATE', [paymentId]);
 }
 
-export function markPaymentPaid(tx, { paymentId, amountCents }) {
+export function markPaymentPaid(tx, { paymentId, amountCents, now }) {
   return tx.row(
-    `UPDATE payments SET status = 'paid', amount_cents = $2, action_url = NULL
+    `UPDATE payments SET status = 'paid', amount_cents = $2, paid_at = $3, action_url = NULL
      WHERE id = $1 AND status <> 'paid' RETURNING *`,
-    [paymentId, amountCents],
+    [paymentId, amountCents, now],
   );
 }
 
@@ -112,6 +112,18 @@ const SELECT_WITH_PURCHASE = `
   JOIN beaches beach ON beach.id = payment.beach_id
   LEFT JOIN bookings booking ON booking.id = payment.booking_id
   LEFT JOIN lockers locker ON locker.id = booking.locker_id`;
+
+/** Those of the newest 200 payments with this card, or with an id or a refund's id in this range. */
+export async function searchPaidBookingIds(db, { last4, firstId, lastId }) {
+  const payments = await db.rows(
+    `SELECT booking_id FROM payments
+     WHERE card_last4 = $1 OR id BETWEEN $2 AND $3
+       OR id = ANY (ARRAY(SELECT payment_id FROM refunds WHERE id BETWEEN $2 AND $3))
+     ORDER BY due_at DESC LIMIT 200`,
+    [last4, firstId, lastId],
+  );
+  return payments.map((payment) => payment.bookingId);
+}
 
 export function findPaymentWithPurchase(db, paymentId) {
   return db.row(`${SELECT_WITH_PURCHASE} WHERE payment.id = $1`, [paymentId]);

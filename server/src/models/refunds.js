@@ -31,11 +31,11 @@ export function markRefundsDecided(tx, { groupId, status, approvedAt }) {
 }
 
 /** Returns undefined if the refund was no longer pending. */
-export function markRefundPaid(tx, refundId) {
+export function markRefundPaid(tx, { refundId, now }) {
   return tx.row(
-    `UPDATE refunds SET status = 'succeeded', problem = NULL, problem_code = NULL
+    `UPDATE refunds SET status = 'succeeded', paid_at = $2, problem = NULL, problem_code = NULL
      WHERE id = $1 AND status = 'pending' RETURNING id`,
-    [refundId],
+    [refundId, now],
   );
 }
 

@@ -89,6 +89,22 @@ export async function listOpenReportIds(db, { limit, offset }) {
   return reports.map((report) => report.id);
 }
 
+export async function listResolvedReportIds(db, { limit, offset }) {
+  const reports = await db.rows(
+    `SELECT id FROM reports WHERE status = 'resolved' ORDER BY created_at DESC, id LIMIT $1 OFFSET $2`,
+    [limit, offset],
+  );
+  return reports.map((report) => report.id);
+}
+
+export async function listReportIdsOfBooking(db, bookingId) {
+  const reports = await db.rows(
+    'SELECT id FROM reports WHERE booking_id = $1 ORDER BY created_at DESC',
+    [bookingId],
+  );
+  return reports.map((report) => report.id);
+}
+
 /** In the order of the ids, each with its author and with whoever had the kit before. */
 export function findReportsWithPeople(db, reportIds) {
   return db.rows(
@@ -115,16 +131,16 @@ export async function countOpenReports(db) {
 }
 
 /** Returns undefined if the report was already resolved. */
-export function markReportResolved(tx, reportId) {
+export function markReportResolved(tx, { reportId, note }) {
   return tx.row(
-    `UPDATE reports SET status = 'resolved' WHERE id = $1 AND status = 'open' RETURNING id`,
-    [reportId],
+    `UPDATE reports SET status = 'resolved', note = $2 WHERE id = $1 AND status = 'open' RETURNING id`,
+    [reportId, note],
   );
 }
 
 export async function eraseReportsOf(tx, userIds) {
   await tx.rows(
-    `WITH erased AS (UPDATE reports SET text = '' WHERE user_id = ANY ($1) RETURNING id)
+    `WITH erased AS (UPDATE reports SET text = '', note = '' WHERE user_id = ANY ($1) RETURNING id)
      DELETE FROM report_photos WHERE report_id IN (SELECT id FROM erased)`,
     [userIds],
   );

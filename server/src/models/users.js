@@ -3,6 +3,10 @@ const SELECT_USERS = `
     (SELECT version FROM terms_versions ORDER BY sequence DESC LIMIT 1) AS current_terms_version
   FROM users`;
 
+/** The ids of the user in the first parameter, and of deleted accounts that still have that email. */
+export const ACCOUNTS_OF_SAME_EMAIL =
+  'SELECT id FROM users WHERE email = (SELECT email FROM users WHERE id = $1)';
+
 export function findUser(db, userId) {
   return db.row(`${SELECT_USERS} WHERE id = $1`, [userId]);
 }
@@ -15,20 +19,46 @@ export function lockUser(tx, userId) {
   );
 }
 
+/** A new account takes over the block of a deleted one with the same email. */
 export function findOrInsertUser(db, { email, language }) {
   return db.row(
-    `INSERT INTO users (email, language) VALUES ($1, $2)
+    `INSERT INTO users (email, language, blocked)
+     VALUES ($1, $2, EXISTS (SELECT FROM users WHERE email = $1 AND blocked))
      ON CONFLICT (email) WHERE deletion_requested_at IS NULL DO UPDATE SET email = $1
      RETURNING id, role`,
     [email, language],
   );
 }
 
-/** At most 50 people, whose email or phone matches its LIKE pattern. */
-export async function searchUserIds(db, { emailPattern, phonePattern }) {
+export async function updateBlocked(tx, { userId, blocked }) {
+  await tx.rows(`UPDATE users SET blocked = $2 WHERE id IN (${ACCOUNTS_OF_SAME_EMAIL})`, [
+    userId,
+    blocked,
+  ]);
+}
+
+/** Returns their ids. */
+export async function lockOperators(tx) {
+  const operators = await tx.rows(
+    `SELECT id FROM users WHERE role = 'operator' ORDER BY id FOR NO KEY UPDATE`,
+  );
+  return operators.map((operator) => operator.id);
+}
+
+/** Taken before the locker's lock. */
+export async function lockRenterOfBooking(tx, bookingId) {
+  await tx.rows(
+    'SELECT FROM users WHERE id = (SELECT user_id FROM bookings WHERE id = $1) FOR NO KEY UPDATE',
+    [bookingId],
+  );
+}
+
+/** At most 50 people, whose email, name or phone matches its LIKE pattern. */
+export async function searchUserIds(db, { textPattern, phonePattern }) {
   const users = await db.rows(
-    'SELECT id FROM users WHERE email LIKE $1 OR phone LIKE $2 ORDER BY length(email) LIMIT 50',
-    [emailPattern, phonePattern],
+    `SELECT id FROM users WHERE email LIKE $1 OR fold(name) LIKE fold($1) OR phone LIKE $2
+     ORDER BY length(email) LIMIT 50`,
+    [textPattern, phonePattern],
   );
   return users.map((user) => user.id);
 }

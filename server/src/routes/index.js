@@ -12,25 +12,27 @@ import { refundsRouter } from './refundsRouter.js';
 import { rentalsRouter } from './rentalsRouter.js';
 import { reportsRouter } from './reportsRouter.js';
 import { signInRouter } from './signInRouter.js';
+import { takingsRouter } from './takingsRouter.js';
 import { termsRouter } from './termsRouter.js';
 import { todayRouter } from './todayRouter.js';
 
-/** Each router, by the path that it is mounted on. */
-export const ROUTERS = {
-  '/api/alerts': alertsRouter,
-  '/api/beaches': beachesRouter,
-  '/api/bookings': bookingsRouter,
-  '/api/fleet': fleetRouter,
-  '/api/health': healthRouter,
-  '/api/lockers': lockersRouter,
-  '/api/me': meRouter,
-  '/api/payments': paymentsRouter,
-  '/api/refunds': refundsRouter,
-  '/api/rentals': rentalsRouter,
-  '/api/reports': reportsRouter,
-  '/api/terms': termsRouter,
-  '/api/today': todayRouter,
-  '/api': signInRouter,
-  '/live': liveRouter,
-  '/': pagesRouter,
-};
+/** Each router, after the path that it is mounted on. */
+export const ROUTERS = [
+  ['/api/alerts', alertsRouter],
+  ['/api/beaches', beachesRouter],
+  ['/api/bookings', bookingsRouter],
+  ['/api/fleet', fleetRouter],
+  ['/api/health', healthRouter],
+  ['/api/lockers', lockersRouter],
+  ['/api/me', meRouter],
+  ['/api/payments', paymentsRouter],
+  ['/api/refunds', refundsRouter],
+  ['/api/rentals', rentalsRouter],
+  ['/api/reports', reportsRouter],
+  ['/api/terms', termsRouter],
+  ['/api/today', todayRouter],
+  ['/api', signInRouter],
+  ['/api', takingsRouter],
+  ['/live', liveRouter],
+  ['/', pagesRouter],
+];

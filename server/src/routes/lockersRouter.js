@@ -8,6 +8,7 @@ import {
   listSlots,
   openRemotely,
   replaceRelayUrl,
+  retire,
   setService,
   showLocker,
   showMap,
@@ -19,8 +20,12 @@ import { idInput, idSchema } from './schemas.js';
 const slotsSchema = idSchema.extend({
   hours: z.coerce.number().pipe(z.literal(RENTAL_HOURS)).default(1),
 });
-const addLockerSchema = z.object({ beachId: idInput, ...lockerFields });
-const editLockerSchema = idSchema.extend(lockerFields);
+const addLockerSchema = z.object({
+  requestId: idInput.optional(),
+  beachId: idInput,
+  ...lockerFields,
+});
+const editLockerSchema = idSchema.extend({ ...lockerFields, version: z.int().optional() });
 const serviceSchema = idSchema.extend({ outOfService: z.boolean() });
 
 export const lockersRouter = express.Router();
@@ -32,5 +37,6 @@ lockersRouter.post('/', requireOperator, validate(addLockerSchema), addLocker);
 lockersRouter.get('/:id', requireOperator, validate(idSchema), showLocker);
 lockersRouter.put('/:id', requireOperator, validate(editLockerSchema), editLocker);
 lockersRouter.put('/:id/service', requireOperator, validate(serviceSchema), setService);
+lockersRouter.post('/:id/retire', requireOperator, validate(idSchema), retire);
 lockersRouter.post('/:id/open', requireOperator, validate(idSchema), openRemotely);
 lockersRouter.post('/:id/relay-url', requireOperator, validate(idSchema), replaceRelayUrl);

@@ -7,6 +7,7 @@ import {
   resolveReport,
   sendReport,
   showPhoto,
+  showReport,
 } from '../controllers/reportsController.js';
 import { requireOperator, requireUser } from '../middleware/auth.js';
 import { validate } from '../middleware/validate.js';
@@ -31,10 +32,14 @@ const reportSchema = z
   })
   .refine((report) => report.bookingId || report.lockerId, { path: ['bookingId'] });
 
+const listSchema = pageSchema.extend({ status: z.enum(['open', 'resolved']).default('open') });
+const resolveSchema = idSchema.extend({ note: reportFields.text });
+
 export const reportsRouter = express.Router();
 
 reportsRouter.post('/', requireUser, validate(reportSchema, ROOM_FOR_PHOTO), sendReport);
 reportsRouter.get('/:id/photo', requireUser, validate(idSchema), showPhoto);
 
-reportsRouter.get('/', requireOperator, validate(pageSchema), listReports);
-reportsRouter.post('/:id/resolve', requireOperator, validate(idSchema), resolveReport);
+reportsRouter.get('/', requireOperator, validate(listSchema), listReports);
+reportsRouter.get('/:id', requireOperator, validate(idSchema), showReport);
+reportsRouter.post('/:id/resolve', requireOperator, validate(resolveSchema), resolveReport);

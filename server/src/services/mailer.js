@@ -12,9 +12,9 @@ export function createMailer({ smtpUrl, from }) {
   });
 
   return {
-    async send({ to, subject, text, html }) {
+    async send({ to, subject, text, html, attachments }) {
       try {
-        await transport.sendMail({ from, to, subject, text, html });
+        await transport.sendMail({ from, to, subject, text, html, attachments });
       } catch ({ code, responseCode }) {
         // The mail server's own words often quote the address, which must stay out of the log.
         throw new Error(`Mail not sent: ${code} ${responseCode ?? ''}`);

@@ -10,6 +10,7 @@ const LIMITS = {
   codesPerIp: { calls: 600, per: 15 * MINUTE },
   signInsPerIp: { calls: 1200, per: 15 * MINUTE },
   reportsPerUser: { calls: 30, per: HOUR },
+  spreadsheetsPerUser: { calls: 120, per: HOUR },
   labelsPerIp: { calls: 60, per: MINUTE },
 };
 

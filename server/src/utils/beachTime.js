@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { isoWithOffset, MINUTE } from '@paddlehatch/rules';
 import { LRUCache } from 'lru-cache';
 
@@ -24,4 +24,15 @@ export function knownTimeZone(typed) {
   } catch {
     return null;
   }
+}
+
+/** When each of these dates starts and finishes in each zone. PostgreSQL may lack a zone's name. */
+export function dateSpans({ dates, timeZones }) {
+  return timeZones.flatMap((zone) =>
+    dates.map((date) => {
+      const [year, month, day] = date.split('-').map(Number);
+      const midnight = (dayOfMonth) => new TZDate(year, month - 1, dayOfMonth, zone).toISOString();
+      return { date, zone, start: midnight(day), finish: midnight(day + 1) };
+    }),
+  );
 }

@@ -14,6 +14,7 @@ export function alertView(row, { urgent }) {
     lockerId: row.lockerId,
     bookingId: row.bookingId,
     reportId: row.reportId,
+    reportText: row.reportText,
     refundId: row.refundId,
     position,
     party: booking && { adults: booking.adults, children: booking.children },

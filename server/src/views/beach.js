@@ -1,3 +1,5 @@
+import { isToday } from '@paddlehatch/rules';
+
 import { beachTime } from '../utils/beachTime.js';
 
 /** @returns {import('@paddlehatch/rules/src/types.js').Beach} */
@@ -21,10 +23,16 @@ export function beachView(row) {
     flagSince: beachTime(row.flagSince, row.timeZone),
     windKn: row.windKn,
     gustsKn: row.gustsKn,
+    windUpdatedAt: beachTime(row.windUpdatedAt, row.timeZone),
     offshore: row.offshore,
+    closure: row.closure,
+    version: row.version,
   };
 }
 
-export function operatorBeachView(row) {
-  return { ...beachView(row), afloat: row.afloat };
+export function operatorBeachView(row, now) {
+  const today = row.reservedStarts.filter((startAt) =>
+    isToday(beachTime(startAt, row.timeZone), now),
+  );
+  return { ...beachView(row), afloat: row.afloat, bookedToday: today.length };
 }

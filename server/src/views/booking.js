@@ -46,6 +46,7 @@ export function bookingView(row) {
     boardBackAt: local(row.boardBackAt),
     closedAt: local(row.closedAt),
     endReason: row.endReason,
+    endNote: row.endNote,
     turnedAway: row.turnedAway,
     lockerFailed: row.lockerFailed,
     mayHaveReachedKit: row.unlocks.some((unlock) => wasOpen(unlock) || unlock.inDoubt),
@@ -78,6 +79,7 @@ export function bookingView(row) {
 export function operatorBookingView(row) {
   return {
     ...bookingView(row),
+    termsVersion: row.termsVersion,
     renter: renterView(row.renter),
     lastPosition: positionView(row.watch?.range.fix, row.beach.timeZone),
     watch: row.watch && watchView(row.watch, row.beach.timeZone),

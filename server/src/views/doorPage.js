@@ -52,7 +52,7 @@ export function doorPage(locale, { locker, beach, refusal, stores }) {
     (item) => `<li>${kitItemSvg(item)}<small>${text(`kit.${item}`)}</small></li>`,
   );
   const availability = refusal
-    ? t('pages.door.notNow', { context: refusal.code })
+    ? t('pages.door.notNow', { context: refusal.code, replace: refusal.values ?? {} })
     : t('pages.door.available');
 
   return `<!doctype html>

@@ -28,6 +28,8 @@ export function operatorLockerView(row) {
   return {
     ...lockerView(row),
     withdrawn: row.withdrawn,
+    retired: row.retired,
+    version: row.version,
     unsafeSettings: row.unsafeSettings,
     lastSeenAt: beachTime(row.lastSeenAt, row.beach.timeZone),
     beach: beachView(row.beach),

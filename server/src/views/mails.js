@@ -3,6 +3,7 @@ import {
   cardText,
   checkInWindow,
   moneyText,
+  monthText,
   namedPlaceText,
   partyText,
   phoneText,
@@ -89,7 +90,7 @@ export function bookingMail(name) {
     const values = { ...booking, ...checkInWindow(booking) };
     return {
       title: t(`mail.${name}.title`, { replace: values }),
-      paragraphs: [t(`mail.${name}.body`, { replace: values })],
+      paragraphs: [t(`mail.${name}.body`, { replace: values }), booking.endNote].filter(Boolean),
       facts: [
         ...whereAndWhen(t, booking),
         [t('mail.help'), phoneText(booking.beach.operatorPhone)],
@@ -97,6 +98,11 @@ export function bookingMail(name) {
     };
   });
 }
+
+export const takingsMail = mail((t, month, locale) => ({
+  title: t('mail.takings.title', { month: monthText(month, locale) }),
+  paragraphs: [t('mail.takings.body')],
+}));
 
 // The same in every language, so that one rule on a phone can ring for it.
 const URGENT_MARK = '[URGENT] ';

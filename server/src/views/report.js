@@ -24,6 +24,7 @@ export function operatorReportView(row) {
   return {
     ...reportView(row),
     createdAt: beachTime(row.createdAt, timeZone),
+    note: row.note,
     lockerName: row.lockerName,
     beachName: row.beachName,
     renter: renterView(row.renter),

@@ -13,12 +13,13 @@ export function userView(row) {
     termsAcceptedAt: row.termsAcceptedAt,
     lessonSeenAt: row.lessonSeenAt,
     deletionRequestedAt: row.deletionRequestedAt,
+    blocked: row.blocked,
     registered: row.name !== null,
     termsCurrent: row.termsVersion !== null && row.termsVersion === row.currentTermsVersion,
   };
 }
 
 /** What an operator sees of a renter. */
-export function renterView({ id, name, phone, email }) {
-  return { id, name, phone, email };
+export function renterView({ id, name, phone, email, blocked }) {
+  return { id, name, phone, email, blocked };
 }

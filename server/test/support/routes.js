@@ -11,7 +11,7 @@ function accessOf(handlers) {
 }
 
 /** Every route that the server has, as `{name, method, path, access, readsInput}`. */
-export const ALL_ROUTES = Object.entries(ROUTERS).flatMap(([mountPath, router]) =>
+export const ALL_ROUTES = ROUTERS.flatMap(([mountPath, router]) =>
   router.stack
     .filter((layer) => layer.route)
     .map(({ route }) => {
@@ -44,6 +44,12 @@ export function goodInputs(world, booking) {
     'POST /api/beaches': beach,
     'PUT /api/beaches/:id': beach,
     'PUT /api/beaches/:id/flag': { flag: 'green', windKn: 5, gustsKn: 8, offshore: false },
+    'PUT /api/beaches/:id/closure': {
+      from: '2027-11-01',
+      until: '2028-03-31',
+      reason: 'Winter',
+      bookings: 0,
+    },
     'GET /api/bookings': { page: '1' },
     'POST /api/bookings': orderFor(world.locker, {
       startAt: '2027-07-12T10:00:00+02:00',
@@ -84,7 +90,14 @@ export function goodInputs(world, booking) {
     'POST /api/refunds/:id/decision': { approved: true },
     'GET /api/rentals': { ...search, beachId: world.beach.id },
     'POST /api/rentals/:id/refunds': { requestId, amountCents: 1 },
-    'GET /api/reports': { page: '1' },
+    'POST /api/rentals/:id/close': { kitIsBack: true },
+    'POST /api/rentals/:id/cancel': { reason: 'A regatta' },
+    'PUT /api/rentals/:id/block': { blocked: false },
+    'GET /api/takings': { month: '2027-07' },
+    'GET /api/takings.csv': { month: '2027-07' },
+    'POST /api/takings/mail': { month: '2027-07' },
+    'GET /api/reports': { page: '1', status: 'open' },
+    'POST /api/reports/:id/resolve': { note: '' },
     'POST /api/reports': {
       requestId,
       bookingId: booking.id,

@@ -24,6 +24,7 @@ const isReportResolved = ({ report }) => report.status === 'resolved';
  *
  * - `urgent`: someone may be in danger.
  * - `repeats`: it is mailed again until an operator is on it.
+ * - `restsWhileClosed`: a beach that is closed does not have it.
  * - `findDue(db, now)` and `dedupeKey(due)`: for a kind that time alone raises. The others are
  *   raised where they happen.
  * - `isOver(subjects)`: its cause has gone. `listOpenAlertsWithSubjects` says what it is given.
@@ -121,21 +122,25 @@ export const ALERT_KINDS = {
     isOver: ({ alert, refund }) =>
       refund.problem !== alert.details.cause || refund.failures !== alert.details.failures,
   },
+  renter_blocked: { urgent: false, isOver: ({ isBlocked }) => !isBlocked },
   unsafe_relay: { urgent: false, isOver: ({ locker }) => locker.unsafeSettings.length === 0 },
   locker_offline: {
     urgent: false,
+    restsWhileClosed: true,
     findDue: findOfflineLockers,
     dedupeKey: ({ lockerId, since }) => episode(lockerId, since),
     isOver: ({ locker }) => locker.onlineSince !== null,
   },
   flag_lapsed: {
     urgent: false,
+    restsWhileClosed: true,
     findDue: findLapsedFlags,
     dedupeKey: ({ beachId, since }) => episode(beachId, since),
     isOver: ({ beach }) => !beach.flagLapsed,
   },
   stale_flag: {
     urgent: false,
+    restsWhileClosed: true,
     findDue: findStaleFlags,
     dedupeKey: ({ beachId, since }) => episode(beachId, since),
     isOver: ({ alert, beach }) => isAtOrAfter(beach.flagUpdatedAt, alert.createdAt),

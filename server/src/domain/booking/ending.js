@@ -1,20 +1,18 @@
-import {
-  activeRefusal,
-  cancelGround,
-  checkInRefusal,
-  refundOnEnding,
-  tooLateToCancel,
-} from '@paddlehatch/rules';
+import { cancelGround, checkInRefusal, refundOnEnding, tooLateToCancel } from '@paddlehatch/rules';
 import { isBefore } from 'date-fns/isBefore';
 
 import { queueMail } from '../../models/mails.js';
 import { deleteReturnAttempts } from '../../models/returnAttempts.js';
 import { throwIfRefused } from '../../utils/Refusal.js';
-import { withdrawFaultyLocker } from '../locker/service.js';
+import { blockIfFaultsRepeat } from '../blocking.js';
+import { withdrawFaultyLocker, withdrawLocker } from '../locker/service.js';
 import { refundTheRest } from '../refunds.js';
 import { fileDoorFault } from '../reports.js';
 import { moveToEnded } from './lifecycle.js';
 import { couldNotHaveStarted, tellThatBoardIsBack } from './lostTime.js';
+
+// The renter was not there to see these happen.
+const MAILED_ENDINGS = ['no_show', 'operator_cancelled', 'kit_not_returned'];
 
 /** Ends the booking, with all that follows for its money and its locker. */
 export async function endBooking(scope, reason) {
@@ -29,14 +27,11 @@ export async function endBooking(scope, reason) {
     });
   }
 
-  if (reason === 'no_show') {
-    await queueMail(scope.tx, {
-      kind: 'no_show',
-      userId: booking.userId,
-      aboutId: booking.id,
-      now,
-    });
+  if (MAILED_ENDINGS.includes(reason)) {
+    await queueMail(scope.tx, { kind: reason, userId: booking.userId, aboutId: booking.id, now });
   }
+
+  if (reason === 'kit_not_returned') await withdrawLocker(scope);
   if (reason === 'door_stuck') await fileDoorFault(scope, 'door_stuck');
   if (reason === 'door_not_closed') {
     await fileDoorFault(scope, booking.unlock.openedAt ? 'door_not_closed' : 'door_never_opened');
@@ -68,12 +63,7 @@ export async function cancelByRenter(scope) {
   const ground = cancelGround(booking, now);
   if (!ground) throwIfRefused(tooLateToCancel(booking));
   await endBooking(scope, ground);
-}
-
-export async function closeByOperator(scope) {
-  if (scope.booking.state === 'returned') return;
-  throwIfRefused(activeRefusal(scope.booking));
-  await endBooking(scope, 'operator');
+  await blockIfFaultsRepeat(scope, ground);
 }
 
 /** Ends a reservation whose check-in window has closed. */

@@ -46,6 +46,7 @@ export const ENDINGS = {
   flag: { from: ['reserved'], to: 'refunded_cancel' },
   locker: { from: ['reserved'], to: 'refunded_cancel' },
   could_not_start: { from: ['reserved'], to: 'refunded_cancel' },
+  operator_cancelled: { from: ['reserved'], to: 'refunded_cancel' },
   no_show: { from: ['reserved'], to: 'no_show' },
   door_stuck: { from: ['opening', 'stowing', 'returning'], to: 'refunded_cancel' },
   kit: { from: ANY_PHASE, to: 'refunded_cancel' },
@@ -53,6 +54,7 @@ export const ENDINGS = {
   break_ran_out: { from: ['break'], to: 'returned' },
   door_not_closed: { from: ['returning'], to: 'returned' },
   operator: { from: ANY_PHASE, to: 'returned' },
+  kit_not_returned: { from: ANY_PHASE, to: 'returned' },
 };
 
 // Later than this after the start, too little of the check-in window is left to be fair.

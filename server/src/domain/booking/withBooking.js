@@ -1,5 +1,6 @@
 import { findBooking } from '../../models/bookings.js';
 import { lockLockersOfBooking } from '../../models/lockerLocks.js';
+import { lockRenterOfBooking } from '../../models/users.js';
 import { orNotFound, requireOwner } from '../../utils/Refusal.js';
 import { bookingView } from '../../views/booking.js';
 
@@ -40,14 +41,20 @@ export async function lockHold(tx, bookingId) {
   return locker;
 }
 
-/** Runs `work(scope)` in a transaction in which nothing else can change the booking. */
-export function withBooking({ db, clock }, { bookingId, actorId }, work) {
-  return db.transaction(async (tx) => work(await lockBooking(tx, { bookingId, actorId, clock })));
+/**
+ * Runs `work(scope)` in a transaction in which nothing else can change the booking. Work that may
+ * change the renter too says `locksRenter`, because that lock comes first.
+ */
+export function withBooking({ db, clock }, { bookingId, actorId, locksRenter }, work) {
+  return db.transaction(async (tx) => {
+    if (locksRenter) await lockRenterOfBooking(tx, bookingId);
+    return work(await lockBooking(tx, { bookingId, actorId, clock }));
+  });
 }
 
 /** The same, for the booking's own renter. */
-export function withOwnBooking(context, { bookingId, userId }, work) {
-  return withBooking(context, { bookingId, actorId: userId }, (scope) => {
+export function withOwnBooking(context, { bookingId, userId, locksRenter }, work) {
+  return withBooking(context, { bookingId, actorId: userId, locksRenter }, (scope) => {
     requireOwner(scope.booking, userId);
     return work(scope);
   });

@@ -30,6 +30,7 @@ export async function placeOrder(tx, { order, userId, purchase, clock }) {
   if (pending) return { pending };
 
   if (!renter.registered) throw new Refusal('not_registered');
+  if (renter.blocked) throw new Refusal('renter_blocked');
   if (declines >= DECLINES_PER_HOUR) throw new Refusal('too_many_requests', { minutes: 60 });
   const card = await cardOfOrder(tx, { order, userId });
   throwIfRefused(cardExpiryRefusal(card, now));

@@ -103,5 +103,5 @@ async function settleAsPaid({ tx, payment, locker, outcome, now }) {
       now,
     });
   }
-  return markPaymentPaid(tx, { paymentId, amountCents });
+  return markPaymentPaid(tx, { paymentId, amountCents, now });
 }

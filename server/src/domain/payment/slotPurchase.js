@@ -22,6 +22,7 @@ async function holdSlot(tx, { order, renter, now }) {
     ...order,
     userId: renter.id,
     slot,
+    termsVersion: renter.termsVersion,
     priceCents: price.amountCents,
     currency: price.currency,
   });
