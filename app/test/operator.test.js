@@ -1,6 +1,6 @@
 import { addOperator, book, connectRelay, goOut } from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { freshApp } from './support/freshApp';
 import {
@@ -8,7 +8,6 @@ import {
   expectNoText,
   expectText,
   findButton,
-  goTo,
   tap,
   toggle,
   type,
@@ -16,11 +15,7 @@ import {
 
 const { world, app } = freshApp();
 
-async function openOperatorTab(list = 'Beaches') {
-  await app.launchAs(world.operator);
-  await goTo('Operator');
-  await choose(list);
-}
+const openOperatorTab = (list = 'Beaches') => app.launchOperatorTab(list);
 
 test('a renter sees no Operator tab', async () => {
   await app.launchAs(world.renter);
@@ -64,6 +59,13 @@ describe('turning the flag red', () => {
     expect((await booking.reload()).beach).toMatchObject({ flag: 'red', windKn: 18 });
   });
 
+  test('keeps the last wind when its fields are left empty', async () => {
+    await world.operator.put(`/beaches/${world.beach.id}/flag`, { flag: 'green', windKn: 9 });
+    await tap('Set the red flag');
+    await expectText('Not reached');
+    expect((await booking.reload()).beach).toMatchObject({ flag: 'red', windKn: 9 });
+  });
+
   test('then follows who has been reached', async () => {
     await tap('Set the red flag');
     await expectText('Not reached');
@@ -75,8 +77,10 @@ describe('turning the flag red', () => {
 test('taking a locker out of service names the bookings that it touches', async () => {
   await book(world, { startAt: '2027-07-11T10:00:00+02:00' });
   await openOperatorTab('Lockers');
+  await tap('Locker 1');
   await toggle('Out of service');
-  await expectText('Sun 11 Jul, 10:00–11:00');
+  // Once on the screen, and once in the sheet.
+  await waitFor(() => expect(screen.getAllByText('Sun 11 Jul, 10:00–11:00')).toHaveLength(2));
   await tap('Take out of service');
 
   expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
@@ -84,7 +88,7 @@ test('taking a locker out of service names the bookings that it touches', async 
 
 test('a locker is opened remotely after a confirmation', async () => {
   await openOperatorTab('Lockers');
-  await tap('Cala Serena · Locker 1');
+  await tap('Locker 1');
   await tap('Open remotely');
   await tap('Open the door');
   await expectText('Door open');
@@ -95,6 +99,7 @@ test('a report is resolved', async () => {
   await openOperatorTab('Reports');
   await expectText('A crack');
   await tap('Resolve');
+  await tap('Mark as resolved');
   await expectText('No open reports');
 });
 
@@ -114,7 +119,7 @@ test('a rental is found by its renter’s phone', async () => {
   await book(world);
   await openOperatorTab();
   await tap('Find a rental');
-  await type('Email or phone', '612 34 56');
+  await type('Name, email, phone or reference', '612 34 56');
   expect(await findButton(/^Ana Ruiz/)).toBeOnTheScreen();
 });
 
@@ -128,6 +133,7 @@ describe('a rental of two hours, half an hour in', () => {
 
   test('can be closed for the renter', async () => {
     await tap('Close for the renter');
+    await choose('It is back');
     await tap('Close the rental');
     await expectText('Returned');
   });

@@ -1,8 +1,21 @@
+import { dateInput } from '@paddlehatch/rules';
 import { useEffect, useState } from 'react';
-import { Text } from 'react-native';
+import { Text, TextInput } from 'react-native';
 
 import { StandInAreaMap } from './StandInAreaMap';
 import { StandInMap } from './StandInMap';
+
+function StandInDatePicker({ value, onPick }) {
+  return (
+    <TextInput
+      aria-label="Calendar"
+      autoFocus
+      defaultValue={value}
+      onChangeText={(text) => dateInput.safeParse(text).success && onPick(text)}
+      style={{ padding: 12, borderWidth: 1 }}
+    />
+  );
+}
 
 /** The shape of app/src/device, acting on a StandInPhone. */
 export function standInDevice(phone) {
@@ -43,6 +56,7 @@ export function standInDevice(phone) {
 
   return {
     MapCanvas,
+    DatePicker: StandInDatePicker,
     storage: onDisk('storage/'),
     secrets: onDisk('secrets/'),
     browser: { open: openPage, openBankCheck: openPage },

@@ -28,13 +28,24 @@ export async function walkOperating(app, { world }) {
   }
 
   await app.choose('rentals.title');
-  await app.shoot('operator-afloat', 'phases.out');
+  await app.choose('booked.title');
+  await app.shoot('operator-booked', 'phases.out');
+  await app.tap('takings.title');
+  await app.shoot('operator-takings', 'takings.mail');
+  await app.tap('common.back');
+  await app.choose('rentals.title');
   await app.tap('rentals.find');
   await app.type('rentals.searchBy', '612 34');
   await app.shoot('operator-search', 'bookingStates.reserved');
   await app.tap('common.back');
   await app.tapNamed(/^Ana Ruiz/);
   await app.shoot('operator-rental', 'history.title');
+  await app.page.getByText(app.t('history.kinds.booked')).scrollIntoViewIfNeeded();
+  await app.shoot('operator-history', 'history.title');
+  await app.tap('rentals.close');
+  await app.choose('rentals.kitNotBack');
+  await app.shoot('operator-close', 'rentals.kitNotBackDetail');
+  await app.close();
   await app.tap('rentals.refund');
   await app.shoot('operator-refund', 'rentals.sendRefund');
   await app.close();
@@ -42,19 +53,22 @@ export async function walkOperating(app, { world }) {
 
   await app.choose('reports.title');
   await app.shoot('operator-reports', 'reports.resolve');
+  await app.tap('reports.resolve');
+  await app.shoot('operator-resolve', 'reports.note');
+  await app.close();
   await app.choose('lockers.title');
-  await app.shoot('operator-lockers', 'lockers.unsafe.in_mode');
-  await app.tapNamed('Cala Serena · Locker 3');
+  await app.shoot('operator-lockers', 'lockers.states.in_use');
+  await app.tapNamed(/^Locker 3/);
   await app.shoot('operator-locker', 'lockers.label');
   await app.tapNamed(app.t('lockers.states.out_of_service'), 'switch');
   await app.shoot('operator-out-of-service', 'lockers.withdraw.action');
   await app.close();
+  await app.tap('lockers.edit');
+  await app.shoot('operator-locker-form', 'site.useMine');
   await app.tap('lockers.replace');
   await app.tap('lockers.replaceConfirm');
   await app.shoot('operator-relay-address', 'lockers.shownOnce');
   await app.tap('common.done');
-  await app.tap('lockers.edit');
-  await app.shoot('operator-locker-form', 'site.useMine');
   await app.tap('common.back');
   await app.tap('common.back');
 
@@ -63,6 +77,14 @@ export async function walkOperating(app, { world }) {
   await app.shoot('operator-flag', 'beaches.set.red');
   await app.tap('beaches.set.red');
   await app.shoot('operator-recall', 'rentals.recall.not_reached');
+  await app.tap('closure.title');
+  await app.type('closure.reason', 'Jellyfish');
+  await app.shoot('operator-closure', 'closure.lead');
+  await app.tap('common.later');
+  await app.tap('closure.confirm');
+  await app.shoot('operator-closure-count', 'closure.bookedDetail');
+  await app.tap('closure.refundAndClose');
+  await app.shoot('operator-beach', 'closure.lift');
   await app.tap('beaches.edit');
   await app.shoot('operator-beach-form', 'beaches.hoursAndPrice');
 }

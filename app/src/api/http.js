@@ -7,6 +7,7 @@ class ApiError extends Error {
     const code = response ? (response.data?.code ?? 'server_fault') : 'no_connection';
     super(response?.data?.code ? response.data.message : refusalText(t, { code }));
     this.code = code;
+    this.values = response?.data?.values;
     this.isRefusal = Boolean(response?.data?.code) && response.status < 500;
     // Sending the same again later would get the same answer.
     this.isFinal = this.isRefusal && code !== 'signed_out' && code !== 'too_many_requests';

@@ -13,6 +13,8 @@ export const DEFAULT_TIMEOUTS = {
   tickMs: 1000,
   // Between two fetches of bookings or of the operator's lists, while there are no live events.
   pollMs: 3000,
+  // Between two fetches of what changes with the time of day alone.
+  slowPollMs: 60_000,
   // Between two questions about a payment that is not settled.
   paymentPollMs: 1500,
 };

@@ -1,6 +1,7 @@
 import { alarm, haptics } from './alarm';
 import { battery } from './battery';
 import { camera } from './camera';
+import { DatePicker } from './datePicker';
 import { compass, location } from './location';
 import { AreaMapCanvas, MapCanvas } from './map';
 import { network } from './network';
@@ -20,6 +21,7 @@ import { browser, screen, system } from './system';
  * @property {typeof browser} browser
  * @property {typeof camera} camera Its permission, and the QR viewfinder
  * @property {typeof compass} compass
+ * @property {typeof DatePicker} DatePicker
  * @property {typeof haptics} haptics
  * @property {typeof location} location Its permissions, and fixes on and off screen
  * @property {typeof MapCanvas} MapCanvas Null in a build that has no map
@@ -41,6 +43,7 @@ export const device = {
   browser,
   camera,
   compass,
+  DatePicker,
   haptics,
   location,
   MapCanvas,

@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 
 import { useBooking, useBookingList } from '../queries/bookings';
 import { startLiveUpdates } from '../queries/liveUpdates';
-import { useProfile } from '../queries/profile';
+import { operatorKeys } from '../queries/operator';
+import { useIsOperator, useProfile } from '../queries/profile';
 import { useRental, useServices } from '../stores/services';
 import { usePaymentChecks } from './usePaymentChecks';
 
@@ -18,6 +19,11 @@ export function useSessionSync() {
   useEffect(() => {
     if (dataUpdatedAt) session.renewIfDue(profile.role);
   }, [session, profile, dataUpdatedAt]);
+
+  const isOperator = useIsOperator();
+  useEffect(() => {
+    if (!isOperator) queryCache.client.removeQueries({ queryKey: operatorKeys.all });
+  }, [isOperator, queryCache]);
 
   // The door can start a rental, and an operator can end one, whichever screen is showing.
   const { data: bookings } = useBookingList();

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useSessionSync } from '../hooks/useSessionSync';
 import { useReducedMotion } from '../queries/device';
-import { useProfile } from '../queries/profile';
+import { useIsOperator, useProfile } from '../queries/profile';
 import { CodeScreen } from '../screens/account/CodeScreen';
 import { DeleteDataScreen } from '../screens/account/DeleteDataScreen';
 import { EditProfileScreen } from '../screens/account/EditProfileScreen';
@@ -24,10 +24,14 @@ import { ScanScreen } from '../screens/map/ScanScreen';
 import { AlertsScreen } from '../screens/operator/AlertsScreen';
 import { BeachFormScreen } from '../screens/operator/BeachFormScreen';
 import { BeachScreen } from '../screens/operator/BeachScreen';
+import { ClosureScreen } from '../screens/operator/ClosureScreen';
+import { FiledReportScreen } from '../screens/operator/FiledReportScreen';
 import { LockerFormScreen } from '../screens/operator/LockerFormScreen';
 import { LockerScreen } from '../screens/operator/LockerScreen';
+import { PastRentalsScreen } from '../screens/operator/PastRentalsScreen';
 import { RentalScreen } from '../screens/operator/RentalScreen';
 import { RentalSearchScreen } from '../screens/operator/RentalSearchScreen';
+import { TakingsScreen } from '../screens/operator/TakingsScreen';
 import { ActiveRentalScreen } from '../screens/rental/ActiveRentalScreen';
 import { KitProblemScreen } from '../screens/rental/KitProblemScreen';
 import { LessonScreen } from '../screens/rental/LessonScreen';
@@ -50,6 +54,7 @@ export function RootNavigator() {
   const [linking] = useState(() => createLinking(services));
   const isSignedIn = useSession((session) => session.status === 'signedIn');
   const isRegistered = Boolean(useProfile().data?.registered);
+  const isOperator = useIsOperator();
   const [initialState] = useState(() => whereTheRenterWas(services));
   const animation = useReducedMotion() ? 'none' : 'default';
 
@@ -103,7 +108,15 @@ export function RootNavigator() {
             <Stack.Screen name="Payments" component={PaymentsScreen} />
             <Stack.Screen name="SavedCards" component={SavedCardsScreen} />
             <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+          </Stack.Group>
+        )}
 
+        {isOperator && isRegistered && (
+          <Stack.Group>
+            <Stack.Screen name="Takings" component={TakingsScreen} />
+            <Stack.Screen name="FiledReport" component={FiledReportScreen} />
+            <Stack.Screen name="PastRentals" component={PastRentalsScreen} />
+            <Stack.Screen name="Closure" component={ClosureScreen} />
             <Stack.Screen name="Alerts" component={AlertsScreen} />
             <Stack.Screen name="RentalSearch" component={RentalSearchScreen} />
             <Stack.Screen name="Rental" component={RentalScreen} />

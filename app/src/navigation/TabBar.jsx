@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { use, useEffect, useState } from 'react';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,17 +20,12 @@ const ICONS = {
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
-  const [height, setHeight] = useState(size.tabBar);
-  const bottom = Math.max(insets.bottom, space.md);
-
-  useEffect(() => {
-    reportHeight(height + bottom);
-  }, [reportHeight, height, bottom]);
+  const paddingBottom = Math.max(insets.bottom, space.md);
 
   return (
     <View
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.dock, { bottom }]}>
+      onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
+      style={[styles.dock, { paddingBottom }]}>
       <CurrentBookingBar />
       <View role="tablist" style={styles.bar}>
         {state.routes.map(({ key, name }, index) => {
@@ -75,10 +70,13 @@ function UrgentBadge() {
 const styles = StyleSheet.create({
   dock: {
     position: 'absolute',
-    left: space.side,
-    right: space.side,
+    left: 0,
+    right: 0,
+    bottom: 0,
     gap: space.sm,
-    pointerEvents: 'box-none',
+    paddingTop: space.sm,
+    paddingHorizontal: space.side,
+    backgroundColor: colors.background,
   },
   bar: {
     flexDirection: 'row',

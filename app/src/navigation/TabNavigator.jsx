@@ -1,16 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useIsOperator } from '../queries/profile';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { BookingListScreen } from '../screens/bookings/BookingListScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { OperatorScreen } from '../screens/operator/OperatorScreen';
-import { useSession } from '../stores/services';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
 export function TabNavigator() {
-  const isOperator = useSession((session) => session.claims?.role === 'operator');
+  const isOperator = useIsOperator();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}

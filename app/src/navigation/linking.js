@@ -9,6 +9,7 @@ const config = {
     BookingDetail: 'bookings/:bookingId',
     ActiveRental: 'rental',
     Rental: 'operator/rentals/:id',
+    FiledReport: 'operator/reports/:id',
     Locker: 'operator/lockers/:id',
     Beach: 'operator/beaches/:id',
   },

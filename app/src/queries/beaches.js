@@ -11,18 +11,33 @@ export function useBeaches(filter) {
 
 export function useBeach(id) {
   const { api } = useServices();
-  return useOperatorQuery({ key: ['beach', id], queryFn: () => api.operator.beach(id) });
+  return useOperatorQuery({
+    key: ['beach', id],
+    queryFn: () => api.operator.beach(id),
+    enabled: Boolean(id),
+  });
 }
 
 /** Adds a beach if there is no `id`. */
-export function useSaveBeach(id) {
+export function useSaveBeach(id, options) {
   const { api } = useServices();
-  return useOperatorMutation((beach) =>
-    id ? api.operator.editBeach(id, beach) : api.operator.addBeach(beach),
+  return useOperatorMutation(
+    (beach) => (id ? api.operator.editBeach(id, beach) : api.operator.addBeach(beach)),
+    options,
   );
 }
 
 export function useSetFlag(id, options) {
   const { api } = useServices();
   return useOperatorMutation((conditions) => api.operator.setFlag(id, conditions), options);
+}
+
+export function useSetClosure(id) {
+  const { api } = useServices();
+  return useOperatorMutation((closure) => api.operator.setClosure(id, closure));
+}
+
+export function useLiftClosure(id) {
+  const { api } = useServices();
+  return useOperatorMutation(() => api.operator.liftClosure(id));
 }

@@ -12,14 +12,20 @@ export function useFleet(filter) {
 
 export function useLocker(id) {
   const { api } = useServices();
-  return useOperatorQuery({ key: ['locker', id], queryFn: () => api.operator.locker(id) });
+  return useOperatorQuery({
+    key: ['locker', id],
+    queryFn: () => api.operator.locker(id),
+    enabled: Boolean(id),
+  });
 }
 
 /** Adds a locker to the beach if there is no `id`. */
-export function useSaveLocker({ id, beachId }) {
+export function useSaveLocker({ id, beachId }, options) {
   const { api } = useServices();
-  return useOperatorMutation((site) =>
-    id ? api.operator.editLocker(id, site) : api.operator.addLocker({ ...site, beachId }),
+  return useOperatorMutation(
+    (site) =>
+      id ? api.operator.editLocker(id, site) : api.operator.addLocker({ ...site, beachId }),
+    options,
   );
 }
 
@@ -36,4 +42,9 @@ export function useOpenRemotely(id, options) {
 export function useReplaceRelayUrl(id) {
   const { api } = useServices();
   return useOperatorMutation(() => api.operator.replaceRelayUrl(id));
+}
+
+export function useRetireLocker(id, options) {
+  const { api } = useServices();
+  return useOperatorMutation(() => api.operator.retireLocker(id), options);
 }

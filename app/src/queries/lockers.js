@@ -22,7 +22,7 @@ function joinBeaches({ asOf, beaches, lockers }) {
     asOf,
     lockers: lockers.flatMap((locker) => {
       const beach = beachesById.get(locker.beachId);
-      return beach
+      return beach && !locker.retired
         ? { ...locker, beach, availability: availabilityOf({ locker, beach }, asOf) }
         : [];
     }),

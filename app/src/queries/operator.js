@@ -1,17 +1,17 @@
 // What the operator's resources share: any change can show in any of them, so they refetch together.
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useServices } from '../stores/services';
 import { usePages } from './usePages';
 import { usePollInterval } from './usePollInterval';
 
 export const operatorKeys = { all: ['operator'] };
 
-export function useOperatorQuery({ key, queryFn }) {
-  return useQuery({
-    queryKey: [...operatorKeys.all, ...key],
-    queryFn,
-    refetchInterval: usePollInterval(),
-  });
+export function useOperatorQuery({ key, queryFn, enabled }) {
+  const { timeouts } = useServices();
+  // No live event tells of midnight, or of a beach opening.
+  const refetchInterval = usePollInterval() || timeouts.slowPollMs;
+  return useQuery({ queryKey: [...operatorKeys.all, ...key], queryFn, enabled, refetchInterval });
 }
 
 export function useOperatorPages({ field, filter, load }) {

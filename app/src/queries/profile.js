@@ -46,3 +46,9 @@ export function useAcceptTerms(options) {
 export function useRecordLessonSeen() {
   return useProfileMutation(useServices().api.account.recordLessonSeen);
 }
+
+/** The token shows the role, and the profile is the first to show that it was taken away. */
+export function useIsOperator() {
+  const hasToken = useSession((session) => session.claims?.role === 'operator');
+  return useProfile().data?.role === 'operator' && hasToken;
+}

@@ -1,4 +1,4 @@
-import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 
 import { bookingKeys } from './bookingCache';
 
@@ -8,6 +8,11 @@ const KEPT_OFFLINE = { profile: ['profile'], map: ['map'], bookings: bookingKeys
 /** The cache of what the server has said. */
 export function createQueryCache({ storage, screen }) {
   const client = new QueryClient({
+    queryCache: new QueryCache({
+      onError({ code }) {
+        if (code === 'operators_only') client.invalidateQueries({ queryKey: KEPT_OFFLINE.profile });
+      },
+    }),
     defaultOptions: {
       queries: {
         // A call is always tried, so that being offline is a failure that a screen can show.

@@ -17,7 +17,22 @@ export function useRentalRecord(id) {
 
 export function useCloseRental(id, options) {
   const { api } = useServices();
-  return useOperatorMutation(() => api.operator.closeRental(id), options);
+  return useOperatorMutation((kitIsBack) => api.operator.closeRental(id, kitIsBack), options);
+}
+
+export function useCancelRental(id, options) {
+  const { api } = useServices();
+  return useOperatorMutation((reason) => api.operator.cancelRental(id, reason), options);
+}
+
+export function useOpenForReturn(id, options) {
+  const { api } = useServices();
+  return useOperatorMutation(() => api.operator.openForReturn(id), options);
+}
+
+export function useSetBlocked(id, options) {
+  const { api } = useServices();
+  return useOperatorMutation((blocked) => api.operator.setBlocked(id, blocked), options);
 }
 
 export function useGrantRefund(id, options) {

@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../stores/services';
 import { bookingKeys } from './bookingCache';
-import { useOperatorMutation, useOperatorPages } from './operator';
+import { useOperatorMutation, useOperatorPages, useOperatorQuery } from './operator';
 
 export function useSendReport({ onSuccess }) {
   const { api } = useServices();
@@ -17,14 +17,16 @@ export function useSendReport({ onSuccess }) {
   });
 }
 
-export function useOpenReports() {
-  return useOperatorPages({
-    field: 'reports',
-    load: useServices().api.operator.reports,
-  });
+export function useReports(filter) {
+  return useOperatorPages({ field: 'reports', filter, load: useServices().api.operator.reports });
 }
 
-export function useResolveReport(id) {
+export function useReport(id) {
   const { api } = useServices();
-  return useOperatorMutation(() => api.operator.resolveReport(id));
+  return useOperatorQuery({ key: ['report', id], queryFn: () => api.operator.report(id) });
+}
+
+export function useResolveReport(id, options) {
+  const { api } = useServices();
+  return useOperatorMutation((note) => api.operator.resolveReport(id, note), options);
 }

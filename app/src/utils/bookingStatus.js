@@ -10,10 +10,15 @@ export function isRefundTurnedDown({ refunds }) {
   return refunds.at(-1)?.status === 'rejected';
 }
 
+export function isKitLost({ endReason }) {
+  return endReason === 'kit_not_returned';
+}
+
 /** "Reserved", or for an active booking its phase, such as "Door still shut". */
 export function statusText(t, booking) {
   const { state, phase } = booking;
   if (phase) return t(`phases.${phase}`);
+  if (isKitLost(booking)) return t('bookingStates.kitLost');
   if (state === 'refunded_cancel' && isRefundTurnedDown(booking)) {
     return t('bookingStates.notRefunded');
   }

@@ -9,7 +9,8 @@ export const links = {
   alert: (alert) => APP_SCHEME + alertPath(alert),
 };
 
-export function alertPath({ bookingId, lockerId, beachId }) {
+export function alertPath({ reportId, bookingId, lockerId, beachId }) {
+  if (reportId) return `operator/reports/${reportId}`;
   if (bookingId) return `operator/rentals/${bookingId}`;
   if (lockerId) return `operator/lockers/${lockerId}`;
   return `operator/beaches/${beachId}`;

@@ -85,3 +85,13 @@ export function shortSpanText(t, minutes) {
     minutes: String(minutes % 60).padStart(2, '0'),
   });
 }
+
+export function phoneDateOf(time) {
+  return calendarDateOf(inPhoneZone(time));
+}
+
+/** "6 kn, gusts 9 kn · 10:30", with the time at which the operator gave it. */
+export function windWithTimeText(t, beach, now) {
+  const wind = windText(t, beach);
+  return wind && joinWithDots(wind, beach.windUpdatedAt && momentText(t, beach.windUpdatedAt, now));
+}

@@ -9,7 +9,7 @@ import { startMobileLink } from '../../../dev/standIns/mobileLink';
 import { createTokenStorage } from '../../src/api/tokenStorage';
 import { DEFAULT_TIMEOUTS } from '../../src/config/timeouts';
 import { startApp } from '../../src/startApp';
-import { expectText, tap } from './gestures';
+import { choose, expectText, goTo, tap } from './gestures';
 
 /** Before each test of the file, makes a new world and a phone that stands 35 m from its locker. */
 export function freshApp(world = freshWorld()) {
@@ -44,6 +44,12 @@ export function freshApp(world = freshWorld()) {
       await app.launchAs(world.renter);
       await tap(/^Check-in is open/);
       return booking;
+    },
+
+    async launchOperatorTab(list) {
+      await app.launchAs(world.operator);
+      await goTo('Operator');
+      await choose(list);
     },
 
     /** Ends on On Water. */

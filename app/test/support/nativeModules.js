@@ -70,3 +70,5 @@ jest.mock('expo-image-manipulator', () => {
   const edit = { resize: jest.fn(), renderAsync: async () => image };
   return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => edit } };
 });
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

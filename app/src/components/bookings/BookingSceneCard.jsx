@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClockValue } from '../../hooks/useClockValue';
-import { cannotUseLocker, statusText } from '../../utils/bookingStatus';
+import { cannotUseLocker, isKitLost, statusText } from '../../utils/bookingStatus';
 import { joinWithDots, slotText, spanText } from '../../utils/texts';
 import { SceneCard } from '../drawings/SceneCard';
 
@@ -33,7 +33,9 @@ function headline(t, booking, now) {
     );
   }
   if (booking.state === 'active') return countdown('left', booking.endAt) || t('water.timeUp');
-  return t(`booking.headline.${booking.state}`);
+  return isKitLost(booking)
+    ? t('booking.headline.kitLost')
+    : t(`booking.headline.${booking.state}`);
 }
 
 export function BookingSceneCard({ booking }) {

@@ -11,12 +11,16 @@ const LOOKS = {
   returned: { icon: 'check', tone: 'neutral' },
   cancelled: { icon: 'close', tone: 'neutral' },
   refunded_cancel: { icon: 'cash-refund', tone: 'neutral' },
+  kit_not_returned: { icon: 'alert-outline', tone: 'danger' },
   no_show: { icon: 'clock-remove-outline', tone: 'warning' },
 };
 
 export function BookingStatePill({ booking }) {
   const { t } = useTranslation();
   return (
-    <Pill label={statusText(t, booking)} {...(LOOKS[booking.phase] ?? LOOKS[booking.state])} />
+    <Pill
+      label={statusText(t, booking)}
+      {...(LOOKS[booking.phase ?? booking.endReason] ?? LOOKS[booking.state])}
+    />
   );
 }

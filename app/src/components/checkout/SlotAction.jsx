@@ -38,9 +38,7 @@ export function SlotAction({ locker, choice, party, isOffline }) {
         grow
         label={t('locker.book')}
         busy={query.isPlaceholderData}
-        onPress={() =>
-          navigation.navigate('BookingConfirm', { lockerId: locker.id, slot, hours, party })
-        }
+        onPress={() => navigation.navigate('BookingConfirm', { locker, slot, hours, party })}
       />
     </Row>
   );

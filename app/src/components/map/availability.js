@@ -8,8 +8,9 @@ export const AVAILABILITY_LOOKS = {
   closed: { icon: 'wrench-outline', tone: 'neutral' },
 };
 
-/** "Free now · €12 an hour" */
+/** "Available now · €12 an hour" */
 export function offerText(t, { availability, beach }) {
+  if (beach.closedNow) return t('closure.until', beach.closure);
   const rate = rentalPrice(beach, 1);
   return joinWithDots(
     t(`map.availability.${availability}`),

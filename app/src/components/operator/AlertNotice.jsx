@@ -27,7 +27,9 @@ export function AlertNotice({ alert }) {
     <Notice
       tone={alert.urgent ? 'danger' : 'warning'}
       title={title}
-      body={`${joinWithDots(place, alert.renter?.name)}\n${lastPosition ?? advice}`}
+      body={[joinWithDots(place, alert.renter?.name), advice, lastPosition]
+        .filter(Boolean)
+        .join('\n')}
       end={<CallRenterButton renter={alert.renter} isUrgent={alert.urgent} />}>
       <ErrorNotice error={approve.error ?? dismiss.error} />
       {alert.kind === 'refund_failing' && <RetryRefundButton refundId={alert.refundId} />}

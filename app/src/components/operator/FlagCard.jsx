@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../../hooks/useClockValue';
 import { flagLooks } from '../../theme';
-import { joinWithDots, momentText, windText } from '../../utils/texts';
+import { joinWithDots, momentText, windWithTimeText } from '../../utils/texts';
+import { ClosureNotice } from '../beach/ConditionsNotice';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ListItem } from '../ui/ListItem';
@@ -16,13 +17,21 @@ export function FlagCard({ beach, onPress }) {
   const [wanted, setWanted] = useState(null);
   const moment = useClockValue((now) => momentText(t, beach.flagUpdatedAt, now));
 
+  const wind = useClockValue((now) => windWithTimeText(t, beach, now));
+
   return (
     <Card>
       <ListItem
         title={beach.name}
-        detail={joinWithDots(windText(t, beach), beach.offshore && t('weather.offshore'), moment)}
+        detail={[
+          t('weather.updated', { moment }),
+          joinWithDots(wind, beach.offshore && t('weather.offshore')),
+        ]
+          .filter(Boolean)
+          .join('\n')}
         onPress={onPress}
       />
+      {onPress && <ClosureNotice beach={beach} />}
       <Row>
         {FLAGS.map((flag) => (
           <Chip

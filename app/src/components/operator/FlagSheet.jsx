@@ -1,23 +1,24 @@
-import { weatherFields } from '@paddlehatch/rules';
+import { weatherInput } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
+import { useClockValue } from '../../hooks/useClockValue';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSetFlag } from '../../queries/beaches';
 import { flagLooks } from '../../theme';
+import { windWithTimeText } from '../../utils/texts';
 import { CheckboxField } from '../ui/CheckboxField';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Field } from '../ui/Field';
 import { Grid } from '../ui/Grid';
+import { ListItem } from '../ui/ListItem';
 import { Notice } from '../ui/Notice';
-
-const schema = z.object(weatherFields);
+import { Typography } from '../ui/Typography';
 
 export function FlagSheet({ beach, flag, onRecall, onClose }) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useSchemaForm(schema, {
-    windKn: String(beach.windKn ?? ''),
-    gustsKn: String(beach.gustsKn ?? ''),
+  const { control, handleSubmit } = useSchemaForm(weatherInput, {
+    windKn: '',
+    gustsKn: '',
     offshore: beach.offshore,
   });
   const save = useSetFlag(beach.id, {
@@ -27,6 +28,13 @@ export function FlagSheet({ beach, flag, onRecall, onClose }) {
     },
   });
 
+  const lastWind = useClockValue((now) => windWithTimeText(t, beach, now));
+
+  function submit({ offshore, ...wind }) {
+    const isWindGiven = wind.windKn !== null || wind.gustsKn !== null;
+    save.mutate({ flag, offshore, ...(isWindGiven && wind) });
+  }
+
   const { tone, icon } = flagLooks[flag];
   const consequence = flag !== 'green' && beach.afloat === 0 ? 'nobody' : flag;
   return (
@@ -35,7 +43,7 @@ export function FlagSheet({ beach, flag, onRecall, onClose }) {
       label={t(`beaches.set.${flag}`)}
       variant={flag === 'red' ? 'danger' : 'main'}
       action={save}
-      onConfirm={handleSubmit((weather) => save.mutate({ ...weather, flag }))}
+      onConfirm={handleSubmit(submit)}
       onClose={onClose}>
       <Notice
         tone={tone}
@@ -43,10 +51,20 @@ export function FlagSheet({ beach, flag, onRecall, onClose }) {
         title={t(`flags.${flag}`)}
         body={t(`beaches.consequence.${consequence}`, { count: beach.afloat })}
       />
+      {beach.bookedToday > 0 ? (
+        <ListItem
+          icon="calendar-check"
+          title={t('beaches.bookedToday', { count: beach.bookedToday })}
+          detail={(flag === 'green') !== (beach.flag === 'green') && t('beaches.bookedAreMailed')}
+        />
+      ) : null}
       <Grid>
         <Field control={control} name="windKn" label={t('beaches.wind')} inputMode="decimal" />
         <Field control={control} name="gustsKn" label={t('beaches.gusts')} inputMode="decimal" />
       </Grid>
+      {lastWind ? (
+        <Typography variant="small">{t('beaches.lastWind', { wind: lastWind })}</Typography>
+      ) : null}
       <CheckboxField control={control} name="offshore" label={t('weather.offshore')} />
     </ConfirmSheet>
   );

@@ -1,3 +1,4 @@
+import { MAX_LOAD_KG } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
 import { joinWithDots } from '../../utils/texts';
@@ -14,26 +15,35 @@ const DETAILS = {
   flag: (t, flag) => t(`flags.${flag}`),
   locker: (_t, name) => name,
   minutes: (t, minutes) => t('time.minutes', { minutes }),
+  note: (_t, note) => note,
   reason: (t, reason) => t(`history.reasons.${reason}`),
+  termsVersion: (t, version) => version && t('history.terms', { version }),
+  weightConfirmed: (t) => t('history.weight', { kg: MAX_LOAD_KG }),
+  jacketsConfirmed: (t, isConfirmed) => isConfirmed && t('history.jackets'),
 };
+
+function detailsText(t, { details, door }) {
+  return joinWithDots(
+    ...Object.entries(details).map(([name, value]) => DETAILS[name]?.(t, value)),
+    door?.openedAt && t('history.doorOpened', door),
+    door?.shutAt && t('history.doorShut', door),
+  );
+}
 
 export function HistoryCard({ events }) {
   const { t } = useTranslation();
-  const describe = ({ kind, details }) =>
-    joinWithDots(
-      t(`history.kinds.${kind}`),
-      ...Object.entries(details).map(([name, value]) => DETAILS[name]?.(t, value)),
-    );
-
   return (
     <Card title={t('history.title')}>
-      {events.map((event) => (
-        <ListItem
-          key={event.id}
-          title={describe(event)}
-          detail={joinWithDots(t('time.dayAndClock', { at: event.at }), event.actorName)}
-        />
-      ))}
+      {events.map((event) => {
+        const when = joinWithDots(t('time.dayAndClock', { at: event.at }), event.actorName);
+        return (
+          <ListItem
+            key={event.id}
+            title={t(`history.kinds.${event.kind}`)}
+            detail={[detailsText(t, event), when].filter(Boolean).join('\n')}
+          />
+        );
+      })}
     </Card>
   );
 }

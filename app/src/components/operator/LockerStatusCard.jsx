@@ -28,7 +28,7 @@ function connectionText(t, { online, lastSeenAt }, now) {
     : t('lockers.neverSeen');
 }
 
-export function LockerStatusCard({ locker, onPress }) {
+export function LockerStatusCard({ locker }) {
   const { t } = useTranslation();
   const [isToggling, setIsToggling] = useState(false);
   const connection = useClockValue((now) => connectionText(t, locker, now));
@@ -42,7 +42,6 @@ export function LockerStatusCard({ locker, onPress }) {
         tone={online ? 'success' : 'danger'}
         title={lockerText(locker)}
         detail={connection}
-        onPress={onPress}
       />
       <Row>
         <Pill tone={STATE_TONES[state]} label={t(`lockers.states.${state}`)} />

@@ -12,8 +12,11 @@ export function NewAddressSheet({ lockerId, onClose }) {
   const { t } = useTranslation();
   const replace = useReplaceRelayUrl(lockerId);
 
+  // The address is shown only once, so a stray tap must not close it.
+  const mayClose = !replace.isPending && !replace.data;
+
   return (
-    <Sheet title={t('lockers.replace')} onClose={onClose}>
+    <Sheet title={t('lockers.replace')} onClose={mayClose ? onClose : undefined}>
       {replace.data ? (
         <RelayAddress relayUrl={replace.data.relayUrl} onDone={onClose} />
       ) : (

@@ -51,7 +51,10 @@ export function RefundSheet({ rental, requestId, onAnswered, onClose }) {
   return (
     <ConfirmSheet
       title={t('rentals.refund')}
-      body={t('rentals.refundDetail', amounts)}
+      body={t(
+        rental.state === 'reserved' ? 'rentals.refundCancels' : 'rentals.refundDetail',
+        amounts,
+      )}
       label={t('rentals.sendRefund')}
       action={refund}
       onConfirm={form.handleSubmit((values) => refund.mutate({ ...values, requestId }))}

@@ -54,6 +54,9 @@ export function RentalPills({ rental }) {
       ) : (
         <BookingStatePill booking={rental} />
       )}
+      {rental.renter.blocked && (
+        <Pill tone="danger" icon="account-cancel-outline" label={t('rentals.blocked')} />
+      )}
       {recall && <Pill {...RECALL_LOOKS[recall]} label={t(`rentals.recall.${recall}`)} />}
       {state === 'active' && watch?.distanceControl === false && (
         <Pill tone="warning" icon="map-marker-off-outline" label={t('water.controlOff')} />

@@ -54,13 +54,13 @@ export function TodayAlerts({ total }) {
 function UrgentAlertItem({ alert }) {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
-  const { title, place, lastPosition } = alertText(t, alert);
+  const { title, place, advice, lastPosition } = alertText(t, alert);
   return (
     <ListItem
       icon={alert.acknowledgedAt ? 'eye-check-outline' : 'alert'}
       tone="danger"
       title={joinWithDots(title, alert.renter?.name)}
-      detail={lastPosition ?? place}
+      detail={[alert.reportText && advice, lastPosition ?? place].filter(Boolean).join('\n')}
       onPress={() => linkTo(`/${alertPath(alert)}`)}
       action={<CallRenterButton isUrgent renter={alert.renter} />}
     />

@@ -9,10 +9,10 @@ import { OutdatedNotice } from './OutdatedNotice';
 import { QueryStatus } from './QueryStatus';
 
 /** A query's entries as a list that pages, refreshes, and shows when it is empty or has failed. */
-export function CardList({ query, entries, hero, header, footer, empty, renderCard }) {
+export function CardList({ query, entries, hero, header, footer, empty, hidesAge, renderCard }) {
   const scrollProps = useScrollProps({ onRefresh: query.refetch });
   const isOnline = useUiState((state) => state.isOnline);
-  const isOutdated = Boolean(query.data) && (Boolean(query.error) || !isOnline) && !entries;
+  const isOutdated = Boolean(query.data) && (Boolean(query.error) || !isOnline) && !hidesAge;
 
   return (
     <FlashList

@@ -6,10 +6,12 @@ import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 /** One of a set of choices. `caption` is a small line above the label. */
-export function Chip({ label, caption, icon, color, selected, style, ...props }) {
+export function Chip({ label, caption, icon, color, selected, compact, style, ...props }) {
   const fill = color ?? colors.primary;
   const restingText = props.disabled ? colors.textMuted : (color ?? colors.text);
   const text = selected ? colors.textOnPrimary : restingText;
+
+  const labelVariant = compact ? 'pill' : 'label';
 
   return (
     <Touchable
@@ -18,6 +20,7 @@ export function Chip({ label, caption, icon, color, selected, style, ...props })
       style={[
         styles.chip,
         selected && { backgroundColor: fill, borderColor: fill },
+        compact && styles.compact,
         props.disabled && styles.disabled,
         style,
       ]}
@@ -29,7 +32,7 @@ export function Chip({ label, caption, icon, color, selected, style, ...props })
       )}
       <View style={styles.label}>
         {icon && <Icon name={icon} size={18} color={text} />}
-        <Typography variant={caption ? 'action' : 'label'} color={text} centered>
+        <Typography variant={caption ? 'action' : labelVariant} color={text} centered>
           {label}
         </Typography>
       </View>
@@ -52,6 +55,7 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
+  compact: { minWidth: size.target, paddingHorizontal: space.xs },
   disabled: { borderColor: tones.neutral.tint, backgroundColor: tones.neutral.tint },
   label: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

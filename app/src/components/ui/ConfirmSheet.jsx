@@ -4,13 +4,23 @@ import { ErrorNotice } from './ErrorNotice';
 import { Sheet } from './Sheet';
 
 /** Asks before running `action`, a mutation, and shows its progress and its failure. */
-export function ConfirmSheet({ body, label, variant, action, onConfirm, children, ...sheet }) {
+export function ConfirmSheet({
+  body,
+  label,
+  variant,
+  disabledReason,
+  action,
+  onConfirm,
+  children,
+  ...sheet
+}) {
   const footer = (
     <>
       <ErrorNotice error={action.error} />
       <Button
         label={label}
         variant={variant}
+        disabledReason={disabledReason}
         busy={action.isPending}
         onPress={onConfirm ?? action.mutate}
       />

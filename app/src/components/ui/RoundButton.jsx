@@ -10,13 +10,13 @@ const VARIANTS = {
   danger: { fill: colors.danger, edge: colors.danger, color: colors.textOnPrimary },
 };
 
-export function RoundButton({ icon, label, variant = 'light', onPress }) {
+export function RoundButton({ icon, label, variant = 'light', ...touchable }) {
   const { fill, edge, color } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
       hitSlop={(size.target - size.roundButton) / 2}
-      onPress={onPress}
+      {...touchable}
       style={[styles.button, { backgroundColor: fill, borderColor: edge }]}>
       <Icon name={icon} size={24} color={color} />
     </Touchable>

@@ -7,7 +7,7 @@ import { colors, radius, space } from '../../theme';
 import { RoundButton } from './RoundButton';
 import { Typography } from './Typography';
 
-/** A panel over the screen, open for as long as it is mounted. Android's back button closes it. */
+/** A panel that is open while it is mounted. Without `onClose`, only its own buttons lead on. */
 export function Sheet({ title, footer, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -19,7 +19,7 @@ export function Sheet({ title, footer, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType={animationType}
-      onRequestClose={onClose}>
+      onRequestClose={() => onClose?.()}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -34,7 +34,7 @@ export function Sheet({ title, footer, onClose, children }) {
           style={[styles.sheet, { paddingBottom: insets.bottom + space.md }]}>
           <View style={styles.head}>
             <Typography variant="heading">{title}</Typography>
-            <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
+            {onClose && <RoundButton icon="close" label={t('common.close')} onPress={onClose} />}
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}

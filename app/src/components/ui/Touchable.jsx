@@ -2,12 +2,12 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { useServices } from '../../stores/services';
 
-/** Whatever can be pressed: it has a role, shows the press, and takes a double tap as one. */
-export function Touchable({ role = 'button', onPress, style, ...props }) {
+/** Whatever can be pressed. It takes a double tap as one unless it `repeats`. */
+export function Touchable({ role = 'button', repeats, onPress, style, ...props }) {
   const { isSecondTap } = useServices();
 
   function handlePress({ nativeEvent }) {
-    if (!isSecondTap(nativeEvent)) onPress();
+    if (repeats || !isSecondTap(nativeEvent)) onPress();
   }
 
   return (

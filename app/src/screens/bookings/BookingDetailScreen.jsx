@@ -13,7 +13,7 @@ import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
 import { Screen } from '../../components/ui/Screen';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useBooking } from '../../queries/bookings';
-import { isRefundTurnedDown } from '../../utils/bookingStatus';
+import { isKitLost, isRefundTurnedDown } from '../../utils/bookingStatus';
 import { TripView } from './TripView';
 
 export function BookingDetailScreen({ route }) {
@@ -27,7 +27,9 @@ export function BookingDetailScreen({ route }) {
   );
   if (!booking) return <QueryStatusScreen title={t('booking.title')} query={query} />;
 
-  if (booking.state === 'returned') return <TripView booking={booking} onRefresh={query.refetch} />;
+  if (booking.state === 'returned' && !isKitLost(booking)) {
+    return <TripView booking={booking} onRefresh={query.refetch} />;
+  }
 
   const { endReason } = booking;
   return (
@@ -38,7 +40,12 @@ export function BookingDetailScreen({ route }) {
       <BookingSceneCard booking={booking} />
       <OutdatedNotice query={query} />
       {endReason && (
-        <Notice tone="info" icon="information-outline" body={t(`booking.endings.${endReason}`)} />
+        <Notice
+          tone="info"
+          icon="information-outline"
+          title={booking.endNote}
+          body={t(`booking.endings.${endReason}`)}
+        />
       )}
       {isRefundTurnedDown(booking) && (
         <Notice tone="danger" icon="cash-remove" body={t('booking.refundTurnedDown')} />

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { CallOperatorButton } from '../../components/bookings/ContactButtons';
 import { CardSheet } from '../../components/checkout/CardSheet';
 import { OrderCard } from '../../components/checkout/OrderCard';
 import { StartNowWarning } from '../../components/checkout/StartNowWarning';
@@ -26,11 +27,14 @@ import { overBookings } from '../../utils/routes';
 const partySchema = withParty({ weightConfirmed: z.literal(true, 'weight_unconfirmed') });
 
 export function BookingConfirmScreen({ navigation, route }) {
-  const { lockerId, slot, hours } = route.params;
+  const { slot, hours } = route.params;
+  const lockerId = route.params.locker.id;
   const { t } = useTranslation();
   const { api } = useServices();
   const { data: profile } = useProfile();
-  const locker = useLockerMap().query.data.lockers.find(({ id }) => id === lockerId);
+  // The map has its newest price, unless it has just been retired.
+  const locker =
+    useLockerMap().query.data.lockers.find(({ id }) => id === lockerId) ?? route.params.locker;
   const [isPaying, setIsPaying] = useState(false);
 
   const party = useSchemaForm(partySchema, {
@@ -96,7 +100,15 @@ export function BookingConfirmScreen({ navigation, route }) {
       <Button label={t('terms.read')} onPress={() => navigation.navigate('Terms')} />
     </>
   );
-  const footer = checkout.payment ? <PaymentNotice body={t('payment.locksOrder')} /> : wayOn;
+  let footer = wayOn;
+  if (checkout.payment) footer = <PaymentNotice body={t('payment.locksOrder')} />;
+  else if (profile.blocked) {
+    footer = (
+      <Notice tone="danger" body={t('refusals.renter_blocked')}>
+        <CallOperatorButton beach={beach} />
+      </Notice>
+    );
+  }
 
   return (
     <Screen title={t('confirm.title')} footer={footer}>

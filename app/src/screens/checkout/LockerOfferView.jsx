@@ -2,7 +2,11 @@ import { hoursText, lockerText, MAX_LOAD_KG } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ConditionsNotice, LocalNotes } from '../../components/beach/ConditionsNotice';
+import {
+  ClosureNotice,
+  ConditionsNotice,
+  LocalNotes,
+} from '../../components/beach/ConditionsNotice';
 import { WeatherWarnings } from '../../components/beach/WeatherWarnings';
 import { SlotAction } from '../../components/checkout/SlotAction';
 import { SlotPicker } from '../../components/checkout/SlotPicker';
@@ -58,7 +62,8 @@ export function LockerOfferView({ locker, lockers, hours, party, offlineSince })
           ))}
         </ScrollRow>
       )}
-      <ConditionsNotice beach={beach} />
+      <ClosureNotice beach={beach} />
+      {!beach.closedNow && <ConditionsNotice beach={beach} />}
       <WeatherWarnings beach={beach} />
       <Card>
         <KitRow />

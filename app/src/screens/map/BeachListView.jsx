@@ -68,6 +68,7 @@ export function BeachListView({ query, onShowMap, onChoose, children }) {
         query={query}
         entries={beachesByName(query.data?.lockers ?? [])}
         header={header}
+        hidesAge
         empty={<StatusView icon="beach" title={t('map.empty')} body={t('map.emptyDetail')} />}
         renderCard={renderCard}
       />

@@ -13,8 +13,9 @@ import { Card } from '../../components/ui/Card';
 import { Field } from '../../components/ui/Field';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { Grid } from '../../components/ui/Grid';
+import { useEditGuard } from '../../hooks/useEditGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSaveBeach } from '../../queries/beaches';
+import { useBeach, useSaveBeach } from '../../queries/beaches';
 import { useProfile } from '../../queries/profile';
 import { useServices } from '../../stores/services';
 
@@ -54,13 +55,23 @@ export function BeachFormScreen({ route }) {
     schema,
     typedValues(beach ?? { ...NEW_BEACH, timeZone, currency, operatorPhone }),
   );
-  const save = useSaveBeach(beach?.id);
+  const guard = useEditGuard({
+    form,
+    record: beach,
+    query: useBeach(beach?.id),
+    toFormValues: typedValues,
+  });
+  const save = useSaveBeach(beach?.id, { onError: guard.onError });
   const field = (name, input) => (
     <Field control={form.control} name={name} label={t(`beaches.fields.${name}`)} {...input} />
   );
 
   return (
-    <FormScreen title={t(beach ? 'beaches.edit' : 'beaches.add')} form={form} save={save}>
+    <FormScreen
+      title={t(beach ? 'beaches.edit' : 'beaches.add')}
+      form={form}
+      save={save}
+      onSubmit={(values) => save.mutate({ ...values, ...guard.fields })}>
       <SiteFields form={form} />
       <Card title={t('beaches.hoursAndPrice')}>
         <Grid>

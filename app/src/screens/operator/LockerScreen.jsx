@@ -1,15 +1,15 @@
-import { doorLink } from '@paddlehatch/rules';
+import { doorLink, lockerText } from '@paddlehatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HistoryCard } from '../../components/operator/HistoryCard';
 import { LockerStatusCard } from '../../components/operator/LockerStatusCard';
-import { NewAddressSheet } from '../../components/operator/NewAddressSheet';
 import { OpenRentalRows } from '../../components/operator/OpenRentalRows';
 import { Card } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { DividedList } from '../../components/ui/DividedList';
 import { ListItem } from '../../components/ui/ListItem';
+import { Notice } from '../../components/ui/Notice';
 import { OutdatedNotice } from '../../components/ui/OutdatedNotice';
 import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
 import { Screen } from '../../components/ui/Screen';
@@ -38,39 +38,51 @@ export function LockerScreen({ navigation, route }) {
   return (
     <Screen title={t('locker.title')} onRefresh={query.refetch}>
       <OutdatedNotice query={query} />
-      <LockerStatusCard locker={locker} />
-      <Card>
-        <DividedList>
-          <ListItem
-            icon="lock-open-variant-outline"
-            title={t('lockers.open')}
-            onPress={() => setSheet('open')}
-          />
-          <ListItem
-            icon="qrcode"
-            title={t('lockers.label')}
-            detail={t('lockers.code', locker)}
-            onPress={() => device.browser.open(labelUrl)}
-          />
-          <ListItem
-            icon="pencil-outline"
-            title={t('lockers.edit')}
-            onPress={() => navigation.navigate('LockerForm', { locker })}
-          />
-          <ListItem
-            icon="key-outline"
-            title={t('lockers.replace')}
-            onPress={() => setSheet('replace')}
-          />
-        </DividedList>
-      </Card>
+      {locker.retired ? (
+        <Notice
+          tone="neutral"
+          icon="archive-outline"
+          title={lockerText(locker)}
+          body={t('lockers.retired')}
+        />
+      ) : (
+        <LockerStatusCard locker={locker} />
+      )}
+      {!locker.retired && (
+        <Card>
+          <DividedList>
+            <ListItem
+              icon="lock-open-variant-outline"
+              title={t('lockers.open')}
+              onPress={() => setSheet('open')}
+            />
+            <ListItem
+              icon="qrcode"
+              title={t('lockers.label')}
+              detail={t('lockers.code', locker)}
+              onPress={() => device.browser.open(labelUrl)}
+            />
+            <ListItem
+              icon="pencil-outline"
+              title={t('lockers.edit')}
+              onPress={() => navigation.navigate('LockerForm', { locker })}
+            />
+          </DividedList>
+        </Card>
+      )}
       <Card title={t('tabs.Bookings')}>
         <OpenRentalRows
           rentals={locker.rentals}
           onChoose={(rental) => navigation.navigate('Rental', { id: rental.id })}
         />
+        <ListItem
+          icon="history"
+          tone="neutral"
+          title={t('lockers.pastRentals')}
+          onPress={() => navigation.navigate('PastRentals', { lockerId: id })}
+        />
       </Card>
-      <HistoryCard events={locker.events} />
+      <HistoryCard events={locker.history} />
 
       {sheet === 'open' && (
         <ConfirmSheet
@@ -81,7 +93,6 @@ export function LockerScreen({ navigation, route }) {
           onClose={closeSheet}
         />
       )}
-      {sheet === 'replace' && <NewAddressSheet lockerId={id} onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -1,25 +1,47 @@
 // The lists of the Operator tab. Each scrolls together with the tab's `hero` and its `children`.
 // A card's key keeps a recycled one from carrying an open sheet over to another entry.
+import { partyText } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AfloatMap } from '../../components/operator/AfloatMap';
 import { FlagCard } from '../../components/operator/FlagCard';
-import { LockerStatusCard } from '../../components/operator/LockerStatusCard';
-import { OpenReportCard } from '../../components/operator/OpenReportCard';
+import { LockerLine } from '../../components/operator/LockerLine';
 import { RentalCard } from '../../components/operator/RentalCard';
+import { renterName } from '../../components/operator/rentalTexts';
+import { ReportCard } from '../../components/operator/ReportCard';
 import { SearchBox } from '../../components/operator/SearchBox';
 import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
 import { CardList } from '../../components/ui/CardList';
+import { Chip } from '../../components/ui/Chip';
 import { Column } from '../../components/ui/Column';
+import { DividedList } from '../../components/ui/DividedList';
+import { ListItem } from '../../components/ui/ListItem';
+import { DayPicker } from '../../components/ui/PeriodStepper';
+import { Row } from '../../components/ui/Row';
 import { StatusView } from '../../components/ui/StatusView';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useBeaches } from '../../queries/beaches';
 import { useFleet } from '../../queries/fleet';
 import { useRentals } from '../../queries/rentals';
-import { useOpenReports } from '../../queries/reports';
+import { useReports } from '../../queries/reports';
+import { statusText } from '../../utils/bookingStatus';
+import { joinWithDots, phoneDateOf } from '../../utils/texts';
 
 const SEARCH_FROM_LENGTH = 10;
+
+/** Takes entries that come beach by beach, and gives `{id, name, entries}` for each beach. */
+function byBeach(entries = []) {
+  const beaches = [];
+  for (const entry of entries) {
+    const { id, name } = entry.beach;
+    if (beaches.at(-1)?.id !== id) beaches.push({ id, name, entries: [] });
+    beaches.at(-1).entries.push(entry);
+  }
+  return beaches;
+}
 
 export function AfloatList({ hero, children }) {
   const query = useRentals({});
@@ -35,6 +57,48 @@ export function AfloatList({ hero, children }) {
       }
       empty={<EmptyList name="rentals" icon="waves" />}
       renderCard={(rental) => <RentalCard rental={rental} />}
+    />
+  );
+}
+
+export function BookedList({ hero, children }) {
+  const today = useClockValue(phoneDateOf);
+  const [pickedDate, setPickedDate] = useState(null);
+  const date = pickedDate ?? today;
+  const query = useRentals({ date });
+  return (
+    <CardList
+      query={query}
+      entries={byBeach(query.data)}
+      hero={hero}
+      header={
+        <Column>
+          {children}
+          <DayPicker value={date} onChange={setPickedDate} />
+        </Column>
+      }
+      empty={<EmptyList name="booked" icon="calendar-blank-outline" />}
+      renderCard={({ name, entries }) => (
+        <Card title={name}>
+          <DividedList>
+            {entries.map((rental) => (
+              <BookedLine key={rental.id} rental={rental} />
+            ))}
+          </DividedList>
+        </Card>
+      )}
+    />
+  );
+}
+
+function BookedLine({ rental }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListItem
+      title={joinWithDots(t('time.fromUntil', rental), renterName(t, rental.renter))}
+      detail={joinWithDots(rental.locker.name, partyText(t, rental), statusText(t, rental))}
+      onPress={() => navigation.navigate('Rental', { id: rental.id })}
     />
   );
 }
@@ -75,7 +139,6 @@ export function BeachesList({ hero, children }) {
 }
 
 export function LockersList({ hero, children }) {
-  const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const query = useFleet({ search });
   return (
@@ -89,25 +152,47 @@ export function LockersList({ hero, children }) {
         </Column>
       }
       empty={<EmptyList name="lockers" icon="locker" search={search} />}
-      renderCard={(locker) => (
-        <LockerStatusCard
-          key={locker.id}
-          locker={locker}
-          onPress={() => navigation.navigate('Locker', { id: locker.id })}
-        />
+      entries={byBeach(query.data)}
+      renderCard={({ name, entries }) => (
+        <Card title={name}>
+          {entries.map((locker) => (
+            <LockerLine key={locker.id} locker={locker} />
+          ))}
+        </Card>
       )}
     />
   );
 }
 
 export function ReportsList({ hero, children }) {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState('open');
   return (
     <CardList
-      query={useOpenReports()}
+      query={useReports({ status })}
       hero={hero}
-      header={<Column>{children}</Column>}
-      empty={<EmptyList name="reports" icon="message-check-outline" />}
-      renderCard={(report) => <OpenReportCard key={report.id} report={report} />}
+      header={
+        <Column>
+          {children}
+          <Row>
+            {['open', 'resolved'].map((each) => (
+              <Chip
+                key={each}
+                label={t(`reports.statuses.${each}`)}
+                selected={each === status}
+                onPress={() => setStatus(each)}
+              />
+            ))}
+          </Row>
+        </Column>
+      }
+      empty={
+        <EmptyList
+          name={status === 'open' ? 'reports' : 'resolvedReports'}
+          icon="message-check-outline"
+        />
+      }
+      renderCard={(report) => <ReportCard key={report.id} report={report} />}
     />
   );
 }

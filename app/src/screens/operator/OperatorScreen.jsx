@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { TodayAlerts } from '../../components/operator/TodayAlerts';
 import { TodayHero } from '../../components/operator/TodayHero';
 import { Chip } from '../../components/ui/Chip';
-import { Row } from '../../components/ui/Row';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
+import { ScrollRow } from '../../components/ui/ScrollRow';
 import { useToday } from '../../queries/today';
 import { colors } from '../../theme';
-import { AfloatList, BeachesList, LockersList, ReportsList } from './OperatorLists';
+import { AfloatList, BeachesList, BookedList, LockersList, ReportsList } from './OperatorLists';
 
 const LISTS = {
   rentals: AfloatList,
+  booked: BookedList,
   beaches: BeachesList,
   lockers: LockersList,
   reports: ReportsList,
@@ -27,16 +28,17 @@ export function OperatorScreen() {
     <ScreenLayout heroColor={colors.primary}>
       <List hero={<TodayHero today={today} />}>
         <TodayAlerts total={today?.openAlerts} />
-        <Row>
+        <ScrollRow>
           {Object.keys(LISTS).map((name) => (
             <Chip
               key={name}
+              compact
               label={t(`${name}.title`)}
               selected={name === listName}
               onPress={() => setListName(name)}
             />
           ))}
-        </Row>
+        </ScrollRow>
       </List>
     </ScreenLayout>
   );

@@ -1,5 +1,4 @@
 import { isWatched, partyText, phoneText, placeText } from '@paddlehatch/rules';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HistoryCard } from '../../components/operator/HistoryCard';
@@ -7,24 +6,20 @@ import { RentalActions } from '../../components/operator/RentalActions';
 import { RentalPills } from '../../components/operator/RentalCard';
 import { RentalMoneyCard } from '../../components/operator/RentalMoneyCard';
 import { renterName, urgentAlertOf } from '../../components/operator/rentalTexts';
+import { RentalToolsCard } from '../../components/operator/RentalToolsCard';
 import { WhereaboutsCard } from '../../components/operator/WhereaboutsCard';
-import { Button } from '../../components/ui/Button';
+import { CATEGORY_ICONS } from '../../components/report/CategoryField';
 import { Card } from '../../components/ui/Card';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { ListItem } from '../../components/ui/ListItem';
 import { OutdatedNotice } from '../../components/ui/OutdatedNotice';
 import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
 import { Screen } from '../../components/ui/Screen';
-import { useCloseRental, useRentalRecord } from '../../queries/rentals';
+import { useRentalRecord } from '../../queries/rentals';
 
 export function RentalScreen({ navigation, route }) {
   const { id } = route.params;
   const { t } = useTranslation();
   const query = useRentalRecord(id);
-  const [sheet, setSheet] = useState(null);
-  const closeSheet = () => setSheet(null);
-  const close = useCloseRental(id, { onSuccess: closeSheet });
-
   const rental = query.data;
   if (!rental) return <QueryStatusScreen title={t('rentals.rental')} query={query} />;
 
@@ -59,23 +54,24 @@ export function RentalScreen({ navigation, route }) {
           detail={t(`lockers.states.${rental.locker.state}`)}
           onPress={() => navigation.navigate('Locker', { id: rental.lockerId })}
         />
-        {isActive && (
-          <Button variant="outline" label={t('rentals.close')} onPress={() => setSheet('close')} />
-        )}
       </Card>
-      <RentalMoneyCard rental={rental} />
-      <HistoryCard events={rental.events} />
-
-      {sheet === 'close' && (
-        <ConfirmSheet
-          title={t('rentals.close')}
-          body={t('rentals.closeDetail')}
-          label={t('rentals.closeConfirm')}
-          variant="danger"
-          action={close}
-          onClose={closeSheet}
-        />
+      {rental.reports.length > 0 && (
+        <Card title={t('reports.title')}>
+          {rental.reports.map(({ id, category, text }) => (
+            <ListItem
+              key={id}
+              icon={CATEGORY_ICONS[category]}
+              tone="warning"
+              title={t(`report.categories.${category}`)}
+              detail={text}
+              onPress={() => navigation.navigate('FiledReport', { id })}
+            />
+          ))}
+        </Card>
       )}
+      <RentalToolsCard rental={rental} />
+      <RentalMoneyCard rental={rental} />
+      <HistoryCard events={rental.history} />
     </Screen>
   );
 }

@@ -18,14 +18,14 @@ import { useClockValue } from '../../hooks/useClockValue';
 import { useRental } from '../../stores/services';
 import { colors, flagLooks } from '../../theme';
 import { emergencyOf } from '../../tracking/emergency';
-import { joinWithDots, momentText, windText, windWords } from '../../utils/texts';
+import { windWithTimeText, windWords } from '../../utils/texts';
 
 export function OnWaterView({ booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const emergency = useRental(emergencyOf);
   const { beach } = booking;
-  const windSetAt = useClockValue((now) => momentText(t, beach.flagUpdatedAt, now));
+  const wind = useClockValue((now) => windWithTimeText(t, beach, now));
 
   const color = emergency ? colors.emergency : colors.primary;
   return (
@@ -57,11 +57,7 @@ export function OnWaterView({ booking }) {
       <WaterTiles booking={booking} />
       {beach.windKn !== null && (
         <Card>
-          <ListItem
-            icon="weather-windy"
-            title={windWords(t, beach)}
-            detail={joinWithDots(windText(t, beach), windSetAt)}
-          />
+          <ListItem icon="weather-windy" title={windWords(t, beach)} detail={wind} />
         </Card>
       )}
       <Row>

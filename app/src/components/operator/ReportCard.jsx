@@ -1,4 +1,6 @@
+import { reportFields } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useResolveReport } from '../../queries/reports';
@@ -8,19 +10,22 @@ import { CATEGORY_ICONS } from '../report/CategoryField';
 import { ReportPhoto } from '../report/ReportPhoto';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ErrorNotice } from '../ui/ErrorNotice';
 import { ListItem } from '../ui/ListItem';
+import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
+import { TextPromptSheet } from '../ui/TextPromptSheet';
 import { Typography } from '../ui/Typography';
 import { renterName } from './rentalTexts';
 
-export function OpenReportCard({ report }) {
+export function ReportCard({ report }) {
   const { t } = useTranslation();
   const { serverUrl } = useServices();
   const navigation = useNavigation();
   const token = useSession((session) => session.token);
-  const resolve = useResolveReport(report.id);
+  const [isResolving, setIsResolving] = useState(false);
+  const closeSheet = () => setIsResolving(false);
+  const resolve = useResolveReport(report.id, { onSuccess: closeSheet });
   const { category, cause, text, photoUrl, previousRental } = report;
   const toRental = (id) => (id ? () => navigation.navigate('Rental', { id }) : undefined);
 
@@ -66,14 +71,31 @@ export function OpenReportCard({ report }) {
           onPress={toRental(previousRental.id)}
         />
       )}
-      <ErrorNotice error={resolve.error} />
-      <Button
-        variant="outline"
-        icon="check"
-        label={t('reports.resolve')}
-        busy={resolve.isPending}
-        onPress={resolve.mutate}
-      />
+      {report.status === 'resolved' ? (
+        <Notice
+          tone="success"
+          icon="check"
+          title={t('reports.statuses.resolved')}
+          body={report.note}
+        />
+      ) : (
+        <Button
+          variant="outline"
+          icon="check"
+          label={t('reports.resolve')}
+          onPress={() => setIsResolving(true)}
+        />
+      )}
+      {isResolving && (
+        <TextPromptSheet
+          title={t('reports.resolve')}
+          fieldLabel={t('reports.note')}
+          schema={reportFields.text}
+          label={t('reports.resolveConfirm')}
+          action={resolve}
+          onClose={closeSheet}
+        />
+      )}
     </Card>
   );
 }
