@@ -8,6 +8,8 @@ const SAFE_CONFIG = {
   'switch:0': { id: 0, in_mode: 'detached', initial_state: 'off', auto_on: false },
   'input:0': { id: 0, type: 'switch', enable: true, invert: false, factory_reset: false },
   ws: { enable: true, ssl_ca: 'ca.pem' },
+  wifi: { ap: { enable: false } },
+  ble: { enable: true, rpc: { enable: false } },
 };
 
 /** What the locker does with an unlock. */
@@ -26,8 +28,11 @@ export class SimulatedLocker {
   doorClosed = true;
   pluggedIn = false;
   unlocks = 0;
+  hasPassword = true;
+  greets = true;
+  /** The method that it answers with an error. */
+  failingMethod = null;
   #config = structuredClone(SAFE_CONFIG);
-  #revision = 1;
   #redialTimer;
 
   constructor(url) {
@@ -59,12 +64,14 @@ export class SimulatedLocker {
 
   configure(component, settings) {
     Object.assign(this.#config[component], settings);
-    this.#notify('NotifyStatus', { sys: { cfg_rev: ++this.#revision } });
+    this.#notify('NotifyEvent', { events: [{ component, event: 'config_changed' }] });
   }
 
   #dial() {
     this.socket = new WebSocket(this.url);
-    this.socket.on('open', () => this.#notify('NotifyFullStatus', this.#doorStatus()));
+    this.socket.on('open', () => {
+      if (this.greets) this.#notify('NotifyFullStatus', this.#doorStatus());
+    });
     this.socket.on('message', (data) => this.#answer(JSON.parse(data)));
     // A failure also closes the socket, and the relay simply dials again.
     this.socket.on('error', () => {});
@@ -74,7 +81,13 @@ export class SimulatedLocker {
   }
 
   #answer({ id, src: dst, method, params }) {
-    if (method === 'Shelly.GetConfig') {
+    if (method === this.failingMethod) {
+      this.#send({ id, dst, error: { code: -108, message: 'Resource exhausted' } });
+    } else if (method === 'Shelly.GetDeviceInfo') {
+      this.#send({ id, dst, result: { id: DEVICE, gen: 4, auth_en: this.hasPassword } });
+    } else if (method === 'Input.GetStatus' && params.id === 0) {
+      this.#send({ id, dst, result: this.#doorStatus()['input:0'] });
+    } else if (method === 'Shelly.GetConfig') {
       this.#send({ id, dst, result: this.#config });
     } else if (method === 'Switch.Set' && params.on && params.toggle_after > 0) {
       this.#pulse({ id, dst, result: { was_on: false } });

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-import { addLocker, book, connectRelay, freshWorld, refusalOf } from '@paddlehatch/dev';
+import { addLocker, book, connectRelay, eventually, freshWorld, refusalOf } from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
 import { WebSocket } from 'ws';
 
@@ -21,6 +21,9 @@ test.each([
   ['input:0', { type: 'button' }, 'input_type'],
   ['input:0', { factory_reset: true }, 'factory_reset'],
   ['ws', { ssl_ca: '*' }, 'ssl_ca'],
+  ['wifi', { ap: { enable: true } }, 'access_point'],
+  ['ble', { rpc: { enable: true } }, 'bluetooth'],
+  ['ble', { rpc: undefined }, 'bluetooth'],
 ])('%s set to %j takes the locker out of service', async (component, settings, name) => {
   world.locker.relay.configure(component, settings);
   const locker = await world.locker.waitFor({ state: 'out_of_service' });
@@ -80,3 +83,45 @@ test('a locker goes offline when its process stops vouching for it, and comes ba
   await world.runJobs();
   expect(await world.locker.reload()).toMatchObject({ online: true });
 });
+
+describe('a relay that connects', () => {
+  beforeEach(() => world.locker.unplug());
+
+  test('goes into service without a factory reset setting, like a Pro model', async () => {
+    world.locker.relay.configure('input:0', { factory_reset: undefined });
+    expect(await world.locker.plugIn()).toMatchObject({ state: 'available' });
+  });
+
+  test('goes into service with Bluetooth switched off as a whole', async () => {
+    world.locker.relay.configure('ble', { enable: false, rpc: { enable: true } });
+    expect(await world.locker.plugIn()).toMatchObject({ state: 'available' });
+  });
+
+  test('stays out of service without a password', async () => {
+    world.locker.relay.hasPassword = false;
+    expect(await world.locker.plugIn()).toMatchObject({
+      state: 'out_of_service',
+      unsafeSettings: ['password'],
+    });
+  });
+
+  test('is asked how its door stands', async () => {
+    world.locker.relay.greets = false;
+    world.locker.relay.openDoor();
+    expect(await world.locker.plugIn()).toMatchObject({ doorClosed: false });
+  });
+
+  test('and answers with an error is offline, not unsafe', async () => {
+    const { relay } = world.locker;
+    relay.failingMethod = 'Shelly.GetConfig';
+    relay.plugIn();
+    await eventually(() => world.logLines.some((line) => line.includes('relay dropped')));
+    expect(await world.locker.reload()).toMatchObject({ online: false, unsafeSettings: [] });
+  });
+});
+
+test('an address holds one connection, the newest', async () => {
+  const hungUp = once(world.locker.relay.socket, 'close');
+  connectRelay(world, world.locker.relayUrl);
+  await expect(hungUp).resolves.toBeDefined();
+}, 10_000);

@@ -11,6 +11,7 @@ import {
   markRelayDisconnected,
 } from '../models/lockerRelays.js';
 import { queueLockerClosedMails } from '../models/mails.js';
+import { publishMessage } from '../models/messages.js';
 import { insertOutage } from '../models/outages.js';
 import { Refusal } from '../utils/Refusal.js';
 
@@ -27,7 +28,9 @@ export function handleRelaySettings(context, relay, unsafeSettings) {
     const isCurrent = await markRelayConnected(tx, { ...relay, unsafeSettings, now });
     if (!isCurrent) throw new Refusal('signed_out');
     await recordLockerEvent(scope, 'online');
-    if (locker.lastSeenAt && locker.connectionId !== relay.connectionId) await recordAbsence(scope);
+    if (locker.lastSeenAt && locker.connectionId !== relay.connectionId) {
+      await takeOverFromLastConnection(scope);
+    }
 
     const hasBecomeUnsafe = unsafeSettings.length > 0 && locker.unsafeSettings.length === 0;
     if (!hasBecomeUnsafe) return;
@@ -39,8 +42,9 @@ export function handleRelaySettings(context, relay, unsafeSettings) {
   });
 }
 
-async function recordAbsence({ tx, locker, now }) {
-  const { id: lockerId, lastSeenAt } = locker;
+async function takeOverFromLastConnection({ tx, locker, now }) {
+  const { id: lockerId, lastSeenAt, connectionId } = locker;
+  if (connectionId) await publishMessage(tx, 'disowned', { connectionId });
   await doubtUnwatchedUnlocks(tx, { lockerId, watchedUntil: lastSeenAt });
   if (!locker.onlineSince) {
     await insertOutage(tx, { lockerId, startedAt: lastSeenAt, endedAt: now });

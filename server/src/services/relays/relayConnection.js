@@ -47,10 +47,16 @@ export function talkToRelay({ socket, tcp, handlers, logger, timeouts }) {
     return `reply ${lastCallId}`;
   }
 
+  async function ask(method) {
+    const reply = await firstOf([send(method)], timeouts.relayAnswerMs);
+    if (!reply?.result) throw new Error(`The relay gave no result for ${method}`);
+    return reply.result;
+  }
+
   async function checkSettings() {
-    const reply = await firstOf([send('Shelly.GetConfig')], timeouts.relayAnswerMs);
-    if (!reply) throw new Error('The relay did not show its settings');
-    await handlers.onSettings(unsafeSettings(reply.result));
+    const config = await ask('Shelly.GetConfig');
+    const deviceInfo = await ask('Shelly.GetDeviceInfo');
+    await handlers.onSettings(unsafeSettings({ config, deviceInfo }));
   }
 
   function readDoor(input) {
@@ -67,7 +73,7 @@ export function talkToRelay({ socket, tcp, handlers, logger, timeouts }) {
 
   function readFrame(data) {
     const frame = parseFrame(data);
-    const { 'input:0': input, sys } = frame?.params ?? {};
+    const { 'input:0': input, sys, events } = frame?.params ?? {};
 
     if (frame?.method === 'NotifyFullStatus') {
       readDoor(input);
@@ -75,6 +81,8 @@ export function talkToRelay({ socket, tcp, handlers, logger, timeouts }) {
       // It holds only what has changed.
       if (sys?.cfg_rev !== undefined) inTurn(checkSettings);
       if (input?.state !== undefined) readDoor(input);
+    } else if (frame?.method === 'NotifyEvent' && Array.isArray(events)) {
+      if (events.some((each) => each?.event === 'config_changed')) inTurn(checkSettings);
     } else if (Number.isInteger(frame?.id)) {
       heard.emit(`reply ${frame.id}`, frame);
     }
@@ -114,6 +122,9 @@ export function talkToRelay({ socket, tcp, handlers, logger, timeouts }) {
   socket.on('message', readFrame);
   socket.on('error', (err) => logger.warn({ err }, 'relay socket failed'));
   inTurn(checkSettings);
+  heard.once(send('Input.GetStatus', { id: 0 }), ({ result }) => {
+    if (result) readDoor(result);
+  });
 
   const finished = new Promise((resolve) => {
     socket.on('close', () => {
