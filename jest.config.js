@@ -16,7 +16,15 @@ const shippedAsSource = [
   '@shopify/flash-list',
   'standard-navigation',
 ];
-const shippedAsModules = ['supercluster', 'kdbush', 'camelcase', 'map-obj', 'quick-lru'];
+const shippedAsModules = [
+  'supercluster',
+  'kdbush',
+  'camelcase',
+  'map-obj',
+  'quick-lru',
+  'p-limit',
+  'yocto-queue',
+];
 const allPackagesBut = (names) => [`/node_modules/(?!${names.join('|')})`];
 
 const onNode = {
@@ -59,7 +67,7 @@ module.exports = {
     { displayName: 'project', testMatch: ['<rootDir>/{app/test/build,test}/*.test.js'], ...onNode },
     {
       displayName: 'server',
-      testMatch: ['<rootDir>/server/test/*.test.js'],
+      testMatch: ['<rootDir>/{server,dev}/test/*.test.js'],
       ...onNode,
       ...withDatabase,
     },

@@ -1,17 +1,14 @@
-import { networkInterfaces } from 'node:os';
-
 import QRCode from 'qrcode';
 
 import { freePort } from './harness/serverProcess.js';
 import { startMetro } from './metro.js';
+import { findLocalAddress } from './network.js';
 import { LOGINS } from './sampleData.js';
 import { startStage } from './startStage.js';
 
 const ports = { api: 4000, panel: 4100, metro: 8081 };
 
-const { address } = Object.values(networkInterfaces())
-  .flat()
-  .find(({ family, internal }) => family === 'IPv4' && !internal) ?? { address: '127.0.0.1' };
+const address = findLocalAddress();
 
 // Everything but the bundler runs in this process, and the bundler is stopped on exit.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
@@ -26,14 +23,17 @@ try {
   process.exit(1);
 }
 
-const phoneUrl = `exp://${address}:${ports.metro}`;
 const logins = Object.entries(LOGINS).map(([email, note]) => `${email} ${note}`);
+if (address) {
+  console.log(
+    await QRCode.toString(`exp://${address}:${ports.metro}`, { type: 'terminal', small: true }),
+  );
+}
 console.log(`
-${await QRCode.toString(phoneUrl, { type: 'terminal', small: true })}
 Paddlehatch is running.
 
   In a browser   http://localhost:${ports.panel}
-  On a phone     scan the code with Expo Go, on this network (${phoneUrl})
+  On a phone     ${address ? 'open the development build, or scan the code with Expo Go' : 'join a network first'}
   Sign in as     ${logins.join('\n                 ')}
 
 Sign-in codes arrive in the browser's panel. Ctrl-C stops everything.

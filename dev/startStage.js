@@ -35,7 +35,7 @@ export async function startStage({ database, ports, address, startAt }) {
   const link = await startMobileLink({ serverPort: world.server.port, port: ports.api, host });
   const otherRenter = startOtherRenter(world.otherRental);
   const controls = createControls({ world, link, otherRenter });
-  const panel = await startPanel({ world, controls, ports, host });
+  const panel = await startPanel({ world, controls, ports, address });
 
   const stop = () => Promise.all([otherRenter, panel, link, world].map((part) => part.close()));
   return { world, link, ports, controls: controls.actions, stop };

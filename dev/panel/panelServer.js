@@ -1,25 +1,19 @@
 import { once } from 'node:events';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import express from 'express';
 
 import { LOGINS } from '../sampleData.js';
 import { TEST_CARDS } from '../standIns/paymentGateway.js';
+import { createPhoneRouter } from './phoneRouter.js';
 
-const BANK_PAGE = `<meta name="viewport" content="width=device-width">
-  <form method="post" style="font: 18px system-ui; padding: 24px">
-    <h1>Test bank</h1><p>Is this payment yours?</p>
-    <button name="answer" value="yes">Approve</button> <button name="answer">Refuse</button>
-  </form>`;
-
-export async function startPanel({ world, controls, ports, host }) {
+function createPanel({ world, controls, ports }) {
   const panel = express();
-  panel.use(express.static(fileURLToPath(new URL('page', import.meta.url))));
-  panel.use(express.json(), express.urlencoded());
+  panel.use(express.static(path.join(fileURLToPath(import.meta.url), '../page')));
+  panel.use(express.json());
+  panel.use(createPhoneRouter({ world, controls }));
 
-  panel.get('/phone', (_request, response) => {
-    response.set('Access-Control-Allow-Origin', '*').json(controls.phoneState());
-  });
   panel.get('/setup', (_request, response) => {
     const lockers = world.lockers.map(({ id, name, code }) => [`${name} · ${code}`, id]);
     response.json({ ports, logins: LOGINS, cards: TEST_CARDS, lockers });
@@ -33,17 +27,21 @@ export async function startPanel({ world, controls, ports, host }) {
     response.end();
   });
 
-  panel.get('/bank/:paymentId', (_request, response) => response.send(BANK_PAGE));
-  panel.post('/bank/:paymentId', ({ params, body, hostname }, response) => {
-    const back = new URL(world.gateway.answerBankCheck(params.paymentId, body.answer === 'yes'));
-    response.redirect(Object.assign(back, { hostname }).href);
-  });
-
   panel.use((error, _request, response, _next) =>
     response.status(409).type('text').send(error.message),
   );
 
-  const server = panel.listen(ports.panel, host);
-  await once(server, 'listening');
-  return { close: () => server.close().closeAllConnections() };
+  return panel;
+}
+
+/** The panel shows sign-in codes, so only the phone's part is served on the network's `address`. */
+export async function startPanel({ world, controls, ports, address }) {
+  const servers = [createPanel({ world, controls, ports }).listen(ports.panel, '127.0.0.1')];
+  if (address) {
+    servers.push(
+      express().use(createPhoneRouter({ world, controls })).listen(ports.panel, address),
+    );
+  }
+  await Promise.all(servers.map((server) => once(server, 'listening')));
+  return { close: () => servers.forEach((server) => server.close().closeAllConnections()) };
 }
