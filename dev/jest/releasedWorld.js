@@ -23,7 +23,7 @@ export function readReleasedPhone() {
   return JSON.parse(readProjectFile('dev/released/version1/phone.json'));
 }
 
-async function restoreAndMigrate(name) {
+async function restoreAndMigrate(name, moreSql) {
   const databaseUrl = await createDatabase(name);
   await runSql(databaseUrl, readProjectFile('server/migrations/0001_first-release.sql'));
   await runSql(
@@ -32,17 +32,18 @@ async function restoreAndMigrate(name) {
      INSERT INTO migrations (name, run_on) VALUES ('0001_first-release', '2000-01-01')`,
   );
   await runSql(databaseUrl, readProjectFile('dev/released/version1/database.sql'));
+  if (moreSql) await runSql(databaseUrl, moreSql);
   await runScript('migrate', [], databaseUrl);
 }
 
 /** Before each test of the file, starts a server on a migrated copy of version 1's database. */
-export function releasedWorld() {
+export function releasedWorld({ moreSql } = {}) {
   const { savedAt, tokenSecret, operatorToken } = readReleasedReplies();
   const world = new World();
   const migrated = testDatabaseName();
   const copy = testDatabaseName();
 
-  beforeAll(() => restoreAndMigrate(migrated));
+  beforeAll(() => restoreAndMigrate(migrated, moreSql));
 
   beforeEach(async () => {
     await world.start({

@@ -1,3 +1,5 @@
+import { asItLooks } from './inputs/asItLooks.js';
+
 /** Leaves out 0, O, 1, I and L, which are misread on a weathered label. */
 export const LOCKER_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const LOCKER_CODE_LENGTH = 6;
@@ -11,8 +13,8 @@ export function doorLink(base, code) {
 
 /** The short code in a door's link or in what someone typed, or null if it holds none. */
 export function readLockerCode(text) {
-  const trimmed = text.trim();
-  const code = (DOOR_LINK.exec(trimmed)?.[1] ?? trimmed).replace(/[\s-]/g, '').toUpperCase();
+  const plain = asItLooks(text);
+  const code = (DOOR_LINK.exec(plain)?.[1] ?? plain).replace(/[\s-]/g, '').toUpperCase();
   return CODE.test(code) ? code : null;
 }
 

@@ -53,7 +53,7 @@
  * @property {number} lon
  * @property {'available' | 'in_use' | 'out_of_service'} state
  * @property {boolean} online
- * @property {?boolean} doorClosed Null when the relay cannot tell
+ * @property {?boolean} [doorClosed] Null when it is not known. The map leaves it out.
  * @property {?string} lastSeenAt Null until its relay first connects
  * @property {?string} unansweredAt When an unlock last went unanswered, unless it has opened since
  */

@@ -1,4 +1,4 @@
-import { formatIncompletePhoneNumber } from 'libphonenumber-js';
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
 
 import { currencyDecimals } from './price.js';
 import { calendarDateOf, HOUR } from './time.js';

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 
-import { diallableNumber, readAmount, readLockerCode, writeAmount } from '../src/index.js';
+import {
+  asItLooks,
+  coordinatesText,
+  diallableNumber,
+  readAmount,
+  readCoordinate,
+  readCoordinatePair,
+  readLockerCode,
+  writeAmount,
+} from '../src/index.js';
 
 test.each([
   ['612 34 56 78', 'ES', '+34612345678'],
@@ -46,6 +55,57 @@ test('every amount reads back as it was written, with a point or a comma', () =>
   fc.assert(
     fc.property(fc.nat(1e8), currencies, fc.constantFrom('.', ','), (cents, currency, mark) => {
       expect(readAmount(writeAmount(cents, currency).replace('.', mark), currency)).toBe(cents);
+    }),
+  );
+});
+
+test.each([
+  ['6.30210° W', -6.3021],
+  ['6.3021 W', -6.3021],
+  ['6,3021º O', -6.3021],
+  ['6.3021º', 6.3021],
+  ['−6,3021', -6.3021],
+  [`6°18'07.6"W`, -6.3021],
+  ['6° 18′ 7.6″ E', 6.3021],
+])('the longitude “%s” is %d', (typed, degrees) => {
+  expect(readCoordinate(typed, 'lon')).toBeCloseTo(degrees, 4);
+});
+
+test.each(['36.5 N', '6 30', '181', 'W 6 E', ''])('“%s” is no longitude', (typed) => {
+  expect(readCoordinate(typed, 'lon')).toBeNaN();
+});
+
+test.each([
+  '36.52980, -6.30210',
+  '(36,5298; -6,3021)',
+  '36,5298, -6,3021',
+  '36.5298 -6.3021',
+  '36.52980° N 6.30210° W',
+])('“%s” is a pair', (typed) => {
+  expect(readCoordinatePair(typed)).toEqual({ lat: 36.5298, lon: -6.3021 });
+});
+
+test('a decimal comma does not make a pair', () => {
+  expect(readCoordinatePair('36,52')).toBeNull();
+});
+
+test('every position reads back as we write it', () => {
+  const degrees = (max) =>
+    fc.integer({ min: -max * 1e4, max: max * 1e4 }).map((steps) => steps / 1e4);
+  fc.assert(
+    fc.property(degrees(90), degrees(180), (lat, lon) => {
+      expect(readCoordinatePair(coordinatesText({ lat, lon }))).toEqual({ lat, lon });
+    }),
+  );
+});
+
+test('a number reads the same in every script’s digits', () => {
+  const scripts = fc.constantFrom('arab', 'arabext', 'deva', 'thai', 'fullwide', 'mathbold');
+  fc.assert(
+    fc.property(fc.nat(), scripts, (number, numberingSystem) => {
+      expect(asItLooks(number.toLocaleString('en', { numberingSystem, useGrouping: false }))).toBe(
+        String(number),
+      );
     }),
   );
 });

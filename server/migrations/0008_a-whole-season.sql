@@ -2,9 +2,9 @@
 
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
--- For searching and sorting without case or accents. An index can use it, unlike unaccent itself.
+-- For searching and sorting without case, accents or joiners. An index can use it, unlike unaccent.
 CREATE FUNCTION fold(text) RETURNS text IMMUTABLE PARALLEL SAFE
-RETURN lower(unaccent('unaccent', $1));
+RETURN lower(unaccent('unaccent', normalize(translate($1, U&'\00AD\200B\200C\200D\FE0F', ''), NFKC)));
 
 ALTER TABLE beaches
   ADD COLUMN request_id uuid UNIQUE,

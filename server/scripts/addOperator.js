@@ -1,11 +1,10 @@
-import { emailInput } from '@paddlehatch/rules';
-
 import { grantOperatorRole } from '../src/domain/accounts.js';
+import { accountEmailInput } from '../src/routes/schemas.js';
 import { readInput } from '../src/utils/readInput.js';
 import { runCommand } from './runCommand.js';
 
 await runCommand({ usage: 'add-operator -- EMAIL', argumentCount: 1 }, async (context, typed) => {
-  const email = readInput(emailInput, typed);
+  const email = readInput(accountEmailInput, typed);
   await grantOperatorRole(context.db, email);
   return `${email} is an operator.`;
 });

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import http from 'node:http';
 
+import { SECOND } from '@paddlehatch/rules';
+
 import { createApi } from './createApi.js';
 import { createJobs } from './jobs/index.js';
 import { routeSockets } from './routes/sockets.js';
@@ -28,7 +30,7 @@ import { startLiveEvents } from './workflows/liveEvents.js';
  * @property {ReturnType<typeof createListener>} listener Hears the other server processes
  * @property {ReturnType<typeof createLiveHub>} hub The phones that are connected to this one
  * @property {ReturnType<typeof createRelays>} relays
- * @property {ReturnType<typeof createRateLimits>} rateLimit
+ * @property {ReturnType<typeof createRateLimits>} rateLimits
  * @property {ReturnType<typeof createBriefCache>} cache
  * @property {ReturnType<typeof startLiveEvents>} liveEvents
  * @property {string} publicUrl
@@ -45,12 +47,12 @@ export function createServer({
   timeouts = DEFAULT_TIMEOUTS,
 }) {
   const { databaseUrl, tokenSecret, publicUrl, apps = {} } = settings;
-  const db = openDatabase(databaseUrl, logger);
+  const db = openDatabase({ databaseUrl, logger, timeouts });
   const listener = createListener({ databaseUrl, logger, timeouts });
   const tokens = createTokens(tokenSecret);
   const hub = createLiveHub({ clock, logger });
   const relays = createRelays({ db, listener, clock, logger, timeouts });
-  const rateLimit = createRateLimits(db.pool, tokens);
+  const rateLimits = createRateLimits(db.pool, tokens);
   const cache = createBriefCache(clock);
 
   /** @type {Context} */
@@ -65,7 +67,7 @@ export function createServer({
     listener,
     hub,
     relays,
-    rateLimit,
+    rateLimits,
     cache,
     publicUrl,
     apps,
@@ -74,6 +76,8 @@ export function createServer({
   context.liveEvents = startLiveEvents(context);
   const jobs = createJobs(context);
   const httpServer = http.createServer(createApi(context, settings));
+  // Longer than a proxy's two minutes, or it may send a request on a connection that we are closing.
+  httpServer.keepAliveTimeout = 130 * SECOND;
   httpServer.on('upgrade', routeSockets(context));
 
   /** Gives the port, which is a free one when asked for 0. */

@@ -12,4 +12,10 @@ export const DEFAULT_TIMEOUTS = {
   gatherMovementsMs: 2000,
   // Before listening to the database again after losing it.
   listenAgainMs: 500,
+  // For a lock, before a transaction gives its connection back and pauses for as long.
+  lockWaitMs: 250,
+  // For one statement.
+  statementMs: 30_000,
+  // Before PostgreSQL ends a transaction whose process has gone silent, which frees its locks.
+  idleTransactionMs: 10_000,
 };

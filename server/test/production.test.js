@@ -25,6 +25,7 @@ let peer;
 let server;
 let relay;
 let locker;
+let operator;
 
 async function signIn(email) {
   const stranger = createCaller(server.url);
@@ -46,7 +47,18 @@ async function installFromNothing() {
   server = await startServerProcess({ databaseUrl, tokenSecret: randomUUID(), inbox, peer });
 }
 
-async function setUpLocker(operator) {
+async function labelTextFor(name) {
+  await operator.put(`/lockers/${locker.id}`, { ...locker, name });
+  const response = await fetch(`${server.url}/l/${locker.code}/label.pdf`);
+  const input = Buffer.from(await response.arrayBuffer());
+  return spawnSync(process.execPath, ['server/test/support/printPdfText.js'], {
+    input,
+    encoding: 'utf8',
+  }).stdout;
+}
+
+async function setUpLocker() {
+  operator = await signIn('olga@example.com');
   const { id: beachId, lat, lon } = await operator.post('/beaches', BEACH);
   locker = await operator.post('/lockers', { beachId, lat, lon, name: 'Locker 1' });
   relay = new SimulatedLocker(locker.relayUrl);
@@ -58,7 +70,7 @@ async function setUpLocker(operator) {
 describe('a service that began as an empty database', () => {
   beforeEach(async () => {
     await installFromNothing();
-    await setUpLocker(await signIn('olga@example.com'));
+    await setUpLocker();
   });
 
   afterEach(async () => {
@@ -91,6 +103,13 @@ describe('a service that began as an empty database', () => {
   test('prints a door label of one page', async () => {
     const response = await fetch(`${server.url}/l/${locker.code}/label.pdf`);
     expect((await response.text()).match(/\/Type \/Page\b/g)).toHaveLength(1);
+  });
+
+  test.each([
+    ['Taquilla chiringuito 2', 'Taquilla chiringuito 2'],
+    ['ตู้ 7', '7'],
+  ])('prints the name “%s” on a label as “%s”', async (name, printed) => {
+    expect(await labelTextFor(name)).toContain(`H ${printed} Cala Serena`);
   });
 
   test('stops cleanly', async () => {

@@ -1,7 +1,15 @@
-import { createCaller, readReleasedReplies, releasedWorld, resumeRental } from '@paddlehatch/dev';
+import {
+  createCaller,
+  readReleasedReplies,
+  releasedWorld,
+  resumeRental,
+  signInAs,
+} from '@paddlehatch/dev';
 import sharp from 'sharp';
 
-const world = releasedWorld();
+const world = releasedWorld({
+  moreSql: `INSERT INTO users (email, language, role) VALUES ('lena@xn--caada-pta.example', 'es', 'operator')`,
+});
 const RELEASED = readReleasedReplies();
 const savedRenters = Object.values(RELEASED.renters);
 const withBookings = savedRenters.filter((saved) => saved.booking);
@@ -27,6 +35,11 @@ describe('a database of version 1', () => {
       expect(rental).toMatchObject({ lastPosition: saved.lastPosition });
       expect(rental.events.map((event) => event.kind)).toEqual(saved.eventKinds);
     }
+  });
+
+  test('finds an account whose domain was spelled in ASCII', async () => {
+    const lena = await signInAs(world, 'lena@cañada.example');
+    expect(await lena.get('/me')).toMatchObject({ role: 'operator' });
   });
 
   test('keeps the open alerts', async () => {

@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { addRenter, atOnce, cameraPhoto, freshWorld, goOut, refusalOf } from '@paddlehatch/dev';
+import {
+  addRenter,
+  atOnce,
+  cameraPhoto,
+  freshWorld,
+  goOut,
+  refusalOf,
+  signInAs,
+} from '@paddlehatch/dev';
 import sharp from 'sharp';
 
 const world = freshWorld();
@@ -85,4 +93,34 @@ test('resolving a report takes it and its alert off the lists', async () => {
   expect([...(await world.operator.openReports()), ...(await world.operator.openAlerts())]).toEqual(
     [],
   );
+});
+
+test('an account that has not registered cannot report', async () => {
+  const body = { requestId: randomUUID(), lockerId: world.locker.id, category: 'safety' };
+  expect(await refusalOf((await signInAs(world, 'new@example.com')).post('/reports', body))).toBe(
+    'not_registered',
+  );
+});
+
+test('a reporter’s later safety report updates their open alert', async () => {
+  await report({ category: 'safety', text: 'Jellyfish' });
+  await report({ category: 'safety', text: 'Many jellyfish' });
+  expect(await world.operator.openAlerts()).toMatchObject([{ reportText: 'Many jellyfish' }]);
+});
+
+test('another reporter’s safety report has an alert of its own', async () => {
+  await report({ category: 'safety' });
+  await (
+    await addRenter(world)
+  ).post('/reports', { requestId: randomUUID(), lockerId: world.locker.id, category: 'safety' });
+  expect(await world.operator.openAlerts()).toHaveLength(2);
+});
+
+test('a picture that would fill the memory is refused', async () => {
+  const png = await sharp({
+    create: { width: 4100, height: 4100, channels: 3, background: 'teal' },
+  })
+    .png({ progressive: true })
+    .toBuffer();
+  expect(await refusalOf(report({ photo: png.toString('base64') }))).toBe('photo_too_many_pixels');
 });

@@ -29,7 +29,7 @@ test('a beach is read as people type it', async () => {
 test.each([
   [{ timeZone: 'Europe/Palma' }, 'time_zone_unknown'],
   [{ currency: 'EUX' }, 'currency_unknown'],
-  [{ closesAt: '00:00' }, 'closes_before_opening'],
+  [{ closesAt: '08:00', opensAt: '09:00' }, 'closes_before_opening'],
   [{ lat: 95 }, 'latitude_invalid'],
   [{ hourlyRateCents: 0 }, 'amount_invalid'],
 ])('%j is refused as %s, with its field', async (changes, code) => {

@@ -1,4 +1,4 @@
-import { atOnce, createCaller, freshWorld, refusalOf, signInAs } from '@paddlehatch/dev';
+import { atOnce, createCaller, freshWorld, race, refusalOf, signInAs } from '@paddlehatch/dev';
 import { DAY, MINUTE } from '@paddlehatch/rules';
 
 import { saveSignInCode } from '../src/models/signInCodes.js';
@@ -87,6 +87,58 @@ test('an address that has used its codes up does not hold up its neighbours', as
 test('a mail server that is down is a clear refusal', async () => {
   world.inbox.isDown = true;
   expect(await refusalOf(ask())).toBe('mail_not_sent');
+});
+
+describe('after four resends that could not be mailed', () => {
+  let delivered;
+  beforeEach(async () => {
+    delivered = await mailedCode();
+    world.inbox.isDown = true;
+    await atOnce(4, () => refusalOf(ask()));
+    world.inbox.isDown = false;
+  });
+
+  test('the code that was delivered still works', async () => {
+    expect(await statusFor(delivered)).toBe(200);
+  });
+
+  test('another can be asked for', async () => {
+    expect(await statusFor(await mailedCode())).toBe(200);
+  });
+});
+
+describe('someone else', () => {
+  const from = (ipAddress) => caller().withHeaders({ 'X-Forwarded-For': ipAddress });
+  const askFrom = (ipAddresses) =>
+    race(ipAddresses.map((ip) => from(ip).post('/sign-in-codes', { email: EMAIL })));
+
+  test('who asks for twenty codes does not lock the owner out', async () => {
+    await askFrom(Array(20).fill('203.0.113.9'));
+    expect(await statusFor(await mailedCode())).toBe(200);
+  });
+
+  test('who keeps guessing does not use up the owner’s tries', async () => {
+    const guess = () =>
+      from('203.0.113.9').send('post', '/tokens', { email: EMAIL, code: '000000' });
+    await atOnce(30, guess);
+    const code = await mailedCode();
+    await atOnce(5, guess);
+    expect(await statusFor(code)).toBe(200);
+  });
+
+  test('counts as one caller within an IPv6 network', async () => {
+    const { accepted } = await askFrom(
+      Array.from({ length: 6 }, (_, index) => `2001:db8::${index + 1}`),
+    );
+    expect(accepted).toHaveLength(5);
+  });
+
+  test('gets a hundred codes a day, from however many places', async () => {
+    const { accepted } = await askFrom(
+      Array.from({ length: 101 }, (_, index) => `203.0.113.${index}`),
+    );
+    expect(accepted).toHaveLength(100);
+  });
 });
 
 test('an address cannot smuggle in a mail header', async () => {

@@ -1,26 +1,33 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
 
 import { partyRefusal } from '../party.js';
-import { digitsInput, nameInput } from './text.js';
+import { asItLooks } from './asItLooks.js';
+import { digitsInput, nameInput, typedText } from './text.js';
 
-export const emailInput = z
-  .string('email_invalid')
-  .trim()
-  .toLowerCase()
-  .max(254, 'email_invalid')
-  .pipe(z.email('email_invalid'));
+const MAILBOX = /^(?!\.)(?!.*\.\.)[^\s\p{Cc}\p{Cs}@"(),:;<>[\]\\]+(?<!\.)@/u;
+const DOMAIN = /^[^@]+@([\p{L}\p{M}\d-]+\.)+\p{L}[\p{L}\p{M}\d-]+$/u;
+
+export const emailInput = typedText({
+  pattern: MAILBOX,
+  error: 'email_invalid',
+  maxLength: 254,
+  tidy: (text) => text.toLowerCase(),
+}).refine((email) => DOMAIN.test(email), 'email_invalid');
 
 export const signInCodeInput = digitsInput(/^\d{6}$/, 'code_not_six_digits');
 
-/** The number in E.164, or null. `region` is the country of a number that names none. */
+/** The number in E.164, or null. One that names no country must be valid in the `region`. */
 export function diallableNumber(text, region) {
-  const typed = text.normalize('NFKC').trim();
+  const typed = asItLooks(text);
   // Travellers write 00 for +, also on a phone whose own country dials out differently.
-  const readings = [typed.replace(/^\(?00/, '+'), typed];
-  const numbers = readings.map((reading) => parsePhoneNumberFromString(reading, region));
-  const best = numbers.find((number) => number?.isValid());
-  return (best ?? numbers.find((number) => number?.isPossible()))?.number ?? null;
+  const international = parsePhoneNumberFromString(typed.replace(/^\(?00/, '+'));
+  if (international?.isValid()) return international.number;
+
+  const guessed = parsePhoneNumberFromString(typed, region);
+  if (guessed?.isValid()) return guessed.number;
+  // A new range of numbers may be missing from the library's tables.
+  return international?.isPossible() ? international.number : null;
 }
 
 export function phoneInput(region) {

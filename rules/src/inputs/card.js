@@ -9,12 +9,27 @@ export function cardScheme(number) {
   return cardValidator.number(number).card;
 }
 
+/** The Luhn check, which catches a mistyped digit. */
+export function hasRightCheckDigit(number) {
+  let sum = 0;
+  for (const [index, digit] of [...number].reverse().entries()) {
+    const value = index % 2 === 0 ? Number(digit) : 2 * digit;
+    sum += value > 9 ? value - 9 : value;
+  }
+  return sum % 10 === 0;
+}
+
+/** Only the bank knows which lengths exist. Some UnionPay cards have no check digit. */
+function mayBeCardNumber(number) {
+  return hasRightCheckDigit(number) || cardValidator.number(number).isValid;
+}
+
 export const cvcInput = digitsInput(/^\d{3,4}$/, 'card_cvc_invalid');
 
 export const cardInput = z
   .object({
     number: digitsInput(/^\d{12,19}$/, 'card_number_invalid').refine(
-      (number) => cardValidator.number(number).isValid,
+      mayBeCardNumber,
       'card_number_invalid',
     ),
     expMonth: wholeNumber(/^(0?[1-9]|1[0-2])$/),

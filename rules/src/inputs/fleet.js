@@ -1,28 +1,43 @@
 import { z } from 'zod';
 
 import { phoneInput } from './account.js';
+import { coordinateInput } from './coordinates.js';
 import { centsInput, numberBetween, typedNumber } from './numbers.js';
-import { digitsInput, freeText, nameInput } from './text.js';
+import { digitsInput, freeText, isVisible, nameInput, typedText } from './text.js';
 
 export const DEFAULT_MAX_DISTANCE_M = 500;
 export const DEFAULT_EMERGENCY_PHONE = '112';
 
 /** "9", "9.30", "930" and "09:30" all come out as HH:MM. */
-const timeOfDayInput = z
-  .string('time_invalid')
-  .trim()
-  .transform((text) =>
-    text.replace(
-      /^(\d{1,2}?)(?:[:.,h]?(\d\d))?$/,
-      (_, hour, minute = '00') => `${hour.padStart(2, '0')}:${minute}`,
-    ),
-  )
-  .pipe(z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'time_invalid'));
+function asHoursAndMinutes(text) {
+  return text.replace(
+    /^(\d{1,2}?)(?:[:.,h]?(\d\d))?$/,
+    (_, hour, minute = '00') => `${hour.padStart(2, '0')}:${minute}`,
+  );
+}
+
+const timeOfDayInput = typedText({
+  pattern: /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/,
+  error: 'time_invalid',
+  tidy: asHoursAndMinutes,
+});
+
+// An abbreviation means different things in different places: to Intl, BST is Bangladesh.
+const timeZoneInput = typedText({
+  pattern: /^(UTC|[a-z]+\/[\w /+-]+)$/i,
+  error: 'time_zone_unknown',
+});
+
+export const currencyInput = typedText({
+  pattern: /^[A-Z]{3}$/,
+  error: 'currency_unknown',
+  tidy: (text) => text.toUpperCase(),
+});
 
 export const siteFields = {
   name: nameInput,
-  lat: typedNumber(numberBetween(-90, 90, 'latitude_invalid')),
-  lon: typedNumber(numberBetween(-180, 180, 'longitude_invalid')),
+  lat: coordinateInput('lat', 'latitude_invalid'),
+  lon: coordinateInput('lon', 'longitude_invalid'),
 };
 
 export const lockerFields = { ...siteFields, spot: freeText(120, 'line_too_long').optional() };
@@ -32,18 +47,11 @@ export function beachInput(region) {
   return z
     .object({
       ...siteFields,
-      timeZone: z
-        .string('time_zone_unknown')
-        .trim()
-        .regex(/^[a-z][\w /+-]{1,60}$/i, 'time_zone_unknown'),
-      currency: z
-        .string('currency_unknown')
-        .trim()
-        .toUpperCase()
-        .regex(/^[A-Z]{3}$/, 'currency_unknown'),
+      timeZone: timeZoneInput,
+      currency: currencyInput,
       hourlyRateCents: centsInput,
       opensAt: timeOfDayInput,
-      closesAt: timeOfDayInput,
+      closesAt: timeOfDayInput.transform((time) => (time === '00:00' ? '24:00' : time)),
       maxDistanceM: typedNumber(numberBetween(50, 5000, 'limit_invalid').int('limit_invalid')),
       notes: freeText(300, 'notes_too_long').optional(),
       operatorPhone: phoneInput(region),
@@ -72,7 +80,7 @@ export const weatherInput = z
   });
 
 /** Renters read it. */
-export const reasonInput = freeText(120, 'line_too_long').min(1, 'reason_missing');
+export const reasonInput = freeText(120, 'line_too_long').refine(isVisible, 'reason_missing');
 
 export const dateInput = z.iso.date('date_invalid').regex(/^20/, 'date_invalid');
 

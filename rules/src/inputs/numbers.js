@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { currencyDecimals } from '../price.js';
+import { asItLooks } from './asItLooks.js';
 
 const MAX_AMOUNT_CENTS = 500_000_000;
 
 function readDecimal(value) {
   if (typeof value !== 'string') return value;
-  const text = value.trim().replace(',', '.').replace('−', '-');
+  const text = asItLooks(value).replace(',', '.');
   if (text === '') return null;
   return /^[+-]?(\d+(\.\d*)?|\.\d+)$/.test(text) ? Number(text) : NaN;
 }
@@ -27,7 +28,11 @@ export const centsInput = numberBetween(1, MAX_AMOUNT_CENTS, 'amount_invalid').i
 /** "12,50" or "12.5" in the smallest unit. "1.234" euros could mean two things, so it is NaN. */
 export function readAmount(text, currency) {
   const decimals = currencyDecimals(currency);
-  const match = /^(\d+)(?:[.,](\d*))?$/.exec(text.replace(/[€$£¥]/g, '').trim());
+  const match = /^(\d+)(?:[.,](\d*))?$/.exec(
+    asItLooks(text)
+      .replace(/[€$£¥]/g, '')
+      .trim(),
+  );
   const [, whole, fraction = ''] = match ?? [];
   return match && fraction.length <= decimals
     ? Number(whole + fraction.padEnd(decimals, '0'))

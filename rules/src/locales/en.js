@@ -72,7 +72,7 @@ export const en = {
     longitude_invalid: 'Enter a longitude from -180 to 180, like 2.7544.',
     locker_far_from_beach:
       'That is {{distanceM, distance}} from its beach. Check the latitude and longitude.',
-    time_zone_unknown: 'Enter a time zone, like Europe/Madrid.',
+    time_zone_unknown: 'Enter a time zone by its place, like Europe/Madrid.',
     currency_unknown: 'Enter a three-letter currency, like EUR.',
     time_invalid: 'Enter a time from 00:00 to 24:00.',
     closes_before_opening: 'Closing must come after opening.',
@@ -117,6 +117,8 @@ export const en = {
     last_operator:
       'You are the only operator, so alerts would reach nobody. Add another operator first.',
     renter_blocked: 'Your account cannot book or add time for now. Please call the operator.',
+    busy: 'We are still working on something else here. Try again in a moment.',
+    photo_too_many_pixels: 'That picture has too many pixels. Send a smaller one.',
   },
   alerts: {
     lastPosition:

@@ -72,7 +72,7 @@ export const es = {
     longitude_invalid: 'Escribe una longitud entre -180 y 180, como 2,7544.',
     locker_far_from_beach:
       'Eso queda a {{distanceM, distance}} de su playa. Revisa la latitud y la longitud.',
-    time_zone_unknown: 'Escribe una zona horaria, como Europe/Madrid.',
+    time_zone_unknown: 'Escribe la zona horaria por su lugar, como Europe/Madrid.',
     currency_unknown: 'Escribe una moneda de tres letras, como EUR.',
     time_invalid: 'Escribe una hora entre 00:00 y 24:00.',
     closes_before_opening: 'El cierre debe ser posterior a la apertura.',
@@ -117,6 +117,8 @@ export const es = {
     last_operator:
       'Eres el único operador, así que las alertas no llegarían a nadie. Añade antes otro operador.',
     renter_blocked: 'De momento tu cuenta no puede reservar ni añadir tiempo. Llama al operador.',
+    busy: 'Aún estamos terminando otra operación. Inténtalo de nuevo en un momento.',
+    photo_too_many_pixels: 'Esa imagen tiene demasiados píxeles. Envía una más pequeña.',
   },
   alerts: {
     lastPosition:

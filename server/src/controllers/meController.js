@@ -1,11 +1,11 @@
-import { closeAccount, loadUser } from '../domain/accounts.js';
+import { closeAccount, loadUser, requireRegistered } from '../domain/accounts.js';
 import { recordTermsAcceptance } from '../domain/terms.js';
 import { listPaymentsOfUser } from '../models/payments.js';
 import { deleteSavedCard, listSavedCards } from '../models/savedCards.js';
 import { markLessonSeen, updateLanguage, updateProfile } from '../models/users.js';
 import { localeOf } from '../utils/locale.js';
 import { pageBounds, paged } from '../utils/paging.js';
-import { orNotFound, Refusal } from '../utils/Refusal.js';
+import { orNotFound } from '../utils/Refusal.js';
 import { paymentView, savedCardView } from '../views/payment.js';
 import { afterUnlockSettles } from '../workflows/unlocking.js';
 
@@ -18,8 +18,7 @@ export async function showProfile(req, res) {
 
 export async function editProfile(req, res) {
   const { db } = req.context;
-  const { registered } = await loadUser(db, req.user.id);
-  if (!registered) throw new Refusal('not_registered');
+  await requireRegistered(db, req.user.id);
   await updateProfile(db, { ...req.input, userId: req.user.id });
   res.json(await loadUser(db, req.user.id));
 }

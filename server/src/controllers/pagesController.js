@@ -4,6 +4,7 @@ import { toMapBeach, toMapLockers } from '../domain/map.js';
 import { findLockerByCode } from '../models/lockers.js';
 import { findPayment } from '../models/payments.js';
 import { localeOf } from '../utils/locale.js';
+import { networkOf } from '../utils/network.js';
 import { orNotFound } from '../utils/Refusal.js';
 import { androidAssetLinks, appleSiteAssociation } from '../views/appLinks.js';
 import { doorLabel } from '../views/doorLabel.js';
@@ -35,8 +36,8 @@ export function showAndroidLinks(req, res) {
 
 /** Public, so that any browser can print it: it holds only what is on the door anyway. */
 export async function printDoorLabel(req, res) {
-  const { db, rateLimit, publicUrl } = req.context;
-  await rateLimit('labelsPerIp', req.ip);
+  const { db, rateLimits, publicUrl } = req.context;
+  await rateLimits.count('labelsPerIp', networkOf(req));
   const locker = orNotFound(await findLockerByCode(db, req.input.code));
   res.type('pdf').send(await doorLabel(locker, doorLink(publicUrl, locker.code)));
 }

@@ -1,3 +1,4 @@
+import { requireRegistered } from '../domain/accounts.js';
 import { withOwnBooking } from '../domain/booking/withBooking.js';
 import { withLocker } from '../domain/locker/withLocker.js';
 import { fileReport, resolveByOperator } from '../domain/reports.js';
@@ -17,7 +18,8 @@ export async function sendReport(req, res) {
   const { context } = req;
   const { requestId, bookingId, lockerId, photo, ...fields } = req.input;
   const userId = req.user.id;
-  await context.rateLimit('reportsPerUser', userId);
+  await context.rateLimits.count('reportsPerUser', userId);
+  await requireRegistered(context.db, userId);
 
   const jpeg = photo && (await cleanPhoto(photo));
   const file = (scope) => fileReport(scope, { ...fields, id: requestId, userId, jpeg });

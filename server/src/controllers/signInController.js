@@ -6,6 +6,7 @@ import { publishMessage } from '../models/messages.js';
 import { revokeSession } from '../models/sessions.js';
 import { saveSignInCode, trySignInCode } from '../models/signInCodes.js';
 import { localeOf } from '../utils/locale.js';
+import { networkOf } from '../utils/network.js';
 import { Refusal } from '../utils/Refusal.js';
 import { signInMail } from '../views/mails.js';
 import { sendAtOnce } from '../workflows/mailing.js';
@@ -20,24 +21,37 @@ function hashesOf(tokens, { email, code }) {
 
 /** Never looks at the users, so that neither its answer nor its speed tells who has an account. */
 export async function sendSignInCode(req, res) {
-  const { db, clock, tokens, rateLimit } = req.context;
+  const { db, clock, tokens, rateLimits } = req.context;
   const { email } = req.input;
-  await rateLimit('codesPerIp', req.ip);
-  await rateLimit('codesPerEmail', email);
-  await rateLimit('dailyCodesPerEmail', email);
+  await rateLimits.count('codesPerIp', networkOf(req));
+
+  // The tight ones come first, so that a stranger who is refused uses up nothing of the owner's.
+  const limits = [
+    ['codesPerEmailAndIp', `${email} ${networkOf(req)}`],
+    ['dailyCodesPerEmailAndIp', `${email} ${networkOf(req)}`],
+    ['dailyCodesPerEmail', email],
+  ];
+  for (const [limit, who] of limits) await rateLimits.count(limit, who);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  try {
+    // Sent at once: the outbox would have to store the code in the clear.
+    await sendAtOnce(req.context, { to: email, ...signInMail(localeOf(req), code) });
+  } catch (error) {
+    for (const [limit, who] of limits) await rateLimits.giveBack(limit, who);
+    throw error;
+  }
+
+  // Only now, because it replaces a code that may have been delivered.
   const expiresAt = addMinutes(clock.now(), CODE_LIFE_MINUTES);
   await saveSignInCode(db, { ...hashesOf(tokens, { email, code }), tries: CODE_TRIES, expiresAt });
-
-  // Sent at once: the outbox would have to store the code in the clear.
-  await sendAtOnce(req.context, { to: email, ...signInMail(localeOf(req), code) });
   res.status(204).end();
 }
 
 export async function redeemSignInCode(req, res) {
-  const { db, clock, tokens, rateLimit } = req.context;
-  await rateLimit('signInsPerIp', req.ip);
+  const { db, clock, tokens, rateLimits } = req.context;
+  await rateLimits.count('signInsPerIp', networkOf(req));
+  await rateLimits.count('signInsPerEmailAndIp', `${req.input.email} ${networkOf(req)}`);
   const isRight = await trySignInCode(db, { ...hashesOf(tokens, req.input), now: clock.now() });
   if (!isRight) throw new Refusal('code_wrong');
 

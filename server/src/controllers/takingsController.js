@@ -7,7 +7,7 @@ import { sendAtOnce } from '../workflows/mailing.js';
 
 async function spreadsheetFor(req) {
   const { month } = req.input;
-  await req.context.rateLimit('spreadsheetsPerUser', req.user.id);
+  await req.context.rateLimits.count('spreadsheetsPerUser', req.user.id);
   const content = takingsCsv(localeOf(req), await loadMovements(req.context.db, month));
   return { filename: `paddlehatch-${month}.csv`, content };
 }

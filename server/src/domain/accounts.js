@@ -34,6 +34,11 @@ export async function loadUser(db, userId) {
   return userView(await findUser(db, userId));
 }
 
+export async function requireRegistered(db, userId) {
+  const { registered } = await loadUser(db, userId);
+  if (!registered) throw new Refusal('not_registered');
+}
+
 /** Taken before any locker's lock. */
 export async function lockRenter(tx, userId) {
   const row = await lockUser(tx, userId);

@@ -24,6 +24,8 @@ import { raiseAlert } from './alerts/raising.js';
 const CLOCK_ERROR_MINUTES = 15;
 const AHEAD_TOLERANCE_MS = 5 * SECOND;
 const DISMISSED_RETURNS_AT = 1.5;
+// Six days of the app's samples. Later ones still raise alerts, but are not stored.
+const MAX_SAMPLES_PER_TRIP = 20_000;
 
 const NEW_WATCH = {
   range: RANGE_AT_LOCKER,
@@ -54,7 +56,7 @@ export async function recordUpload(db, { booking, upload, now }) {
     distanceControl: upload.distanceControl ?? before.distanceControl,
   };
 
-  const changes = { bookingId: booking.id, watch, samples };
+  const changes = { bookingId: booking.id, watch, samples, maxSamples: MAX_SAMPLES_PER_TRIP };
   if (isWatched(booking) && watch.range.level === 'beyond') {
     await db.transaction(async (tx) => {
       await saveWatchAndSamples(tx, changes);

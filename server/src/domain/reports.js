@@ -11,7 +11,7 @@ import {
   saveReport,
 } from '../models/reports.js';
 import { orNotFound, Refusal } from '../utils/Refusal.js';
-import { raiseAlertAbout, raiseUnlessOpen } from './alerts/raising.js';
+import { raiseAlertAbout, raiseOrUpdateForReport } from './alerts/raising.js';
 import { recordAndPublish, recordBookingEvent, recordLockerEvent } from './events.js';
 import { withdrawFaultyLocker } from './locker/service.js';
 
@@ -70,7 +70,7 @@ async function actOnReport(scope, { reportId, content }) {
   else await recordLockerEvent(scope, 'reported', details);
 
   const kind = alertKindFor(content);
-  if (kind) await raiseUnlessOpen(scope, { kind, reportId });
+  if (kind) await raiseOrUpdateForReport(scope, { kind, reportId });
   if (scope.booking?.state === 'active' && isKitUnusable(content)) {
     await withdrawFaultyLocker(scope);
   }

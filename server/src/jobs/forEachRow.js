@@ -1,4 +1,5 @@
 import { withBooking } from '../domain/booking/withBooking.js';
+import { isLockTimeout } from '../services/database.js';
 import { afterUnlockSettles } from '../workflows/unlocking.js';
 
 /** Does the work for each row in turn. One that fails is logged, and never stops the rest. */
@@ -7,7 +8,8 @@ export async function forEachRow({ logger }, rows, work) {
     try {
       await work(row);
     } catch (err) {
-      logger.error({ err }, 'job failed for one row');
+      if (isLockTimeout(err)) logger.warn('job passed a locked row by');
+      else logger.error({ err }, 'job failed for one row');
     }
   }
 }

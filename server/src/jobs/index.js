@@ -39,6 +39,11 @@ const JOBS = [
   { run: purgeOldData, everyMs: 10 * MINUTE },
 ];
 
+/** A job comes round again, so it passes a locked row by instead of waiting for it. */
+function withLittlePatience({ db, ...context }) {
+  return { ...context, db: { ...db, transaction: (work) => db.transaction(work, { tries: 2 }) } };
+}
+
 export function createJobs(context) {
   const stopping = new AbortController();
   const recordHeartbeat = createHeartbeat();
@@ -49,7 +54,9 @@ export function createJobs(context) {
   // A loop for each, so that a stalled gateway or mail server holds up no safety alert.
   async function repeat({ run, everyMs }) {
     while (!stopping.signal.aborted) {
-      await run(context).catch((err) => context.logger.error({ err, job: run.name }, 'job failed'));
+      await run(withLittlePatience(context)).catch((err) =>
+        context.logger.error({ err, job: run.name }, 'job failed'),
+      );
       // Stopping rejects the sleep.
       await sleep(everyMs, null, { signal: stopping.signal }).catch(() => {});
     }
@@ -61,7 +68,7 @@ export function createJobs(context) {
       loops = jobs.map(repeat);
     },
     async runOnce() {
-      for (const { run } of jobs) await run(context);
+      for (const { run } of jobs) await run(withLittlePatience(context));
     },
     async stop() {
       stopping.abort();

@@ -1,3 +1,5 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
+
 import { loadAlert } from '../domain/alerts/handling.js';
 import { loadBooking } from '../domain/booking/withBooking.js';
 import { loadPayment, loadRefund } from '../domain/refunds.js';
@@ -10,8 +12,10 @@ import {
   refundRejectedMail,
   timeAddedMail,
 } from '../views/mails.js';
+import { forAllRows } from './forEachRow.js';
 
 const MAILS_AT_ONCE = 10;
+const EXPIRES_AFTER_HOURS = 72;
 
 const MAIL_KINDS = {
   receipt: { load: loadBooking, write: receiptMail },
@@ -55,8 +59,18 @@ const MAIL_KINDS = {
 
 export async function sendDueMail(context) {
   const mails = await claimDueMails(context.db, { now: context.clock.now(), limit: MAILS_AT_ONCE });
-  const logFailure = (err) => context.logger.warn({ err }, 'mail not sent yet');
-  await Promise.all(mails.map((mail) => deliver(context, mail).catch(logFailure)));
+  await forAllRows(context, mails, (mail) =>
+    deliver(context, mail).catch((err) => handleFailure(context, { mail, err })),
+  );
+}
+
+async function handleFailure({ db, clock, logger }, { mail, err }) {
+  if (differenceInHours(clock.now(), mail.firstTriedAt) < EXPIRES_AFTER_HOURS) {
+    logger.warn({ err }, 'mail not sent yet');
+    return;
+  }
+  await deleteMail(db, mail.id);
+  logger.error({ err, kind: mail.kind, aboutId: mail.aboutId }, 'mail expired');
 }
 
 async function deliver({ db, mailer, publicUrl }, { id, kind, aboutId, email, language, role }) {

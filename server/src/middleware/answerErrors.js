@@ -1,5 +1,6 @@
 import { refusalText } from '@paddlehatch/rules';
 
+import { isLockTimeout } from '../services/database.js';
 import { localeOf } from '../utils/locale.js';
 import { InputRefusal, Refusal } from '../utils/Refusal.js';
 import { refusalPage } from '../views/pages.js';
@@ -22,10 +23,12 @@ const STATUSES = {
   mail_not_sent: 424,
   too_many_requests: 429,
   server_fault: 500,
+  busy: 503,
 };
 
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
+  if (isLockTimeout(error)) return new Refusal('busy');
   // Express and its body parser mark what they could not read with a 4xx of their own.
   if (error.status === 413) return new Refusal('request_too_large');
   if (error.status >= 400 && error.status < 500) return new Refusal('unreadable_request');

@@ -35,12 +35,11 @@ export function listAlertsOfBooking(db, bookingId) {
 }
 
 /** An open one, if there is one. Otherwise the one that was cleared last. */
-export function findNewestAlert(db, { kind, lockerId, bookingId, reportId }) {
+export function findNewestAlert(db, { kind, lockerId, bookingId }) {
   return db.row(
-    `SELECT * FROM alerts WHERE kind = $1 AND locker_id = $2
-       AND booking_id IS NOT DISTINCT FROM $3 AND report_id IS NOT DISTINCT FROM $4
+    `SELECT * FROM alerts WHERE kind = $1 AND locker_id = $2 AND booking_id IS NOT DISTINCT FROM $3
      ORDER BY cleared_at DESC NULLS FIRST LIMIT 1`,
-    [kind, lockerId, bookingId, reportId],
+    [kind, lockerId, bookingId],
   );
 }
 
@@ -93,6 +92,18 @@ export function insertAlert(
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
      ON CONFLICT DO NOTHING RETURNING id`,
     [kind, dedupeKey, beachId, lockerId, bookingId, reportId, refundId, details, now],
+  );
+}
+
+/** Returns undefined if the report's author has no open alert of this kind at its locker. */
+export function moveOpenAlertToReport(tx, { kind, reportId }) {
+  return tx.row(
+    `UPDATE alerts alert
+     SET report_id = later.id, booking_id = coalesce(later.booking_id, alert.booking_id)
+     FROM reports earlier JOIN reports later USING (user_id, locker_id)
+     WHERE later.id = $2 AND alert.report_id = earlier.id AND kind = $1 AND cleared_at IS NULL
+     RETURNING alert.id`,
+    [kind, reportId],
   );
 }
 

@@ -44,7 +44,8 @@ export function claimDueMails(db, { now, limit }) {
        ORDER BY is_urgent DESC, due_at LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED
      )
      UPDATE mails mail
-     SET tries = tries + 1, due_at = $1::timestamptz + least(tries + 1, 60) * interval '1 min'
+     SET tries = tries + 1, due_at = $1::timestamptz + least(tries + 1, 60) * interval '1 min',
+       first_tried_at = coalesce(first_tried_at, $1)
      FROM due, users recipient WHERE mail.id = due.id AND recipient.id = mail.user_id
      RETURNING mail.*, recipient.email, recipient.language, recipient.role`,
     [now, limit],

@@ -1,3 +1,5 @@
+import { ACCOUNTS_OF_SAME_EMAIL } from './users.js';
+
 /** Returns undefined if the id is taken. */
 export function insertPayment(
   tx,
@@ -97,7 +99,8 @@ export function findPaymentStanding(tx, { userId, requestId, declinesSince }) {
        (SELECT to_jsonb(payment) FROM payments payment
         WHERE user_id = $1 AND status = 'pending' LIMIT 1) AS pending,
        (SELECT count(*)::int FROM payments
-        WHERE user_id = $1 AND created_at > $3 AND status = 'declined') AS declines,
+        WHERE user_id = ANY (ARRAY(${ACCOUNTS_OF_SAME_EMAIL}))
+          AND created_at > $3 AND status = 'declined') AS declines,
        EXISTS (SELECT FROM abandoned_requests WHERE user_id = $1 AND request_id = $2) AS is_abandoned`,
     [userId, requestId, declinesSince],
   );

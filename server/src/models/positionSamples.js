@@ -6,8 +6,13 @@ export function listSamples(db, bookingId) {
   );
 }
 
+/** So many at most, so that a backlog cannot run into the statement timeout. */
 export async function purgeSamples(db, before) {
-  await db.rows('DELETE FROM position_samples WHERE at < $1', [before]);
+  await db.rows(
+    `DELETE FROM position_samples
+     WHERE ctid = ANY (ARRAY(SELECT ctid FROM position_samples WHERE at < $1 LIMIT 500000))`,
+    [before],
+  );
 }
 
 export async function eraseSamplesOf(tx, userIds) {

@@ -16,21 +16,26 @@ export function findWatchedBooking(db, { bookingId, userId }) {
   );
 }
 
-/** One statement, so that neither is stored without the other. A sample sent again is held once. */
-export async function saveWatchAndSamples(db, { bookingId, watch, samples }) {
+/**
+ * One statement, so that neither is stored without the other. A sample sent again is held once, and
+ * those past the trip's `maxSamples` are left out.
+ */
+export async function saveWatchAndSamples(db, { bookingId, watch, samples, maxSamples }) {
   const { range, trend, exitCount, heardAt, fixHeardAt, battery, distanceControl } = watch;
   await db.rows(
     `WITH samples AS (
        INSERT INTO position_samples (booking_id, at, lat, lon, accuracy_m, distance_m)
        SELECT $1, * FROM json_to_recordset($2)
          AS (at timestamptz, lat float8, lon float8, "accuracyM" float8, "distanceM" int)
-       ON CONFLICT DO NOTHING
+       LIMIT greatest(0, $10 - coalesce((SELECT sample_count FROM watches WHERE booking_id = $1), 0))
+       ON CONFLICT DO NOTHING RETURNING at
      )
      INSERT INTO watches (booking_id, range, trend, exit_count, heard_at, fix_heard_at, battery,
-       distance_control)
-     VALUES ($1, $3, $4, $5, $6, $7, $8, $9)
+       distance_control, sample_count)
+     VALUES ($1, $3, $4, $5, $6, $7, $8, $9, (SELECT count(*) FROM samples))
      ON CONFLICT (booking_id) DO UPDATE SET range = $3, trend = $4, exit_count = $5,
-       heard_at = $6, fix_heard_at = $7, battery = $8, distance_control = $9`,
+       heard_at = $6, fix_heard_at = $7, battery = $8, distance_control = $9,
+       sample_count = watches.sample_count + excluded.sample_count`,
     [
       bookingId,
       JSON.stringify(samples),
@@ -41,6 +46,7 @@ export async function saveWatchAndSamples(db, { bookingId, watch, samples }) {
       fixHeardAt,
       battery,
       distanceControl,
+      maxSamples,
     ],
   );
 }

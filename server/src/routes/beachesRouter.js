@@ -11,7 +11,7 @@ import {
   setFlag,
   showBeach,
 } from '../controllers/beachesController.js';
-import { requireOperator } from '../middleware/auth.js';
+import { outsideGeneralLimit, requireOperator } from '../middleware/auth.js';
 import { validate } from '../middleware/validate.js';
 import { idInput, idSchema, searchSchema } from './schemas.js';
 
@@ -27,7 +27,7 @@ beachesRouter.get('/', requireOperator, validate(searchSchema), listBeaches);
 beachesRouter.post('/', requireOperator, validate(addBeachSchema), addBeach);
 beachesRouter.get('/:id', requireOperator, validate(idSchema), showBeach);
 beachesRouter.put('/:id', requireOperator, validate(editBeachSchema), editBeach);
-beachesRouter.put('/:id/flag', requireOperator, validate(flagSchema), setFlag);
+beachesRouter.put('/:id/flag', outsideGeneralLimit, requireOperator, validate(flagSchema), setFlag);
 
 beachesRouter.put('/:id/closure', requireOperator, validate(closureSchema), setClosure);
 beachesRouter.delete('/:id/closure', requireOperator, validate(idSchema), liftClosure);

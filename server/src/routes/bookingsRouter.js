@@ -33,7 +33,7 @@ import {
   takeBreak,
   uploadPositions,
 } from '../controllers/bookingsController.js';
-import { requireUser } from '../middleware/auth.js';
+import { outsideGeneralLimit, requireUser } from '../middleware/auth.js';
 import { validate } from '../middleware/validate.js';
 import {
   idInput,
@@ -87,19 +87,27 @@ bookingsRouter.get('/:id', requireUser, validate(idSchema), showBooking);
 bookingsRouter.post('/:id/check-in', requireUser, validate(unlockSchema), checkIn);
 bookingsRouter.post('/:id/door-open', requireUser, validate(idSchema), sayDoorIsOpen);
 bookingsRouter.post('/:id/kit-check', requireUser, validate(kitCheckSchema), confirmKit);
-bookingsRouter.post('/:id/reopen', requireUser, validate(unlockSchema), reopen);
-bookingsRouter.post('/:id/positions', requireUser, validate(positionsSchema), uploadPositions);
-bookingsRouter.post('/:id/recall', requireUser, validate(recallSchema), answerRecall);
-bookingsRouter.post('/:id/help', requireUser, validate(helpSchema), askForHelp);
-bookingsRouter.delete('/:id/help', requireUser, validate(idSchema), saySafe);
-bookingsRouter.post('/:id/return', requireUser, validate(returnSchema), startReturn);
-bookingsRouter.delete('/:id/return', requireUser, validate(callOffSchema), keepPaddling);
-bookingsRouter.post('/:id/break', requireUser, validate(breakSchema), takeBreak);
-bookingsRouter.delete('/:id/break', requireUser, validate(callOffSchema), keepPaddling);
-bookingsRouter.post('/:id/finish', requireUser, validate(idSchema), finishNow);
 bookingsRouter.get('/:id/extensions', requireUser, validate(idSchema), showAddedTimeOffer);
 bookingsRouter.post('/:id/extensions', requireUser, validate(extensionSchema), addTimeAndPay);
 bookingsRouter.get('/:id/trip', requireUser, validate(idSchema), showTrip);
 bookingsRouter.post('/:id/cancel', requireUser, validate(idSchema), cancelForRefund);
 bookingsRouter.get('/:id/alternatives', requireUser, validate(idSchema), listAlternatives);
 bookingsRouter.post('/:id/switch', requireUser, validate(switchSchema), switchLocker);
+
+const requireUserAfloat = [outsideGeneralLimit, requireUser];
+
+bookingsRouter.post('/:id/reopen', requireUserAfloat, validate(unlockSchema), reopen);
+bookingsRouter.post(
+  '/:id/positions',
+  requireUserAfloat,
+  validate(positionsSchema),
+  uploadPositions,
+);
+bookingsRouter.post('/:id/recall', requireUserAfloat, validate(recallSchema), answerRecall);
+bookingsRouter.post('/:id/help', requireUserAfloat, validate(helpSchema), askForHelp);
+bookingsRouter.delete('/:id/help', requireUserAfloat, validate(idSchema), saySafe);
+bookingsRouter.post('/:id/return', requireUserAfloat, validate(returnSchema), startReturn);
+bookingsRouter.delete('/:id/return', requireUserAfloat, validate(callOffSchema), keepPaddling);
+bookingsRouter.post('/:id/break', requireUserAfloat, validate(breakSchema), takeBreak);
+bookingsRouter.delete('/:id/break', requireUserAfloat, validate(callOffSchema), keepPaddling);
+bookingsRouter.post('/:id/finish', requireUserAfloat, validate(idSchema), finishNow);

@@ -1,8 +1,15 @@
 // The parts of requests that only the server reads. Those of forms are in rules/.
-import { cardInput, cvcInput, freeText } from '@paddlehatch/rules';
+import { domainToUnicode } from 'node:url';
+
+import { asItLooks, cardInput, cvcInput, emailInput, freeText } from '@paddlehatch/rules';
 import { z } from 'zod';
 
 export const idInput = z.guid().toLowerCase();
+
+/** A domain such as cañada.example can also be spelled in ASCII. Both are one account. */
+export const accountEmailInput = emailInput
+  .transform((email) => email.replace(/[^@]+$/, (domain) => domainToUnicode(domain)))
+  .pipe(emailInput);
 
 export const timeInput = z.iso
   .datetime({ offset: true })
@@ -44,5 +51,5 @@ export const pageSchema = z.object({
   page: z.coerce.number().int().min(1).max(100_000).default(1),
 });
 export const searchSchema = pageSchema.extend({
-  search: freeText(254, 'invalid_input').default(''),
+  search: freeText(254, 'invalid_input').transform(asItLooks).default(''),
 });

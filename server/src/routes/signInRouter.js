@@ -1,4 +1,4 @@
-import { emailInput, signInCodeInput } from '@paddlehatch/rules';
+import { signInCodeInput } from '@paddlehatch/rules';
 import express from 'express';
 import { z } from 'zod';
 
@@ -10,8 +10,9 @@ import {
 } from '../controllers/signInController.js';
 import { requireUser } from '../middleware/auth.js';
 import { validate } from '../middleware/validate.js';
+import { accountEmailInput } from './schemas.js';
 
-const emailSchema = z.object({ email: emailInput });
+const emailSchema = z.object({ email: accountEmailInput });
 const codeSchema = emailSchema.extend({ code: signInCodeInput });
 
 export const signInRouter = express.Router();

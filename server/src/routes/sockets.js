@@ -27,6 +27,11 @@ async function admitRelay(context, upgrade, secret) {
   });
 }
 
+function statusFor(error) {
+  if (!(error instanceof Refusal)) return '503 Service Unavailable';
+  return error.code === 'too_many_requests' ? '429 Too Many Requests' : '401 Unauthorized';
+}
+
 /** Handles HTTP upgrades: phones at /live, and relays at /relay/SECRET. */
 export function routeSockets(context) {
   return async (request, tcp, head) => {
@@ -37,10 +42,8 @@ export function routeSockets(context) {
       if (pathname === '/live') await admitPhone(context, { request, tcp, head }, searchParams);
       else await admitRelay(context, { request, tcp, head }, secret ?? '');
     } catch (err) {
-      const isRefused = err instanceof Refusal;
-      if (!isRefused) context.logger.error({ err }, 'socket not admitted');
-      const status = isRefused ? '401 Unauthorized' : '503 Service Unavailable';
-      tcp.end(`HTTP/1.1 ${status}\r\nConnection: close\r\n\r\n`, () => tcp.destroy());
+      if (!(err instanceof Refusal)) context.logger.error({ err }, 'socket not admitted');
+      tcp.end(`HTTP/1.1 ${statusFor(err)}\r\nConnection: close\r\n\r\n`, () => tcp.destroy());
     }
   };
 }

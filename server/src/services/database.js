@@ -1,5 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import camelcaseKeys from 'camelcase-keys';
 import pg from 'pg';
+
+const LOCK_TRIES = 10;
 
 const statementNames = new Map();
 
@@ -30,18 +34,26 @@ export function connectionSettings(connectionString) {
   return { connectionString, connectionTimeoutMillis: 10_000, ...keepAlive };
 }
 
-export function openDatabase(databaseUrl, logger) {
-  const pool = new pg.Pool(connectionSettings(databaseUrl));
+export function isLockTimeout(error) {
+  return error.code === '55P03';
+}
+
+export function openDatabase({ databaseUrl, logger, timeouts }) {
+  const pool = new pg.Pool({
+    ...connectionSettings(databaseUrl),
+    statement_timeout: timeouts.statementMs,
+    idle_in_transaction_session_timeout: timeouts.idleTransactionMs,
+  });
   // Without both handlers, a PostgreSQL restart would end this process.
   const logLoss = (err) => logger.warn({ err }, 'database connection lost');
   pool.on('error', logLoss);
   pool.on('connect', (client) => client.on('error', logLoss));
 
-  async function transaction(work) {
+  async function tryTransaction(work) {
     const client = await pool.connect();
     let broken;
     try {
-      await client.query('BEGIN');
+      await client.query(`BEGIN; SET LOCAL lock_timeout = ${timeouts.lockWaitMs}`);
       const result = await work(queriesOn(client));
       await client.query('COMMIT');
       return result;
@@ -50,6 +62,20 @@ export function openDatabase(databaseUrl, logger) {
       throw error;
     } finally {
       client.release(broken);
+    }
+  }
+
+  /**
+   * Waits for a lock in short turns, so that those who wait cannot fill the pool. `work` may
+   * therefore run more than once, and must do nothing outside the database.
+   */
+  async function transaction(work, { tries = LOCK_TRIES } = {}) {
+    try {
+      return await tryTransaction(work);
+    } catch (error) {
+      if (!isLockTimeout(error) || tries === 1) throw error;
+      await sleep(timeouts.lockWaitMs);
+      return transaction(work, { tries: tries - 1 });
     }
   }
 

@@ -1,19 +1,26 @@
 import { WebSocketServer } from 'ws';
 
-import { dropSilentSockets } from './sockets.js';
+import { Refusal } from '../utils/Refusal.js';
+import { dropIfNotReading, dropSilentSockets } from './sockets.js';
 
 const RECORD_END = '\x1e';
 const MESSAGE_TYPES = { invocation: 1, ping: 6, close: 7 };
 const MAX_FRAME_BYTES = 4096;
+const MAX_SOCKETS_PER_USER = 20;
 
 const encode = (record) => Buffer.from(JSON.stringify(record) + RECORD_END);
-const write = (socket, frame) => socket.send(frame, { binary: false });
+function write(socket, frame) {
+  dropIfNotReading(socket);
+  socket.send(frame, { binary: false });
+}
 
 /** The server half of SignalR's JSON protocol, one way: phones listen and invoke nothing. */
 export function createLiveHub({ clock, logger }) {
   const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
   const sessions = new WeakMap();
   const listenersByUser = new Map();
+  // These include sockets that have yet to shake hands.
+  const socketCounts = new Map();
 
   const ping = encode({ type: MESSAGE_TYPES.ping });
   const stopPinging = dropSilentSockets(sockets, (socket) => {
@@ -46,11 +53,22 @@ export function createLiveHub({ clock, logger }) {
   const logFailure = (err) => logger.warn({ err }, 'live socket failed');
 
   function accept({ request, tcp, head }, session) {
+    if (socketCounts.get(session.userId) >= MAX_SOCKETS_PER_USER) {
+      throw new Refusal('too_many_requests');
+    }
     sockets.handleUpgrade(request, tcp, head, (socket) => greet(socket, session));
+  }
+
+  function countSockets(userId, change) {
+    const count = (socketCounts.get(userId) ?? 0) + change;
+    if (count === 0) socketCounts.delete(userId);
+    else socketCounts.set(userId, count);
   }
 
   function greet(socket, session) {
     sessions.set(socket, session);
+    countSockets(session.userId, +1);
+    socket.on('close', () => countSockets(session.userId, -1));
     socket.on('error', logFailure);
     socket.once('message', (data) => shakeHands(socket, data));
     sockets.emit('connection', socket);

@@ -1,4 +1,4 @@
-import { isAtOrAfter, isWatched } from '@paddlehatch/rules';
+import { isAtOrAfter, isDoorOpenFor, isWatched } from '@paddlehatch/rules';
 
 import { beachTime } from '../utils/beachTime.js';
 import { beachView } from './beach.js';
@@ -71,7 +71,10 @@ export function bookingView(row) {
     lessonSeen: row.renter.lessonSeenAt !== null,
     anotherBoardOut: row.anotherBoardOut,
 
-    locker: lockerView({ ...row.locker, boardOut: row.boardOut }),
+    locker: {
+      ...lockerView({ ...row.locker, boardOut: row.boardOut }),
+      doorClosed: doorAsKnownToRenter(row, unlocksHere.at(-1)),
+    },
     beach: beachView(row.beach),
   };
 }
@@ -88,6 +91,13 @@ export function operatorBookingView(row) {
 
 function wasOpen(unlock) {
   return Boolean(unlock.openedAt ?? unlock.saidOpenAt);
+}
+
+/** A renter sees the door from their first unlock to the end. After that, it is as they left it. */
+function doorAsKnownToRenter({ closedAt, locker }, unlock) {
+  if (!unlock) return null;
+  if (!closedAt) return locker.doorClosed;
+  return !isDoorOpenFor({ unlock });
 }
 
 function unlockView(unlock, timeZone) {

@@ -11,6 +11,7 @@ const packages = createRequire(import.meta.url);
 const REGULAR = packages.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
 const BOLD = packages.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
 const QR_SIDE = 170;
+const LINE_HEIGHT = 1.3;
 
 function kitIn(locale) {
   const t = translatorFor(locale);
@@ -21,18 +22,26 @@ function kitIn(locale) {
 export async function doorLabel(locker, link) {
   // pdfkit is large and labels are rare, so it is not loaded at start-up.
   const { default: PDFDocument } = await import('pdfkit');
+  const fontkit = await import('fontkit');
+  const characters = new Set((await fontkit.open(BOLD)).characterSet);
   const page = new PDFDocument({ size: 'A6', margin: 0, font: REGULAR });
   const { width } = page.page;
   const inBoth = (key) => ['en', 'es'].map((locale) => translatorFor(locale)(key)).join(' · ');
 
-  function line(text, { x = 20, y, size, font = BOLD, color, ...options }) {
-    page.font(font).fontSize(size).fillColor(color);
-    page.text(text, x, y, {
-      width: width - x - 20,
-      height: size * 1.5,
-      ellipsis: true,
-      ...options,
-    });
+  /** Leaves out what the font lacks, and shrinks the rest until all of it fits. */
+  function line(wanted, { x = 20, y, size, font = BOLD, color, ...options }) {
+    const text = [...wanted]
+      .filter((character) => characters.has(character.codePointAt(0)))
+      .join('')
+      .trim();
+    const box = { width: width - x - 20, ...options };
+
+    page.font(font).fillColor(color);
+    let fittingSize = size;
+    while (page.fontSize(fittingSize).heightOfString(text, box) > size * LINE_HEIGHT) {
+      fittingSize *= 0.95;
+    }
+    page.text(text, x, y, box);
   }
 
   page.rect(0, 0, width, 96).fill(BRAND.navy);

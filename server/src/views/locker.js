@@ -6,7 +6,11 @@ function stateOf({ inService, boardOut }) {
   return boardOut ? 'in_use' : 'available';
 }
 
-/** @returns {import('@paddlehatch/rules/src/types.js').Locker} */
+/**
+ * What anyone may know, which leaves out whether the door stands open.
+ *
+ * @returns {import('@paddlehatch/rules/src/types.js').Locker}
+ */
 export function lockerView(row) {
   return {
     id: row.id,
@@ -18,7 +22,6 @@ export function lockerView(row) {
     lon: row.lon,
     state: stateOf(row),
     online: row.onlineSince !== null,
-    doorClosed: row.doorClosed,
     lastSeenAt: row.lastSeenAt,
     unansweredAt: row.unansweredAt,
   };
@@ -27,6 +30,7 @@ export function lockerView(row) {
 export function operatorLockerView(row) {
   return {
     ...lockerView(row),
+    doorClosed: row.doorClosed,
     withdrawn: row.withdrawn,
     retired: row.retired,
     version: row.version,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { findNewestAlert, insertAlert } from '../../models/alerts.js';
+import { findNewestAlert, insertAlert, moveOpenAlertToReport } from '../../models/alerts.js';
 import { queueMailToOperators } from '../../models/mails.js';
 import { publishMessage } from '../../models/messages.js';
 import { ALERT_KINDS } from './kinds.js';
@@ -38,4 +38,10 @@ export async function raiseUnlessOpen(scope, alert) {
   });
   if (newest && !newest.clearedAt) return;
   await raiseAlertAbout(scope, { ...alert, dedupeKey: randomUUID() });
+}
+
+/** A reporter has one open alert of a kind at a locker, so that their reports bury nothing. */
+export async function raiseOrUpdateForReport(scope, { kind, reportId }) {
+  if (await moveOpenAlertToReport(scope.tx, { kind, reportId })) return;
+  await raiseAlertAbout(scope, { kind, reportId, dedupeKey: randomUUID() });
 }
