@@ -5,7 +5,16 @@ const { version } = require('./package.json');
 const NAVY = '#173B6C';
 const IDENTIFIER = 'com.paddlehatch.app';
 
-const serverUrl = process.env.PUBLIC_URL ?? 'http://localhost:4000';
+// `expo export` writes only JavaScript, which does not hold the address.
+const isStoreBuild = process.env.NODE_ENV === 'production' && !process.argv.includes('export');
+if (isStoreBuild && !process.env.PUBLIC_URL) {
+  throw new Error('Set PUBLIC_URL to the server’s address. A store build cannot call localhost.');
+}
+
+const buildNumber = process.env.BUILD_NUMBER || '1';
+if (!/^[1-9]\d*$/.test(buildNumber)) throw new Error('BUILD_NUMBER must be a whole number from 1.');
+
+const serverUrl = process.env.PUBLIC_URL || 'http://localhost:4000';
 const { hostname: host, protocol } = new URL(serverUrl);
 // The systems only let https links open an app.
 const hasAppLinks = protocol === 'https:';
@@ -42,6 +51,7 @@ module.exports = ({ assets = './assets' }) => ({
   locales: { en: permissionTexts(en), es: permissionTexts(es) },
   ios: {
     bundleIdentifier: IDENTIFIER,
+    buildNumber,
     associatedDomains: hasAppLinks ? [`applinks:${host}`] : undefined,
     userInterfaceStyle: 'light',
     config: { usesNonExemptEncryption: false },
@@ -49,6 +59,7 @@ module.exports = ({ assets = './assets' }) => ({
   },
   android: {
     package: IDENTIFIER,
+    versionCode: Number(buildNumber),
     intentFilters: hasAppLinks ? [APP_LINKS] : undefined,
     // A backup would carry a renter's queued positions off the phone.
     allowBackup: false,
@@ -66,6 +77,8 @@ module.exports = ({ assets = './assets' }) => ({
     ],
   },
   plugins: [
+    // A build with the iOS 27 SDK crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: `${assets}/splash.png`, imageWidth: 160, backgroundColor: NAVY },

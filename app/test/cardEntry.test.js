@@ -1,4 +1,4 @@
-import { slashExpiry, spaceCardNumber } from '../src/utils/cardEntry';
+import { isCardNumberComplete, slashExpiry, spaceCardNumber } from '../src/utils/cardEntry';
 
 const keyByKey = (keys) => [...keys].reduce((text, key) => slashExpiry(text + key), '');
 
@@ -18,3 +18,15 @@ test.each([
 ])('the expiry %s becomes %s, pasted or typed key by key', (typed, shown) => {
   expect([slashExpiry(typed), keyByKey(typed)]).toEqual([shown, shown]);
 });
+
+test('a card in Arabic digits is read', () => {
+  expect(spaceCardNumber('٤٢٤٢٤٢')).toBe('4242 42');
+});
+
+test.each(['6200000000000005', '4242424242424242', '378282246310005'])(
+  '%s is complete at its last digit only',
+  (number) => {
+    const beginnings = [...number].map((_, index) => number.slice(0, index + 1));
+    expect(beginnings.filter(isCardNumberComplete)).toEqual([number]);
+  },
+);

@@ -159,8 +159,21 @@ test('the viewfinder passes on the text of a QR code', () => {
   expect(onScan).toHaveBeenCalledWith('K7M2QX');
 });
 
+const REGION = { latitude: 1, longitude: 2, latitudeDelta: 0.01, longitudeDelta: 0.01 };
+
+test('the map starts from a camera on Android, and from a region on iOS', () => {
+  render(<MapCanvas focus={REGION} pins={[]} />);
+  const props = Object.keys(screen.UNSAFE_getByType('MapView').props);
+  expect(props.filter((name) => /^(initial|onMap)/.test(name))).toEqual(
+    Platform.select({
+      android: ['initialCamera', 'onMapLoaded'],
+      ios: ['initialRegion', 'onMapReady'],
+    }),
+  );
+});
+
 test('a pin is named, and its picture is a prop on Android and a child on iOS', () => {
-  render(<MapCanvas pins={[{ lat: 1, lon: 2, image: 7, label: 'Locker 1' }]} />);
+  render(<MapCanvas focus={REGION} pins={[{ lat: 1, lon: 2, image: 7, label: 'Locker 1' }]} />);
   const { title, image, children } = screen.UNSAFE_getByType('Marker').props;
   const picture = Platform.select({ android: image, ios: children?.props.source });
   expect([title, picture]).toEqual(['Locker 1', 7]);

@@ -1,5 +1,5 @@
 import { cameraPhoto, eventually } from '@paddlehatch/dev';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { freshApp } from './support/freshApp';
 import { choose, expectText, findButton, tap, type } from './support/gestures';
@@ -47,7 +47,8 @@ test('a text past 500 characters is counted and refused, not cut', async () => {
 
 test('going back asks before the draft is lost', async () => {
   await tap('Back');
-  await tap('Discard');
+  expect(app.phone.question.title).toBe('Leave without saving?');
+  act(() => app.phone.question.onConfirm());
   expect(await findButton('Open locker')).toBeOnTheScreen();
 });
 

@@ -30,6 +30,7 @@ export class StandInPhone {
   dialled = [];
   pagesOpened = [];
   settingsOpened = 0;
+  question = null;
 
   constructor(options) {
     Object.assign(this, { languages: ['en-GB'], region: 'ES', disk: {} }, options);
@@ -105,6 +106,10 @@ export class StandInPhone {
 
   get alarms() {
     return this.sounds.filter((sound) => sound === 'alarm').length;
+  }
+
+  onQuestion(question) {
+    this.question = question;
   }
 
   tapNotification({ link }) {

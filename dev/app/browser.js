@@ -41,6 +41,7 @@ const phone = new StandInPhone({
   photo: drawPhoto(),
   heading: 290,
   onNotification: showBanner,
+  onQuestion: ({ title, body, onConfirm }) => window.confirm(`${title}\n${body}`) && onConfirm(),
   onOpenPage: (url) => window.open(url.replace(new URL(url).hostname, window.location.hostname)),
 });
 

@@ -136,6 +136,7 @@ export function standInDevice(phone) {
       now: () => phone.now(),
       newId: () => phone.newId(),
       every: (_intervalMs, onTick) => phone.listen('timer', onTick),
+      confirm: (question) => phone.onQuestion(question),
       share: (message) => phone.shared.push(message),
       call: (number) => phone.dialled.push(number),
       openSettings: () => (phone.settingsOpened += 1),

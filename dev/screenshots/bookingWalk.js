@@ -78,9 +78,8 @@ export async function walkBooking(app, { world, controls }) {
   await app.tap('profile.details');
   await app.type('profile.name', 'María Fernández');
   await app.shoot('your-details', 'profile.party');
+  app.page.once('dialog', (question) => question.accept());
   await app.tap('common.back');
-  await app.shoot('discard', 'discard.title');
-  await app.tap('discard.leave');
   await app.tap('payments.title');
   await app.shoot('payments', 'payments.paid', { amount: price });
   await app.tap('common.back');

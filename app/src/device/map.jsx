@@ -10,6 +10,16 @@ const IS_ANDROID = Platform.OS === 'android';
 // Google's map would crash in a build without a key.
 const HAS_MAP = !IS_ANDROID || Constants.expoConfig.extra.hasAndroidMapsKey;
 
+/** At zoom 0 the world is 256 points wide, and every map of ours is about that or more. */
+function cameraOver({ latitude, longitude, longitudeDelta }) {
+  return {
+    center: { latitude, longitude },
+    zoom: Math.log2(360 / longitudeDelta),
+    heading: 0,
+    pitch: 0,
+  };
+}
+
 /** A map that moves to the region `focus` whenever that changes. */
 function FocusedMap({ focus, animated, ...props }) {
   const map = useRef(null);
@@ -18,12 +28,16 @@ function FocusedMap({ focus, animated, ...props }) {
     if (isReady) map.current.animateToRegion(focus, animated ? 400 : 0);
   }, [focus, animated, isReady]);
 
+  // A region can crash Google's map until it has loaded. Apple's never says that it has.
+  const start = IS_ANDROID
+    ? { initialCamera: cameraOver(focus), onMapLoaded: () => setIsReady(true) }
+    : { initialRegion: focus, onMapReady: () => setIsReady(true) };
+
   return (
     <MapView
       ref={map}
       style={StyleSheet.absoluteFill}
-      initialRegion={focus}
-      onMapReady={() => setIsReady(true)}
+      {...start}
       showsMyLocationButton={false}
       toolbarEnabled={false}
       rotateEnabled={false}

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Linking from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as WebBrowser from 'expo-web-browser';
-import { AppState, Share } from 'react-native';
+import { Alert, AppState, Share } from 'react-native';
 
 export const screen = {
   // iOS is 'inactive' under its own prompts, while the app is still there to be seen.
@@ -29,6 +29,13 @@ export const system = {
   every(intervalMs, onTick) {
     const timer = setInterval(onTick, intervalMs);
     return () => clearInterval(timer);
+  },
+  /** The system's own dialog, for a choice that loses something. */
+  confirm({ title, body, cancelLabel, confirmLabel, onConfirm }) {
+    Alert.alert(title, body, [
+      { text: cancelLabel, style: 'cancel' },
+      { text: confirmLabel, style: 'destructive', onPress: onConfirm },
+    ]);
   },
   share: (message) => Share.share({ message }),
   call: (number) => Linking.openURL(`tel:${number}`),

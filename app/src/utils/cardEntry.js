@@ -1,8 +1,16 @@
-import { cardExpiryRefusal, cardInput, cardScheme, cvcInput } from '@paddlehatch/rules';
+import {
+  asItLooks,
+  cardExpiryRefusal,
+  cardInput,
+  cardScheme,
+  cvcInput,
+  hasRightCheckDigit,
+} from '@paddlehatch/rules';
 import { z } from 'zod';
 
-const USUAL_SCHEME = { gaps: [4, 8, 12], lengths: [16, 19] };
-const digitsOf = (text) => text.normalize('NFKC').replace(/\D/g, '');
+const USUAL_GAPS = [4, 8, 12];
+const USUAL_LENGTH = 16;
+const digitsOf = (text) => asItLooks(text).replace(/\D/g, '');
 
 export function schemeOfTyped(text) {
   return cardScheme(digitsOf(text));
@@ -10,18 +18,22 @@ export function schemeOfTyped(text) {
 
 /** In the groups that are printed on the card. */
 export function spaceCardNumber(text) {
-  const { gaps, lengths } = schemeOfTyped(text) ?? USUAL_SCHEME;
-  const digits = [...digitsOf(text).slice(0, Math.max(...lengths))];
+  const gaps = schemeOfTyped(text)?.gaps ?? USUAL_GAPS;
+  const digits = [...digitsOf(text)];
   return digits.map((digit, index) => (gaps.includes(index) ? ` ${digit}` : digit)).join('');
 }
 
+/** One number in ten is also valid a few digits short, so it must have its usual length too. */
 export function isCardNumberComplete(text) {
-  return cardInput.shape.number.safeParse(text).success;
+  const digits = digitsOf(text);
+  const lengths = cardScheme(digits)?.lengths ?? [USUAL_LENGTH];
+  const length = lengths.includes(USUAL_LENGTH) ? USUAL_LENGTH : Math.max(...lengths);
+  return digits.length === length && hasRightCheckDigit(digits);
 }
 
 /** "4" gives "04", and "1230", "12/30" and an autofilled "12/2030" all give "12/30". */
 export function slashExpiry(text) {
-  const digits = digitsOf(text.trim().replace(/^([2-9]|1(?=\D))/, '0$1'));
+  const digits = digitsOf(asItLooks(text).replace(/^([2-9]|1(?=\D))/, '0$1'));
   const year = digits
     .slice(2)
     .replace(/^20(?=\d)/, '')
@@ -44,7 +56,7 @@ export function cardForm(clock) {
   });
   return typed.transform(({ expiry, rememberCard, ...rest }, context) => {
     const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
-    const [expMonth, expYear] = expiry.split('/');
+    const [expMonth, expYear] = (expiry.includes('/') ? expiry : slashExpiry(expiry)).split('/');
     const { data: card, error } = cardInput.safeParse({ ...rest, expMonth, expYear });
 
     for (const { path, message } of error?.issues ?? []) {

@@ -7,17 +7,21 @@ const root = path.join(__dirname, '../../..');
 const copy = mkdtempSync(path.join(tmpdir(), 'paddlehatch-'));
 const generated = (file) => readFileSync(path.join(copy, file), 'utf8');
 
+function runExpo(command, settings) {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...command.split(' ')], {
+    cwd: copy,
+    env: { ...process.env, NODE_ENV: undefined, CI: '1', EXPO_OFFLINE: '1', ...settings },
+    stdio: 'pipe',
+  });
+}
+
 // Prebuild writes the native projects without any native SDK. It edits the app, so it gets a copy.
 beforeAll(() => {
-  for (const part of ['app.config.js', 'package.json', 'assets', 'src/locales']) {
+  for (const part of ['app.config.js', 'index.js', 'package.json', 'assets', 'src/locales']) {
     cpSync(path.join(root, 'app', part), path.join(copy, part), { recursive: true });
   }
   symlinkSync(path.join(root, 'node_modules'), path.join(copy, 'node_modules'));
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
-    cwd: copy,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', PUBLIC_URL: 'https://api.example.com' },
-    stdio: 'pipe',
-  });
+  runExpo('prebuild --no-install', { PUBLIC_URL: 'https://api.example.com', BUILD_NUMBER: '42' });
 });
 afterAll(() => rmSync(copy, { recursive: true }));
 
@@ -75,4 +79,18 @@ test('Android opens a door’s link in the app', () => {
   expect(generated('android/app/src/main/AndroidManifest.xml')).toMatch(
     /autoVerify="true".*?android:host="api.example.com" android:pathPattern="\/l\//s,
   );
+});
+
+test('iOS uses the scene life cycle', () => {
+  expect(generated('ios/Paddlehatch/Info.plist')).toContain('UIApplicationSceneManifest');
+});
+
+test('both projects carry the build number', () => {
+  expect(generated('ios/Paddlehatch/Info.plist')).toMatch(/CFBundleVersion<\/key>\s*<string>42</);
+  expect(generated('android/app/build.gradle')).toMatch(/versionCode 42\b/);
+});
+
+test('the step that Xcode and Gradle run for a store build fails without PUBLIC_URL', () => {
+  const step = 'export:embed --platform ios --dev false --bundle-output main.jsbundle';
+  expect(() => runExpo(step, { PUBLIC_URL: undefined })).toThrow('Set PUBLIC_URL');
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PartyFields } from '../party/PartyFields';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
+import { PhoneField } from '../ui/PhoneField';
 
 export function ProfileFields({ form }) {
   const { t } = useTranslation();
@@ -18,13 +19,12 @@ export function ProfileFields({ form }) {
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('phone')}
         />
-        <Field
+        <PhoneField
           control={form.control}
           name="phone"
           label={t('profile.phone')}
           hint={t('profile.phoneHint')}
           autoComplete="tel"
-          inputMode="tel"
         />
       </Card>
       <Card title={t('profile.party')}>

@@ -59,7 +59,7 @@ function NewCardFields({ form }) {
         label={t('card.number')}
         note={scheme?.niceType}
         format={spaceCardNumber}
-        onTyped={(text) => isCardNumberComplete(text) && form.setFocus('expiry')}
+        onAppended={(text) => isCardNumberComplete(text) && form.setFocus('expiry')}
         autoFocus
         autoComplete="cc-number"
         inputMode="numeric"
@@ -71,7 +71,7 @@ function NewCardFields({ form }) {
           label={t('card.expiry')}
           placeholder={t('card.expiryPattern')}
           format={slashExpiry}
-          onTyped={(text) => isExpiryComplete(text) && form.setFocus('cvc')}
+          onAppended={(text) => isExpiryComplete(text) && form.setFocus('cvc')}
           autoComplete="cc-exp"
           inputMode="numeric"
         />

@@ -1,3 +1,4 @@
+import { readCoordinatePair } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
 import { useLocateMe } from '../../queries/device';
@@ -19,20 +20,39 @@ export function siteValues(site) {
 export function SiteFields({ form }) {
   const { t } = useTranslation();
   const { control } = form;
-  const locate = useLocateMe((position) => {
-    for (const name of ['lat', 'lon']) {
+  function fillIn(position, names = ['lat', 'lon']) {
+    for (const name of names) {
       form.setValue(name, siteValues(position)[name], { shouldDirty: true, shouldValidate: true });
     }
-  });
+  }
 
-  // The decimal keypad has no minus sign.
-  const keyboardType = 'numbers-and-punctuation';
+  const locate = useLocateMe(fillIn);
+
+  function coordinateField(name, otherName) {
+    function takePair(text, { before }) {
+      const pair = readCoordinatePair(text);
+      // Someone who types a pair key by key has not finished, so their own field is left alone.
+      const isOneKey = Math.abs(text.length - before.length) === 1;
+      if (pair) fillIn(pair, isOneKey ? [otherName] : [name, otherName]);
+    }
+    // The decimal keypad has no minus sign.
+    return (
+      <Field
+        control={control}
+        name={name}
+        label={t(`site.${name}`)}
+        keyboardType="numbers-and-punctuation"
+        onTyped={takePair}
+      />
+    );
+  }
+
   return (
     <Card>
       <Field control={control} name="name" label={t('site.name')} autoCapitalize="words" />
       <Grid>
-        <Field control={control} name="lat" label={t('site.lat')} keyboardType={keyboardType} />
-        <Field control={control} name="lon" label={t('site.lon')} keyboardType={keyboardType} />
+        {coordinateField('lat', 'lon')}
+        {coordinateField('lon', 'lat')}
       </Grid>
       <Button
         variant="outline"

@@ -7,15 +7,20 @@ import { Input } from './Input';
 import { Row } from './Row';
 import { Typography } from './Typography';
 
-/** A form's text field. `format` rewrites the text as it is typed, and `note` sits by the label. */
-export function Field({ control, name, label, note, hint, format, onTyped, ...input }) {
+/**
+ * A form's text field, with a `note` by its label. `format` and `onAppended` act only on text that
+ * is added at the end, so that they never get in the way of a correction.
+ */
+export function Field({ control, name, label, note, hint, format, onAppended, onTyped, ...input }) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
 
-  function type(text) {
-    const formatted = format ? format(text) : text;
-    onChange(formatted);
-    onTyped?.(formatted);
+  function type(typed) {
+    const isAppended = typed.startsWith(value);
+    const text = format && isAppended ? format(typed) : typed;
+    onChange(text);
+    if (isAppended) onAppended?.(text);
+    onTyped?.(text, { before: value });
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { Button } from './Button';
-import { DiscardGuard } from './DiscardGuard';
 import { ErrorNotice } from './ErrorNotice';
 import { Screen } from './Screen';
 
@@ -17,6 +17,8 @@ export function FormScreen({
   children,
 }) {
   const { t } = useTranslation();
+  useDiscardGuard({ control: form.control, isSaved: isDone ?? save.isSuccess, onDiscard });
+
   const footer = (
     <>
       <ErrorNotice error={save.error} />
@@ -30,11 +32,6 @@ export function FormScreen({
   return (
     <Screen title={title} footer={footer}>
       {children}
-      <DiscardGuard
-        onDiscard={onDiscard}
-        control={form.control}
-        isSaved={isDone ?? save.isSuccess}
-      />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,9 @@ export function Sheet({ title, footer, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
+  // A notification or a link can lead to another screen, which the sheet would otherwise cover.
+  const isFocused = useIsFocused();
+  if (!isFocused) return null;
 
   return (
     <Modal

@@ -50,7 +50,10 @@ export function BookingConfirmScreen({ navigation, route }) {
   const closeSheet = () => setIsPaying(false);
 
   const checkout = useCheckout({
-    onPaid: (bookingId) => navigation.reset(overBookings('BookingDetail', { bookingId })),
+    onPaid(bookingId) {
+      closeSheet();
+      navigation.reset(overBookings('BookingDetail', { bookingId }));
+    },
     onUnsettled: closeSheet,
     onRefused({ code }) {
       if (code === 'card_declined') card.form.setValue('cvc', '');
@@ -130,14 +133,7 @@ export function BookingConfirmScreen({ navigation, route }) {
         <JacketNotice party={chosenParty} />
       </Card>
       {isPaying && (
-        <CardSheet
-          title={t('card.title')}
-          card={card}
-          price={price}
-          checkout={checkout}
-          onPay={pay}
-          onClose={closeSheet}
-        />
+        <CardSheet card={card} price={price} checkout={checkout} onPay={pay} onClose={closeSheet} />
       )}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import {
   beachInput,
+  currencyInput,
   DEFAULT_EMERGENCY_PHONE,
   DEFAULT_MAX_DISTANCE_M,
   readAmount,
@@ -13,6 +14,7 @@ import { Card } from '../../components/ui/Card';
 import { Field } from '../../components/ui/Field';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { Grid } from '../../components/ui/Grid';
+import { PhoneField } from '../../components/ui/PhoneField';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useBeach, useSaveBeach } from '../../queries/beaches';
@@ -41,7 +43,7 @@ const typedValues = (beach) => ({
 
 const withRateInCents = (typed) => ({
   ...typed,
-  hourlyRateCents: readAmount(typed.hourlyRateCents, typed.currency.trim().toUpperCase()),
+  hourlyRateCents: readAmount(typed.hourlyRateCents, currencyInput.safeParse(typed.currency).data),
 });
 
 export function BeachFormScreen({ route }) {
@@ -86,7 +88,11 @@ export function BeachFormScreen({ route }) {
       </Card>
       <Card title={t('report.categories.safety')}>
         {field('maxDistanceM', { inputMode: 'numeric' })}
-        {field('operatorPhone', { inputMode: 'tel' })}
+        <PhoneField
+          control={form.control}
+          name="operatorPhone"
+          label={t('beaches.fields.operatorPhone')}
+        />
         {field('emergencyPhone', { inputMode: 'tel' })}
         {field('notes', { multiline: true, hint: t('beaches.notesHint') })}
       </Card>
