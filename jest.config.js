@@ -16,15 +16,7 @@ const shippedAsSource = [
   '@shopify/flash-list',
   'standard-navigation',
 ];
-const shippedAsModules = [
-  'supercluster',
-  'kdbush',
-  'camelcase',
-  'map-obj',
-  'quick-lru',
-  'p-limit',
-  'yocto-queue',
-];
+const shippedAsModules = ['supercluster', 'kdbush', 'p-limit', 'yocto-queue'];
 const allPackagesBut = (names) => [`/node_modules/(?!${names.join('|')})`];
 
 const onNode = {

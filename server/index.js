@@ -1,6 +1,6 @@
 import { createServer } from './src/createServer.js';
 import { systemClock } from './src/services/clock.js';
-import { createLogger } from './src/services/logger.js';
+import { batchedOutput, createLogger } from './src/services/logger.js';
 import { createMailer } from './src/services/mailer.js';
 import { PaymentGateway } from './src/services/PaymentGateway.js';
 import { readSettings } from './src/settings.js';
@@ -14,7 +14,7 @@ if (problems) {
   process.exit(1);
 }
 
-const logger = createLogger();
+const logger = createLogger({ destination: batchedOutput() });
 const server = createServer({
   settings,
   gateway: new PaymentGateway(settings.payments),

@@ -22,7 +22,7 @@ export function isKitUnusable({ items, missing, safeToUse }) {
 const KIT_CLAIM_MINUTES = 10;
 
 /** Whether a report made at this `time` can lead to another locker or a refund. */
-export function isInTimeToClaim(booking, time) {
+function isInTimeToClaim(booking, time) {
   const openedAt = booking.doorOpenedAt ?? booking.checkedInAt;
   return !isAfter(time, addMinutes(openedAt, KIT_CLAIM_MINUTES));
 }

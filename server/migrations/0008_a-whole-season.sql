@@ -35,7 +35,7 @@ UPDATE bookings booking SET terms_version = (
   SELECT version FROM terms_versions JOIN payments payment ON published_at <= payment.created_at
   WHERE payment.booking_id = booking.id ORDER BY sequence DESC LIMIT 1
 );
-CREATE INDEX ON bookings (start_at);
+CREATE INDEX ON bookings (locker_id, start_at);
 
 -- When the money moved.
 ALTER TABLE payments ADD COLUMN paid_at timestamptz;

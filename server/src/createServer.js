@@ -15,6 +15,7 @@ import { createRelays } from './services/relays/relays.js';
 import { createTokens } from './services/tokens.js';
 import { DEFAULT_TIMEOUTS } from './timeouts.js';
 import { startLiveEvents } from './workflows/liveEvents.js';
+import { createMapCache } from './workflows/mapCache.js';
 
 /**
  * What controllers find as `req.context`, and what workflows and jobs take first.
@@ -32,6 +33,7 @@ import { startLiveEvents } from './workflows/liveEvents.js';
  * @property {ReturnType<typeof createRelays>} relays
  * @property {ReturnType<typeof createRateLimits>} rateLimits
  * @property {ReturnType<typeof createBriefCache>} cache
+ * @property {ReturnType<typeof createMapCache>} mapCache
  * @property {ReturnType<typeof startLiveEvents>} liveEvents
  * @property {string} publicUrl
  * @property {object} apps Where the apps can be had, and what the phones know them by
@@ -69,6 +71,7 @@ export function createServer({
     relays,
     rateLimits,
     cache,
+    mapCache: createMapCache({ db, clock }),
     publicUrl,
     apps,
   };

@@ -34,7 +34,7 @@ export const currencyInput = typedText({
   tidy: (text) => text.toUpperCase(),
 });
 
-export const siteFields = {
+const siteFields = {
   name: nameInput,
   lat: coordinateInput('lat', 'latitude_invalid'),
   lon: coordinateInput('lon', 'longitude_invalid'),

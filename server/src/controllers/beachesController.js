@@ -1,6 +1,8 @@
+import { addHours } from 'date-fns/addHours';
+
 import { changeBeach, changeFlag, createBeach } from '../domain/beaches.js';
 import { closeBeach, reopenBeach } from '../domain/closures.js';
-import { findBeach, searchBeaches } from '../models/beaches.js';
+import { findBeach, findBeachWithBookings, searchBeaches } from '../models/beaches.js';
 import { listEventsOfBeach } from '../models/events.js';
 import { pageBounds, paged } from '../utils/paging.js';
 import { orNotFound } from '../utils/Refusal.js';
@@ -8,21 +10,30 @@ import { beachView, operatorBeachView } from '../views/beach.js';
 import { eventViews } from '../views/event.js';
 import { afterUnlockSettles } from '../workflows/unlocking.js';
 
+// No beach's today ends later than this.
+const latestStartToday = (now) => addHours(now, 25);
+
 export async function listBeaches(req, res) {
+  const { db, clock } = req.context;
   const { search, page } = req.input;
-  const rows = await searchBeaches(req.context.db, { search, ...pageBounds(page) });
-  res.json(
-    paged(
-      'beaches',
-      rows.map((row) => operatorBeachView(row, req.context.clock.now())),
-      page,
-    ),
-  );
+  const now = clock.now();
+  const rows = await searchBeaches(db, {
+    search,
+    startingBy: latestStartToday(now),
+    ...pageBounds(page),
+  });
+  const beaches = rows.map((row) => operatorBeachView(row, now));
+  res.json(paged('beaches', beaches, page));
 }
 
 export async function showBeach(req, res) {
   const { db, clock } = req.context;
-  const beach = operatorBeachView(orNotFound(await findBeach(db, req.input.id)), clock.now());
+  const now = clock.now();
+  const row = await findBeachWithBookings(db, {
+    beachId: req.input.id,
+    startingBy: latestStartToday(now),
+  });
+  const beach = operatorBeachView(orNotFound(row), now);
   const events = await listEventsOfBeach(db, beach.id);
   res.json({ ...beach, events: eventViews(events, beach.timeZone) });
 }

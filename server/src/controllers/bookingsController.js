@@ -12,7 +12,11 @@ import {
 import { recordRecallStatus } from '../domain/booking/recall.js';
 import { beginReturn, callOff, failAttemptIfExpired } from '../domain/booking/returning.js';
 import { findAlternatives, switchToLocker } from '../domain/booking/switching.js';
-import { loadOwnBooking, withOwnBooking } from '../domain/booking/withBooking.js';
+import {
+  addBookingToScope,
+  loadOwnBooking,
+  withOwnBooking,
+} from '../domain/booking/withBooking.js';
 import { slotPurchase } from '../domain/payment/slotPurchase.js';
 import { loadAddedTimeOffer, timePurchase } from '../domain/payment/timePurchase.js';
 import { recordUpload } from '../domain/positions.js';
@@ -149,11 +153,12 @@ export async function answerRecall(req, res) {
 /** Opens the door for the kit. It is the door closing that ends the booking. */
 export async function startReturn(req, res) {
   const { context } = req;
-  await afterUnlockSettles(context, () =>
-    withOwnBooking(context, ownBooking(req), failAttemptIfExpired),
-  );
-  const command = await withOwnBooking(context, ownBooking(req), (scope) =>
-    beginReturn(scope, req.input),
+  const command = await afterUnlockSettles(context, () =>
+    withOwnBooking(context, ownBooking(req), async (scope) => {
+      const hasFailed = await failAttemptIfExpired(scope);
+      const current = hasFailed ? await addBookingToScope(scope, scope.booking.id) : scope;
+      return beginReturn(current, req.input);
+    }),
   );
   if (command) await unlockForRenter(context, command);
   await showBooking(req, res);
@@ -182,7 +187,9 @@ export async function keepPaddling(req, res) {
 
 export async function cancelForRefund(req, res) {
   const { context } = req;
-  await afterUnlockSettles(context, () => withOwnBooking(context, ownBooking(req), cancelByRenter));
+  await afterUnlockSettles(context, () =>
+    withOwnBooking(context, { ...ownBooking(req), locksRenter: true }, cancelByRenter),
+  );
   await showBooking(req, res);
 }
 

@@ -13,7 +13,6 @@ import {
   retireLocker,
 } from '../domain/locker/setup.js';
 import { withLocker } from '../domain/locker/withLocker.js';
-import { loadMap } from '../domain/map.js';
 import { loadOffer, slotRefusal } from '../domain/slots.js';
 import { slotStartingNow, timetable } from '../domain/timetable.js';
 import { listOpenBookingIdsAtLocker } from '../models/bookingLists.js';
@@ -31,12 +30,18 @@ const compress = promisify(gzip);
 /** The locker in the path, and the operator who acts on it. */
 const lockerAction = (req) => ({ lockerId: req.input.id, actorId: req.user.id });
 
+// Each version of the map is written out and compressed once.
+const encodedMaps = new WeakMap();
+
+async function encode(map) {
+  const json = Buffer.from(JSON.stringify(map));
+  return { json, gzipped: await compress(json) };
+}
+
 export async function showMap(req, res) {
-  const { db, cache } = req.context;
-  const { json, gzipped } = await cache.remember('map', async (now) => {
-    const text = JSON.stringify(await loadMap(db, now));
-    return { json: text, gzipped: await compress(text) };
-  });
+  const map = await req.context.mapCache.read();
+  if (!encodedMaps.has(map)) encodedMaps.set(map, encode(map));
+  const { json, gzipped } = await encodedMaps.get(map);
 
   res.type('json').vary('Accept-Encoding');
   if (req.acceptsEncodings('gzip')) res.set('Content-Encoding', 'gzip').send(gzipped);
@@ -80,12 +85,12 @@ export async function showLocker(req, res) {
   const { db } = req.context;
   const locker = operatorLockerView(orNotFound(await findLocker(db, req.input.id)));
   const bookings = await findBookings(db, await listOpenBookingIdsAtLocker(db, locker.id));
-  const events = await listEventsOfLocker(db, locker.id);
+  const events = eventViews(await listEventsOfLocker(db, locker.id), locker.beach.timeZone);
   res.json({
     ...locker,
     rentals: bookings.map(operatorBookingView),
-    events: eventViews(events, locker.beach.timeZone),
-    history: foldDoorSignals(eventViews(events, locker.beach.timeZone)),
+    events,
+    history: foldDoorSignals(events),
   });
 }
 

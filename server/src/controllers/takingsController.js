@@ -1,5 +1,5 @@
 import { loadUser } from '../domain/accounts.js';
-import { loadMovements, loadTakings } from '../domain/takings.js';
+import { loadTakings, movementsOfEachDay } from '../domain/takings.js';
 import { localeOf } from '../utils/locale.js';
 import { takingsMail } from '../views/mails.js';
 import { takingsCsv } from '../views/takingsCsv.js';
@@ -8,7 +8,11 @@ import { sendAtOnce } from '../workflows/mailing.js';
 async function spreadsheetFor(req) {
   const { month } = req.input;
   await req.context.rateLimits.count('spreadsheetsPerUser', req.user.id);
-  const content = takingsCsv(localeOf(req), await loadMovements(req.context.db, month));
+  // Day by day, so that a large month holds up no other call.
+  let content = takingsCsv(localeOf(req), { movements: [], isStart: true });
+  for await (const movements of movementsOfEachDay(req.context.db, month)) {
+    content += takingsCsv(localeOf(req), { movements });
+  }
   return { filename: `paddlehatch-${month}.csv`, content };
 }
 

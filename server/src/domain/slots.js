@@ -8,15 +8,14 @@ import {
 } from '@paddlehatch/rules';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 
-import { listTakenSlots } from '../models/bookings.js';
-import { findLocker } from '../models/lockers.js';
+import { findLockerOnOffer } from '../models/lockers.js';
 import { orNotFound } from '../utils/Refusal.js';
 import { beachView } from '../views/beach.js';
 import { lockerView } from '../views/locker.js';
 import { closingTime, closureStart, fitsOpeningHours } from './timetable.js';
 
 // The gap that is kept between two renters of one locker.
-export const TURNAROUND_MS = 15 * MINUTE;
+const TURNAROUND_MS = 15 * MINUTE;
 
 export function lockerFreeAt(endAt) {
   return addMilliseconds(endAt, TURNAROUND_MS);
@@ -50,9 +49,10 @@ export function freeUntil(start, { beach, locker, userId, taken }) {
 
 /** What `slotRefusal` needs to know of a locker and a renter. */
 export async function loadOffer(db, { lockerId, userId }) {
-  const row = orNotFound(await findLocker(db, lockerId));
-  const taken = await listTakenSlots(db, { lockerIds: [lockerId], userId });
-  return { locker: lockerView(row), beach: beachView(row.beach), userId, taken };
+  const { locker, beach, boardOut, taken } = orNotFound(
+    await findLockerOnOffer(db, { lockerId, userId }),
+  );
+  return { locker: lockerView({ ...locker, boardOut }), beach: beachView(beach), userId, taken };
 }
 
 /** For a slot of the timetable, or for one that starts now. Listing and booking both ask this. */

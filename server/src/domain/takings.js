@@ -10,10 +10,6 @@ function datesOf(month) {
   return Array.from({ length }, (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`);
 }
 
-async function spansOf(db, month) {
-  return dateSpans({ dates: datesOf(month), timeZones: await listTimeZones(db) });
-}
-
 function groupsBy(field, rows) {
   const groups = new Map(rows.map((row) => [row[field], []]));
   for (const row of rows) groups.get(row[field]).push(row);
@@ -27,7 +23,8 @@ function totalOf(rows = []) {
 
 /** For each currency: the month's total, each day's and each beach's. All are less refunds. */
 export async function loadTakings(db, month) {
-  const sums = await sumMovementsByDayAndBeach(db, await spansOf(db, month));
+  const spans = dateSpans({ dates: datesOf(month), timeZones: await listTimeZones(db) });
+  const sums = await sumMovementsByDayAndBeach(db, spans);
   return [...groupsBy('currency', sums)].map(([currency, rows]) => {
     const byDate = groupsBy('date', rows);
     const days = datesOf(month).map((date) => ({ date, ...totalOf(byDate.get(date)) }));
@@ -41,6 +38,9 @@ export async function loadTakings(db, month) {
   });
 }
 
-export async function loadMovements(db, month) {
-  return listMovements(db, await spansOf(db, month));
+export async function* movementsOfEachDay(db, month) {
+  const timeZones = await listTimeZones(db);
+  for (const date of datesOf(month)) {
+    yield listMovements(db, dateSpans({ dates: [date], timeZones }));
+  }
 }

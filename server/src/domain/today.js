@@ -7,11 +7,10 @@ import { countAfloat } from '../models/bookings.js';
 import { sumTakingsSince } from '../models/payments.js';
 import { countOpenReports } from '../models/reports.js';
 import { URGENT_KINDS } from './alerts/kinds.js';
-import { loadMap } from './map.js';
 
 /** The figures at the top of the operator's tab. */
-export async function loadToday(db, now) {
-  const { beaches, lockers } = await loadMap(db, now);
+export async function loadToday(db, { map, now }) {
+  const { beaches, lockers } = map;
   const beachesById = new Map(beaches.map((beach) => [beach.id, beach]));
   const free = lockers.filter(
     (locker) => !rentNowRefusal({ locker, beach: beachesById.get(locker.beachId) }, now),

@@ -69,7 +69,7 @@ export function listLockersOfflineSince(db, time) {
 
 export function listGreenFlagsSetBefore(db, time) {
   return db.rows(
-    `SELECT id AS beach_id, flag_updated_at AS since, to_jsonb(beach) AS beach FROM beaches beach
+    `SELECT id AS beach_id, flag_updated_at AS since, to_json(beach) AS beach FROM beaches beach
      WHERE flag = 'green' AND flag_updated_at < $1`,
     [time],
   );
@@ -77,7 +77,7 @@ export function listGreenFlagsSetBefore(db, time) {
 
 export function listLapsedFlags(db) {
   return db.rows(
-    `SELECT id AS beach_id, flag_updated_at AS since, to_jsonb(beach) AS beach FROM beaches beach
+    `SELECT id AS beach_id, flag_updated_at AS since, to_json(beach) AS beach FROM beaches beach
      WHERE flag_lapsed`,
   );
 }

@@ -1,6 +1,6 @@
 const SELECT_ALERTS = `
   SELECT alert.*, beach.name AS beach_name, beach.time_zone, locker.name AS locker_name,
-    to_jsonb(booking) AS booking, to_jsonb(renter) AS renter, watch.range -> 'fix' AS fix,
+    to_json(booking) AS booking, to_json(renter) AS renter, watch.range -> 'fix' AS fix,
     report.text AS report_text
   FROM alerts alert
   JOIN beaches beach ON beach.id = alert.beach_id
@@ -46,10 +46,10 @@ export function findNewestAlert(db, { kind, lockerId, bookingId }) {
 /** Each open alert, with the rows that it is about. */
 export function listOpenAlertsWithSubjects(db) {
   return db.rows(
-    `SELECT to_jsonb(alert) AS alert, to_jsonb(beach) AS beach, to_jsonb(locker) AS locker,
-       to_jsonb(booking) AS booking, to_jsonb(report) AS report, to_jsonb(refund) AS refund,
-       (SELECT to_jsonb(watch) FROM watches watch WHERE booking_id = booking.id) AS watch,
-       (SELECT to_jsonb(unlock) FROM unlocks unlock
+    `SELECT to_json(alert) AS alert, to_json(beach) AS beach, to_json(locker) AS locker,
+       to_json(booking) AS booking, to_json(report) AS report, to_json(refund) AS refund,
+       (SELECT to_json(watch) FROM watches watch WHERE booking_id = booking.id) AS watch,
+       (SELECT to_json(unlock) FROM unlocks unlock
         WHERE locker_id = locker.id ORDER BY id DESC LIMIT 1) AS unlock,
        EXISTS (SELECT FROM help_calls
                WHERE booking_id = booking.id AND ended_at IS NULL) AS needs_help,

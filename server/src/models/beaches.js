@@ -1,24 +1,30 @@
 import { IS_WATCHED } from './bookings.js';
 
-const SELECT_WITH_AFLOAT = `
+/** Its first parameter is the latest start that `reserved_starts` holds. */
+const SELECT_WITH_BOOKINGS = `
   SELECT beach.*, (
     SELECT count(*)::int FROM lockers locker JOIN bookings booking ON booking.locker_id = locker.id
     WHERE locker.beach_id = beach.id AND ${IS_WATCHED}
   ) AS afloat, ARRAY(
-    SELECT start_at FROM lockers locker JOIN bookings booking ON booking.locker_id = locker.id
-    WHERE locker.beach_id = beach.id AND closed_at IS NULL AND state = 'reserved'
+    SELECT start_at FROM bookings
+    WHERE locker_id = ANY (ARRAY(SELECT id FROM lockers WHERE beach_id = beach.id))
+      AND closed_at IS NULL AND state = 'reserved' AND start_at <= $1
   ) AS reserved_starts
   FROM beaches beach`;
 
 export function findBeach(db, beachId) {
-  return db.row(`${SELECT_WITH_AFLOAT} WHERE id = $1`, [beachId]);
+  return db.row('SELECT * FROM beaches WHERE id = $1', [beachId]);
 }
 
-export function searchBeaches(db, { search, limit, offset }) {
+export function findBeachWithBookings(db, { beachId, startingBy }) {
+  return db.row(`${SELECT_WITH_BOOKINGS} WHERE id = $2`, [startingBy, beachId]);
+}
+
+export function searchBeaches(db, { search, startingBy, limit, offset }) {
   return db.rows(
-    `${SELECT_WITH_AFLOAT} WHERE strpos(fold(name), fold($1)) > 0
-     ORDER BY fold(name), id LIMIT $2 OFFSET $3`,
-    [search, limit, offset],
+    `${SELECT_WITH_BOOKINGS} WHERE $2 = '' OR strpos(fold(name), fold($2)) > 0
+     ORDER BY fold(name), id LIMIT $3 OFFSET $4`,
+    [startingBy, search, limit, offset],
   );
 }
 

@@ -3,41 +3,46 @@ import { ACCOUNTS_OF_SAME_EMAIL } from './users.js';
 
 export const IS_WATCHED = `booking.state = 'active' AND booking.phase <> 'break'`;
 
-const SELECT_BOOKINGS = `
-  SELECT booking.*, to_jsonb(locker) AS locker, to_jsonb(beach) AS beach,
-    to_jsonb(renter) AS renter,
-    ARRAY(SELECT to_jsonb(payment) FROM payments payment
-          WHERE booking_id = booking.id AND status = 'paid'
-          ORDER BY added_minutes IS NOT NULL, created_at) AS payments,
-    ARRAY(SELECT to_jsonb(refund) FROM refunds refund JOIN payments payment ON payment.id = payment_id
-          WHERE booking_id = booking.id ORDER BY refund.created_at) AS refunds,
-    ARRAY(SELECT to_jsonb(attempt) FROM return_attempts attempt
-          WHERE booking_id = booking.id) AS return_attempts,
-    ARRAY(SELECT to_jsonb(unlock) FROM unlocks unlock
-          WHERE booking_id = booking.id ORDER BY id) AS unlocks,
-    ARRAY(SELECT to_jsonb(report) FROM reports report
-          WHERE booking_id = booking.id AND locker_id = locker.id AND items <> '{}'
-          ORDER BY created_at) AS kit_reports,
-    (SELECT count(*)::int FROM events WHERE booking_id = booking.id) AS revision,
-    (SELECT to_jsonb(watch) FROM watches watch WHERE booking_id = booking.id) AS watch,
-    (SELECT to_jsonb(call) FROM help_calls call
-     WHERE booking_id = booking.id AND ended_at IS NULL ORDER BY asked_at DESC LIMIT 1) AS help,
-    EXISTS (SELECT FROM item_checks WHERE booking_id = booking.id) AS kit_checked,
-    EXISTS (SELECT FROM bookings WHERE locker_id = locker.id AND state = 'active') AS board_out,
-    EXISTS (SELECT FROM bookings WHERE user_id = renter.id AND id <> booking.id
-            AND closed_at IS NULL AND state = 'active') AS another_board_out,
-    EXISTS (SELECT FROM bookings WHERE user_id = renter.id AND id <> booking.id
-            AND state = 'returned') AS has_rented_before
-  FROM bookings booking
-  JOIN lockers locker ON locker.id = booking.locker_id
-  JOIN beaches beach ON beach.id = locker.beach_id
-  JOIN users renter ON renter.id = booking.user_id`;
+// As one JSON value for each booking, which is far quicker to read than forty columns.
+const selectBookings = (condition) => `
+  SELECT to_json(found) AS booking FROM (
+    SELECT booking.*, locker, beach,
+      json_build_object('id', renter.id, 'name', renter.name, 'phone', phone, 'email', email,
+        'blocked', blocked, 'lesson_seen_at', lesson_seen_at) AS renter,
+      ARRAY(SELECT payment FROM payments payment WHERE booking_id = booking.id AND status = 'paid'
+            ORDER BY added_minutes IS NOT NULL, created_at) AS payments,
+      ARRAY(SELECT refund FROM refunds refund JOIN payments payment ON payment.id = payment_id
+            WHERE booking_id = booking.id ORDER BY refund.created_at) AS refunds,
+      ARRAY(SELECT attempt FROM return_attempts attempt
+            WHERE booking_id = booking.id) AS return_attempts,
+      ARRAY(SELECT unlock FROM unlocks unlock WHERE booking_id = booking.id ORDER BY id) AS unlocks,
+      ARRAY(SELECT report FROM reports report
+            WHERE booking_id = booking.id AND locker_id = locker.id AND items <> '{}'
+            ORDER BY created_at) AS kit_reports,
+      (SELECT count(*) FROM events WHERE booking_id = booking.id) AS revision,
+      (SELECT watch FROM watches watch WHERE booking_id = booking.id) AS watch,
+      (SELECT call FROM help_calls call
+       WHERE booking_id = booking.id AND ended_at IS NULL ORDER BY asked_at DESC LIMIT 1) AS help,
+      EXISTS (SELECT FROM item_checks WHERE booking_id = booking.id) AS kit_checked,
+      EXISTS (SELECT FROM bookings WHERE locker_id = locker.id AND state = 'active') AS board_out,
+      EXISTS (SELECT FROM bookings WHERE user_id = renter.id AND id <> booking.id
+              AND closed_at IS NULL AND state = 'active') AS another_board_out,
+      EXISTS (SELECT FROM bookings WHERE user_id = renter.id AND id <> booking.id
+              AND state = 'returned') AS has_rented_before
+    FROM bookings booking
+    JOIN lockers locker ON locker.id = booking.locker_id
+    JOIN beaches beach ON beach.id = locker.beach_id
+    JOIN users renter ON renter.id = booking.user_id
+    WHERE ${condition}
+  ) found`;
+
+const SELECT_ONE = selectBookings(`booking.id = $1 AND booking.state <> 'held'`);
+const SELECT_IN_ORDER = `${selectBookings('booking.id = ANY ($1)')} ORDER BY array_position($1, id)`;
 
 /** A hold is never found. */
-export function findBooking(db, bookingId) {
-  return db.row(`${SELECT_BOOKINGS} WHERE booking.id = $1 AND booking.state <> 'held'`, [
-    bookingId,
-  ]);
+export async function findBooking(db, bookingId) {
+  const row = await db.row(SELECT_ONE, [bookingId]);
+  return row?.booking;
 }
 
 /** Finds a hold too. */
@@ -46,11 +51,9 @@ export function findSlot(db, bookingId) {
 }
 
 /** In the order of the ids. */
-export function findBookings(db, bookingIds) {
-  return db.rows(
-    `${SELECT_BOOKINGS} WHERE booking.id = ANY ($1) ORDER BY array_position($1, booking.id)`,
-    [bookingIds],
-  );
+export async function findBookings(db, bookingIds) {
+  const rows = await db.rows(SELECT_IN_ORDER, [bookingIds]);
+  return rows.map((row) => row.booking);
 }
 
 /** The slots that are held, reserved or in use at any of these lockers, or by this renter. */
@@ -81,10 +84,11 @@ export async function countEndingsSince(db, { userId, reasons, since }) {
   return count;
 }
 
-export function listTakenSlotsStartingBefore(db, time) {
+export function listTakenSlotsStartingBefore(db, { lockerIds, before }) {
   return db.rows(
-    'SELECT locker_id, start_at, free_at FROM bookings WHERE closed_at IS NULL AND start_at < $1',
-    [time],
+    `SELECT locker_id, start_at, free_at FROM bookings
+     WHERE closed_at IS NULL AND start_at < $2 AND locker_id IN (SELECT unnest($1::uuid[]))`,
+    [lockerIds, before],
   );
 }
 

@@ -6,9 +6,15 @@ export function lockLocker(tx, lockerId) {
   return tx.row('SELECT * FROM lockers WHERE id = $1 FOR NO KEY UPDATE', [lockerId]);
 }
 
+/** For a caller that reads what it needs afterwards. */
+export async function lockLockerUnread(tx, lockerId) {
+  await tx.rows('SELECT FROM lockers WHERE id = $1 FOR NO KEY UPDATE', [lockerId]);
+}
+
 export function lockLockersOfBooking(tx, { bookingId, otherLockerId }) {
   return tx.rows(
-    `SELECT * FROM lockers WHERE id IN ((SELECT locker_id FROM bookings WHERE id = $1), $2)
+    `SELECT id, beach_id, in_service, connection_id, online_since, last_seen_at, door_closed
+     FROM lockers WHERE id IN ((SELECT locker_id FROM bookings WHERE id = $1), $2)
      ORDER BY id FOR NO KEY UPDATE`,
     [bookingId, otherLockerId],
   );

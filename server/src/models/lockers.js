@@ -3,7 +3,7 @@ export const BOARD_OUT = `EXISTS (SELECT FROM bookings WHERE locker_id = locker.
 const SELECT_LOCKERS = `SELECT locker.*, ${BOARD_OUT} AS board_out FROM lockers locker`;
 
 const SELECT_WITH_BEACH = `
-  SELECT locker.*, ${BOARD_OUT} AS board_out, to_jsonb(beach) AS beach
+  SELECT locker.*, ${BOARD_OUT} AS board_out, to_json(beach) AS beach
   FROM lockers locker JOIN beaches beach ON beach.id = locker.beach_id`;
 
 // Puts "Locker 2" before "Locker 10".
@@ -11,6 +11,26 @@ const BY_NAME = 'length(locker.name), locker.name, locker.id';
 
 export function findLocker(db, lockerId) {
   return db.row(`${SELECT_WITH_BEACH} WHERE locker.id = $1`, [lockerId]);
+}
+
+/** With `taken`, as `listTakenSlots` gives it for this locker and this renter. */
+export async function findLockerOnOffer(db, { lockerId, userId }) {
+  const row = await db.row(
+    `SELECT to_json(locker) AS locker, to_json(beach) AS beach, ${BOARD_OUT} AS board_out,
+       to_json(ARRAY(
+         SELECT slot FROM (
+           SELECT locker_id, user_id, start_at, free_at FROM bookings
+           WHERE closed_at IS NULL AND (locker_id = $1 OR user_id = $2)
+         ) slot
+       )) AS taken
+     FROM lockers locker JOIN beaches beach ON beach.id = locker.beach_id WHERE locker.id = $1`,
+    [lockerId, userId],
+  );
+  for (const slot of row?.taken ?? []) {
+    slot.startAt = new Date(slot.startAt);
+    slot.freeAt = new Date(slot.freeAt);
+  }
+  return row;
 }
 
 export function findLockerByCode(db, code) {

@@ -95,8 +95,8 @@ export function claimOverduePayments(db, { now, retryAt }) {
 export function findPaymentStanding(tx, { userId, requestId, declinesSince }) {
   return tx.row(
     `SELECT
-       (SELECT to_jsonb(payment) FROM payments payment WHERE id = $2 AND user_id = $1) AS repeated,
-       (SELECT to_jsonb(payment) FROM payments payment
+       (SELECT to_json(payment) FROM payments payment WHERE id = $2 AND user_id = $1) AS repeated,
+       (SELECT to_json(payment) FROM payments payment
         WHERE user_id = $1 AND status = 'pending' LIMIT 1) AS pending,
        (SELECT count(*)::int FROM payments
         WHERE user_id = ANY (ARRAY(${ACCOUNTS_OF_SAME_EMAIL}))
@@ -109,7 +109,7 @@ export function findPaymentStanding(tx, { userId, requestId, declinesSince }) {
 const SELECT_WITH_PURCHASE = `
   SELECT payment.*, beach.name AS beach_name, beach.time_zone, locker.name AS locker_name,
     booking.start_at, booking.end_at,
-    ARRAY(SELECT to_jsonb(refund) FROM refunds refund
+    ARRAY(SELECT to_json(refund) FROM refunds refund
           WHERE payment_id = payment.id ORDER BY created_at) AS refunds
   FROM payments payment
   JOIN beaches beach ON beach.id = payment.beach_id

@@ -14,7 +14,7 @@ export function insertRefund(
 
 export function findRefund(db, refundId) {
   return db.row(
-    `SELECT refund.*, to_jsonb(payment) AS payment
+    `SELECT refund.*, to_json(payment) AS payment
      FROM refunds refund JOIN payments payment ON payment.id = refund.payment_id
      WHERE refund.id = $1`,
     [refundId],

@@ -109,7 +109,7 @@ export async function listReportIdsOfBooking(db, bookingId) {
 export function findReportsWithPeople(db, reportIds) {
   return db.rows(
     `SELECT report.*, locker.name AS locker_name, beach.name AS beach_name, beach.time_zone,
-       to_jsonb(author) AS renter,
+       to_json(author) AS renter,
        EXISTS (SELECT FROM report_photos WHERE report_id = report.id) AS has_photo,
        (SELECT jsonb_build_object('id', earlier.id, 'closed_at', earlier.closed_at, 'renter', renter)
         FROM bookings earlier JOIN users renter ON renter.id = earlier.user_id

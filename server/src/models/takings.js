@@ -2,19 +2,26 @@
 export const SPANS =
   'json_to_recordset($1) AS span (date text, zone text, start timestamptz, finish timestamptz)';
 
-/** Each payment and each refund that moved money within the spans. A refund is negative. */
+const PAYMENT_COLUMNS =
+  'beach_id, currency, booking_id, user_id, added_minutes, card_brand, card_last4';
+
+/**
+ * Each payment and each refund that moved money within the spans. A refund is negative. OFFSET 0
+ * keeps PostgreSQL to the index on `paid_at`, where it would otherwise read every payment.
+ */
 const MOVEMENTS = `
-  WITH movement AS (
-    SELECT id, 'payment' AS kind, amount_cents, paid_at, id AS payment_id FROM payments
+  SELECT movement.*, span.date, span.zone, beach.name AS beach_name
+  FROM ${SPANS}, LATERAL (
+    SELECT id, 'payment' AS kind, amount_cents, paid_at, id AS payment_id, ${PAYMENT_COLUMNS}
+    FROM payments WHERE paid_at >= span.start AND paid_at < span.finish
     UNION ALL
-    SELECT id, 'refund', -amount_cents, paid_at, payment_id FROM refunds
-  )
-  SELECT movement.*, span.date, span.zone, beach.id AS beach_id, beach.name AS beach_name,
-    payment.currency, booking_id, user_id, added_minutes, card_brand, card_last4
-  FROM ${SPANS}
-  JOIN movement ON movement.paid_at >= span.start AND movement.paid_at < span.finish
-  JOIN payments payment ON payment.id = movement.payment_id
-  JOIN beaches beach ON beach.id = payment.beach_id AND beach.time_zone = span.zone`;
+    SELECT refund.id, 'refund', -refund.amount_cents, refund.paid_at, payment_id, ${PAYMENT_COLUMNS}
+    FROM refunds refund JOIN payments payment ON payment.id = payment_id
+    WHERE refund.paid_at >= span.start AND refund.paid_at < span.finish
+    OFFSET 0
+  ) movement
+  JOIN beaches beach ON beach.id = movement.beach_id
+  WHERE beach.time_zone = span.zone`;
 
 export function sumMovementsByDayAndBeach(db, spans) {
   return db.rows(

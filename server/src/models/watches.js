@@ -6,8 +6,8 @@ export function findWatchedBooking(db, { bookingId, userId }) {
        beach.flag, beach.flag_since, beach.flag_updated_at, beach.time_zone,
        coalesce(booking.max_distance_m, beach.max_distance_m) AS max_distance_m,
        (SELECT count(*)::int FROM events WHERE booking_id = booking.id) AS revision,
-       ARRAY(SELECT to_jsonb(break) FROM breaks break WHERE booking_id = booking.id) AS breaks,
-       (SELECT to_jsonb(watch) FROM watches watch WHERE booking_id = booking.id) AS watch
+       ARRAY(SELECT to_json(break) FROM breaks break WHERE booking_id = booking.id) AS breaks,
+       (SELECT to_json(watch) FROM watches watch WHERE booking_id = booking.id) AS watch
      FROM bookings booking
      JOIN lockers locker ON locker.id = booking.locker_id
      JOIN beaches beach ON beach.id = locker.beach_id

@@ -1,24 +1,24 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import camelcaseKeys from 'camelcase-keys';
 import pg from 'pg';
+
+import { camelCaseKeys } from '../utils/camelCaseKeys.js';
 
 const LOCK_TRIES = 10;
 
-const statementNames = new Map();
+const statements = new Map();
 
 // A named statement is planned once for each connection instead of once for each call.
-function statementName(text) {
-  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-  return statementNames.get(text);
+function namedStatement(text) {
+  if (!statements.has(text)) statements.set(text, { name: `s${statements.size}`, text });
+  return statements.get(text);
 }
 
 /** What models query through: `rows` and `row`, with column names in camel case. */
 function queriesOn(connection) {
   async function rows(text, values) {
-    const name = statementName(text);
-    const result = await connection.query({ name, text, values });
-    return camelcaseKeys(result.rows, { deep: true });
+    const result = await connection.query(namedStatement(text), values);
+    return camelCaseKeys(result.rows);
   }
   async function row(text, values) {
     const [first] = await rows(text, values);

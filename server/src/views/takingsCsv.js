@@ -18,7 +18,8 @@ const COLUMNS = [
   'currency',
 ];
 
-export function takingsCsv(locale, movements) {
+/** A part of the spreadsheet. The one that `isStart` has the headings. */
+export function takingsCsv(locale, { movements, isStart = false }) {
   const t = translatorFor(locale);
   const kinds = { payment: t('csv.kinds.payment'), refund: t('csv.kinds.refund') };
   // Spreadsheets that write a decimal comma expect semicolons between the cells.
@@ -39,8 +40,8 @@ export function takingsCsv(locale, movements) {
   }));
 
   return stringify(rows, {
-    bom: true,
-    header: true,
+    bom: isStart,
+    header: isStart,
     columns: COLUMNS.map((key) => ({ key, header: t(`csv.columns.${key}`) })),
     delimiter: hasDecimalComma ? ';' : ',',
     record_delimiter: 'windows',

@@ -1,8 +1,7 @@
 import { loadAlert } from '../domain/alerts/handling.js';
-import { toMapBeach, toMapLockers } from '../domain/map.js';
+import { loadMapLockers, toMapBeach } from '../domain/map.js';
 import { findBeach } from '../models/beaches.js';
 import { findBookings } from '../models/bookings.js';
-import { findLockers } from '../models/lockers.js';
 import { publishMessage } from '../models/messages.js';
 import { listOperatorIds } from '../models/users.js';
 import { bookingView } from '../views/booking.js';
@@ -11,7 +10,7 @@ import { bookingView } from '../views/booking.js';
  * Turns the server processes' messages into live events. Renters hear of the map and of their own
  * bookings only.
  */
-export function startLiveEvents({ db, clock, hub, cache, listener, logger, timeouts }) {
+export function startLiveEvents({ db, clock, hub, cache, mapCache, listener, logger, timeouts }) {
   const changedLockerIds = new Set();
   const changedBookingIds = new Set();
   let gatherTimer = null;
@@ -35,8 +34,7 @@ export function startLiveEvents({ db, clock, hub, cache, listener, logger, timeo
         }
       }
       if (lockerIds.length > 0) {
-        const rows = await findLockers(db, lockerIds);
-        hub.sendToAll('lockers', await toMapLockers(db, { rows, now: clock.now() }));
+        hub.sendToAll('lockers', await loadMapLockers(db, { lockerIds, now: clock.now() }));
       }
       await sendToOperators('operations', {});
     } catch (err) {
@@ -46,6 +44,7 @@ export function startLiveEvents({ db, clock, hub, cache, listener, logger, timeo
 
   listener.on('changed', async ({ beachId, lockerId, bookingId, userId }) => {
     cache.clear();
+    mapCache.noteChange({ lockerId, beachId });
     if (lockerId) changedLockerIds.add(lockerId);
     if (bookingId && hub.isConnected(userId)) changedBookingIds.add(bookingId);
     gatherTimer ??= setTimeout(sendGatheredChanges, timeouts.gatherChangesMs);
@@ -60,7 +59,10 @@ export function startLiveEvents({ db, clock, hub, cache, listener, logger, timeo
 
   listener.on('revoked', ({ userId }) => hub.hangUpOn((session) => session.userId === userId));
   // Messages were lost meanwhile. Phones refetch when they reconnect.
-  listener.on('resumed', () => hub.hangUpOn(() => true));
+  listener.on('resumed', () => {
+    mapCache.forget();
+    hub.hangUpOn(() => true);
+  });
 
   listener.on('moved', () => sendToOperators('operations', {}));
 

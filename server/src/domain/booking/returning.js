@@ -92,15 +92,17 @@ export async function waitForDoor(scope) {
   await recordBookingEvent(scope, 'waiting_for_door');
 }
 
+/** Returns whether a try had run out. */
 export async function failAttemptIfExpired(scope) {
   const { tx, booking, now } = scope;
   const deadlineAt = booking.returning?.deadlineAt;
-  if (!deadlineAt || isBefore(now, deadlineAt)) return;
+  if (!deadlineAt || isBefore(now, deadlineAt)) return false;
 
   await failReturnAttempt(tx, booking.id);
   await recordBookingEvent(scope, 'door_not_closed');
   const failures = booking.returning.failures + 1;
   if (failures >= MAX_DOOR_FAILURES) await endBooking(scope, 'door_not_closed');
+  return true;
 }
 
 /** Calls off a return, or the stowing for a break. */

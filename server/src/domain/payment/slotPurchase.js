@@ -1,6 +1,6 @@
 import { rentalPrice } from '@paddlehatch/rules';
 
-import { lockLocker } from '../../models/lockerLocks.js';
+import { lockLockerUnread } from '../../models/lockerLocks.js';
 import { queueMail } from '../../models/mails.js';
 import { Refusal, throwIfRefused } from '../../utils/Refusal.js';
 import { canReserveHold, createHold, releaseHold, reserveHold } from '../booking/lifecycle.js';
@@ -11,7 +11,7 @@ import { slotStartingNow, timetable } from '../timetable.js';
 async function holdSlot(tx, { order, renter, now }) {
   if (!renter.termsCurrent) throw new Refusal('terms_outdated');
 
-  await lockLocker(tx, order.lockerId);
+  await lockLockerUnread(tx, order.lockerId);
   const offer = await loadOffer(tx, { lockerId: order.lockerId, userId: renter.id });
   const { beach } = offer;
   const slot = findOrderedSlot({ order, beach, now });
