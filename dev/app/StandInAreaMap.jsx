@@ -27,10 +27,10 @@ export function StandInAreaMap({ focus, locker, radiusM, people, tracks }) {
       width="100%"
       height="100%"
       viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-      preserveAspectRatio="xMidYMid slice">
-      <Rect width={WIDTH} height={HEIGHT} fill="#EDF0E8" />
+      preserveAspectRatio="xMidYMid meet">
+      <Rect x={-WIDTH} width={3 * WIDTH} height={HEIGHT} fill="#EDF0E8" />
       <Path d={shore} fill="none" stroke="#F6E8CB" strokeWidth={44} />
-      <Path d={`${shore}H${WIDTH}V-20Z`} fill="#BFDDF3" />
+      <Path d={`${shore}H${2 * WIDTH}V-20Z`} fill="#BFDDF3" />
       {tracks.map(({ positions, color }, index) => (
         <Polyline
           key={index}

@@ -10,10 +10,10 @@ import { pinDrawings } from './pins.js';
 
 const asset = (name) => fileURLToPath(new URL(`../../app/assets/${name}`, import.meta.url));
 
-function savePng(name, { width, height = width, viewBox, body }) {
+function savePng(name, { width, height = width, viewBox, body, quality = 100 }) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"
     viewBox="${viewBox}">${body}</svg>`;
-  return sharp(Buffer.from(svg)).png({ palette: true }).toFile(asset(name));
+  return sharp(Buffer.from(svg)).png({ palette: true, quality }).toFile(asset(name));
 }
 
 function saveMark(name, { width = 1024, margin, ground = 'none', board = BRAND.orange }) {
@@ -42,7 +42,7 @@ for (const [name, body] of Object.entries(pinDrawings())) {
     [3, '@3x'],
   ]) {
     const size = { width: 60 * scale, viewBox: '0 0 60 60' };
-    await savePng(`pins/${name}${suffix}.png`, { ...size, body });
+    await savePng(`pins/${name}${suffix}.png`, { ...size, body, quality: 60 });
   }
 }
 

@@ -9,7 +9,7 @@ const ADMIN_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/postgres';
 
 /** The address of another database on the same server. */
-function urlOf(name) {
+export function urlOf(name) {
   return ADMIN_URL.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
@@ -26,6 +26,11 @@ async function administer(sql, values) {
   } finally {
     await client.end();
   }
+}
+
+export async function databaseExists(name) {
+  const found = await administer('SELECT FROM pg_database WHERE datname = $1', [name]);
+  return found.length > 0;
 }
 
 export async function dropDatabase(name) {

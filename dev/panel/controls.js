@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { doorLink, MINUTE, pointFrom } from '@paddlehatch/rules';
 
-import { addSampleBooking } from '../sampleData.js';
+import { addSampleBooking } from '../sample/sampleDay.js';
 
 /** What the panel and the screenshots can do to the world. The phone stands at one locker. */
 export function createControls({ world, link, otherRenter }) {
@@ -31,6 +33,8 @@ export function createControls({ world, link, otherRenter }) {
       world.clock.advance(minutes * MINUTE);
       await otherRenter.upload();
       await world.runJobs();
+      // The preview's clock follows the next time that it asks for `phoneState`.
+      await sleep(700);
     },
   };
 

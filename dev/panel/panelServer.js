@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 
 import express from 'express';
 
-import { LOGINS } from '../sampleData.js';
+import { LOGINS } from '../sample/sampleData.js';
 import { TEST_CARDS } from '../standIns/paymentGateway.js';
 import { createPhoneRouter } from './phoneRouter.js';
 

@@ -10,7 +10,6 @@ export async function walkBreak(app, { world, controls }) {
   await app.tap('scanner.skip');
   await app.tap('collect.allHere');
   controls.setDoorClosed(true);
-  await app.skipLesson();
   await controls.skipMinutes(68);
 
   await app.tap('addTime.title');

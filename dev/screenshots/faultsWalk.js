@@ -18,7 +18,7 @@ export async function walkFaults(app, { controls, link }) {
     throw new Error('Lost on the way');
   };
   await app.tap('payments.title');
-  await app.shoot('loading', 'common.loading');
+  await app.shoot('loading', 'payments.title');
   gate.open();
   await app.shoot('not-loaded', 'common.tryAgain');
   link.beforeRequest = () => {};
@@ -42,7 +42,6 @@ export async function walkFaults(app, { controls, link }) {
   await app.tap('scanner.skip');
   await app.tap('collect.allHere');
   controls.setDoorClosed(true);
-  await app.skipLesson();
   await app.shoot('distance-control-off', 'water.controlOff');
   controls.move(540);
   await app.tap('water.headingBack');

@@ -97,11 +97,6 @@ export async function openPreview({ browser, stage, locale, save, problems }) {
       await app.type('signIn.code', world.inbox.codeFor(email));
     },
 
-    async skipLesson() {
-      await app.tap('lesson.skip');
-      await app.tap('briefing.done');
-    },
-
     /** Waits for the text, then saves the screen three ways. */
     async shoot(name, key, values) {
       await app.see(key, values);

@@ -15,6 +15,14 @@ export async function walkRental(app, { controls }) {
   await app.tap('common.back');
   await app.shoot('booking-detail', 'booking.atLocker');
 
+  await app.tap('lesson.title');
+  for (const card of ['gear', 'kneel', 'stand', 'turn', 'climb']) {
+    await app.shoot(`lesson-${card}`, `lesson.${card}.detail`);
+    await app.tap('lesson.next');
+  }
+  await app.shoot('briefing', 'briefing.title');
+  await app.tap('briefing.done');
+
   await app.tap('booking.open');
   await app.shoot('scanner', 'scanner.skip');
   await app.page.getByText('Tap to scan').click();
@@ -22,12 +30,7 @@ export async function walkRental(app, { controls }) {
   await app.tap('collect.allHere');
   await app.shoot('shut-the-door', 'door.open.sensor');
   controls.setDoorClosed(true);
-  for (const card of ['gear', 'kneel', 'stand', 'turn', 'climb']) {
-    await app.shoot(`lesson-${card}`, `lesson.${card}.detail`);
-    await app.tap('lesson.next');
-  }
-  await app.shoot('briefing', 'briefing.title');
-  await app.tap('briefing.done');
+  await app.see('water.fromLocker');
 
   await paddleOut(app, controls);
 

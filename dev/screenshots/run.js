@@ -49,7 +49,7 @@ const browser = await chromium.launch({ executablePath, args: ['--disable-gpu'] 
 async function runWalk(walkName) {
   const database = `paddlehatch_screenshots_${process.pid}_${walkName}`;
   const ports = { api: await freePort(), panel: await freePort(), metro: metroPort };
-  const stage = await startStage({ database, ports, startAt: '2027-07-10T08:52:00Z' });
+  const stage = await startStage({ database, ports, startAt: Date.parse('2027-07-10T08:52:00Z') });
   const names = new Set();
 
   async function save(size, name, picture) {

@@ -15,7 +15,15 @@ const ANY_ORIGIN = {
  * `beforeRequest` and `beforeReply` may wait to stall a call, or throw to lose it.
  */
 export async function startMobileLink({ serverPort, port = 0, host = '127.0.0.1' }) {
-  const link = { isUp: true, socketsUp: true, requests: [], beforeRequest() {}, beforeReply() {} };
+  const link = {
+    isUp: true,
+    socketsUp: true,
+    requests: [],
+    replyBytes: 0,
+    liveBytes: 0,
+    beforeRequest() {},
+    beforeReply() {},
+  };
   const tunnels = new Set();
 
   async function forward(request, response) {
@@ -29,6 +37,8 @@ export async function startMobileLink({ serverPort, port = 0, host = '127.0.0.1'
     const onward = http.request(target).on('error', () => response.destroy());
     const [reply] = await once(request.pipe(onward), 'response');
     await link.beforeReply(request);
+    if (!link.isUp) throw new Error('The link was cut meanwhile');
+    reply.on('data', (chunk) => (link.replyBytes += chunk.length));
     reply.pipe(response.writeHead(reply.statusCode, { ...reply.headers, ...ANY_ORIGIN }));
   }
 
@@ -37,6 +47,7 @@ export async function startMobileLink({ serverPort, port = 0, host = '127.0.0.1'
     const onward = net.connect(serverPort, '127.0.0.1');
     const headers = Object.entries(request.headers).map(([name, value]) => `${name}: ${value}\r\n`);
     onward.write(`GET ${request.url} HTTP/1.1\r\n${headers.join('')}\r\n`);
+    onward.on('data', (chunk) => (link.liveBytes += chunk.length));
     phone.pipe(onward).pipe(phone);
 
     function end() {

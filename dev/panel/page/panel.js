@@ -42,7 +42,7 @@ const GROUPS = {
     ],
   },
   'Skip ahead': { skipMinutes: inUnits('min', 1, 5, 15, 60) },
-  'Start over': { bookAgain: [['Book Locker 2 for Ana, from now', null]] },
+  'Start over': { bookAgain: [['Give Ana a new booking, from now', null]] },
 };
 
 function element(tag, ...children) {
