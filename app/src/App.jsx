@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { Toast } from './components/ui/Toast';
 import { CrashBoundary } from './navigation/CrashBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
+import { startLiveUpdates } from './queries/liveUpdates';
 import { QueryCacheProvider } from './queries/queryCache';
 import { ServicesContext } from './stores/services';
 import { fontFiles } from './theme/fontFiles';
@@ -18,12 +19,18 @@ SplashScreen.preventAutoHideAsync();
 export function App({ services }) {
   const { session, tracker, queryCache, i18n } = services;
   const [hasFonts, fontError] = useFonts(fontFiles);
-  const hasSession = useStore(session.store, (state) => state.status !== 'starting');
-  const isReady = hasSession && (hasFonts || Boolean(fontError));
+  const status = useStore(session.store, (state) => state.status);
+  const isReady = status !== 'starting' && (hasFonts || Boolean(fontError));
 
   useEffect(() => {
     session.restore().then(tracker.syncTracking);
   }, [session, tracker]);
+
+  // A layout effect, so that it runs before any screen begins to fetch.
+  useLayoutEffect(() => {
+    if (status === 'signedIn') return startLiveUpdates(services);
+    return undefined;
+  }, [services, status]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

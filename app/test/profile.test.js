@@ -1,4 +1,5 @@
-import { addTerms, book, goOut } from '@paddlehatch/dev';
+import { addTerms, book, createGate, goOut } from '@paddlehatch/dev';
+import { screen } from '@testing-library/react-native';
 
 import { freshApp } from './support/freshApp';
 import { expectText, findButton, goTo, tap, type } from './support/gestures';
@@ -72,4 +73,12 @@ test('data cannot be deleted while a board is out', async () => {
   await openFromProfile('Delete my data');
   await expectText('Return your board first.');
   expect(await findButton('Delete my data')).toBeDisabled();
+});
+
+test('a list that is loading shows a placeholder', async () => {
+  await app.launchAs(world.renter);
+  await goTo('Profile');
+  app.link.beforeRequest = createGate().pass;
+  await tap(/^Payments/);
+  expect(await screen.findByLabelText(/^Loading/)).toBeBusy();
 });

@@ -162,3 +162,11 @@ test('after 5 minutes, something that was forgotten leads to a call', async () =
   await tap('Left something? Call');
   expect(app.phone.dialled).toEqual(['+34600111222']);
 });
+
+test('a position that has grown too old on its way leads to the scanner', async () => {
+  await app.launchAfloat();
+  app.link.beforeRequest = ({ url }) => url.endsWith('/return') && world.clock.advance(2 * MINUTE);
+  await tap('Return & close');
+  await tap('All five are back. Open');
+  expect(await findButton('Type the code')).toBeOnTheScreen();
+});

@@ -18,7 +18,7 @@ const TEXT_PAIRS = [
     ['text', 'textMuted', 'primary', 'accentText', 'danger', 'success'],
     ['surface', 'background'],
   ),
-  ...named(['textOnPrimary', 'textOnPrimaryMuted'], ['primary', 'primaryRaised']),
+  ...named(['textOnPrimary', 'textOnPrimaryMuted'], ['primary']),
   ...named(['textOnPrimary'], ['emergency']),
   ...named(['accent'], ['primary']),
   ...named(['text'], ['accent']),

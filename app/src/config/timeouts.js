@@ -1,6 +1,8 @@
 /** How long the app waits in real time. Tests hand in shorter ones. */
 export const DEFAULT_TIMEOUTS = {
   requestMs: 15_000,
+  // For live events at the start, before the first fetches go ahead without them.
+  firstConnectionMs: 2000,
   // For the upload, at the end of each run of the background task.
   backgroundUploadMs: 2000,
   // For a precise fix, before opening a locker.

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
 import { useBooking, useBookingList } from '../queries/bookings';
-import { startLiveUpdates } from '../queries/liveUpdates';
 import { operatorKeys } from '../queries/operator';
 import { useIsOperator, useProfile } from '../queries/profile';
 import { useRental, useServices } from '../stores/services';
@@ -9,10 +8,7 @@ import { usePaymentChecks } from './usePaymentChecks';
 
 /** What goes on behind every screen while someone is signed in. */
 export function useSessionSync() {
-  const services = useServices();
-  const { session, tracker, queryCache, reminders } = services;
-
-  useEffect(() => startLiveUpdates(services), [services]);
+  const { session, tracker, queryCache, reminders } = useServices();
   usePaymentChecks();
 
   const { data: profile, dataUpdatedAt } = useProfile();

@@ -71,7 +71,9 @@ export function useUnlock({ booking, purpose }) {
       setStep({ name: 'opened' });
     } catch (error) {
       device.haptics.warning();
-      setStep({ name: 'failed', error, scan });
+      if (error.code === 'code_needed') {
+        setStep({ name: 'scanning', position: null, canSkip: false });
+      } else setStep({ name: 'failed', error, scan });
     }
   }
 

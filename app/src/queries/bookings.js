@@ -6,8 +6,8 @@ import { useEffect } from 'react';
 
 import { useServices } from '../stores/services';
 import { bookingKeys, listedBookings, storeBooking } from './bookingCache';
+import { useFreshness } from './useFreshness';
 import { usePages } from './usePages';
-import { usePollInterval } from './usePollInterval';
 
 const GROUP_ORDER = { active: 0, reserved: 1 };
 
@@ -27,7 +27,7 @@ export function useBookingList() {
     field: 'bookings',
     compare: inListOrder,
     loadPage: (page) => api.bookings.list({ page }),
-    refetchInterval: usePollInterval(),
+    ...useFreshness(),
   });
 }
 
@@ -35,15 +35,21 @@ export function useBookingList() {
 export function useBooking(id) {
   const { api, tracker } = useServices();
   const queryClient = useQueryClient();
+  const findListed = () => listedBookings(queryClient).find((listed) => listed.id === id);
+
   const query = useQuery({
     queryKey: bookingKeys.one(id),
     queryFn: () => api.bookings.show(id),
     enabled: Boolean(id),
-    refetchInterval: usePollInterval(),
-    initialDataUpdatedAt: 0,
+    ...useFreshness(),
     initialData() {
-      const known = [tracker.store.getState().booking, ...listedBookings(queryClient)];
-      return known.find((booking) => booking && booking.id === id);
+      const tracked = tracker.store.getState().booking;
+      return tracked && tracked.id === id ? tracked : findListed();
+    },
+    initialDataUpdatedAt() {
+      const list = queryClient.getQueryState(bookingKeys.list);
+      const isListCurrent = list?.fetchStatus === 'idle' && !list.isInvalidated;
+      return isListCurrent && findListed() ? list.dataUpdatedAt : 0;
     },
   });
 

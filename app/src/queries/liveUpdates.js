@@ -57,10 +57,19 @@ function eventHandlers({ device, i18n, queryCache, tracker }) {
 
 /** Keeps what is shown up to date by live events. Returns `stop`. */
 export function startLiveUpdates(services) {
-  const { device, serverUrl, tokens, queryCache, uiStore, tracker } = services;
+  const { api, device, serverUrl, timeouts, tokens, queryCache, uiStore, tracker } = services;
+
+  // Whatever is fetched before we listen must be fetched again, so at first it waits a moment.
+  let areReadsHeld = true;
+  let releaseReads;
+  api.holdReadsUntil(
+    new Promise((resolve) => (releaseReads = resolve)).then(() => (areReadsHeld = false)),
+  );
+  const releaseTimer = setTimeout(releaseReads, timeouts.firstConnectionMs);
 
   // An event can be missed, so everything is fetched again after any gap.
   function catchUp() {
+    queryCache.client.removeQueries({ queryKey: bookingKeys.each, type: 'inactive' });
     queryCache.client.invalidateQueries();
     tracker.catchUp();
   }
@@ -71,9 +80,14 @@ export function startLiveUpdates(services) {
     handlers: eventHandlers(services),
     onUp() {
       uiStore.setHasLiveEvents(true);
-      catchUp();
+      if (areReadsHeld) tracker.catchUp();
+      else catchUp();
+      releaseReads();
     },
-    onDown: () => uiStore.setHasLiveEvents(false),
+    onDown() {
+      uiStore.setHasLiveEvents(false);
+      releaseReads();
+    },
   });
   const stopWatchingScreen = device.screen.watch((isOn) => {
     if (isOn) tracker.catchUp();
@@ -84,6 +98,9 @@ export function startLiveUpdates(services) {
   });
 
   return () => {
+    clearTimeout(releaseTimer);
+    releaseReads();
+    uiStore.setHasLiveEvents(false);
     stopListening();
     stopWatchingScreen();
     stopWatchingNetwork();

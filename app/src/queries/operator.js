@@ -2,15 +2,15 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../stores/services';
+import { useFreshness } from './useFreshness';
 import { usePages } from './usePages';
-import { usePollInterval } from './usePollInterval';
 
 export const operatorKeys = { all: ['operator'] };
 
 export function useOperatorQuery({ key, queryFn, enabled }) {
   const { timeouts } = useServices();
   // No live event tells of midnight, or of a beach opening.
-  const refetchInterval = usePollInterval() || timeouts.slowPollMs;
+  const refetchInterval = useFreshness().refetchInterval || timeouts.slowPollMs;
   return useQuery({ queryKey: [...operatorKeys.all, ...key], queryFn, enabled, refetchInterval });
 }
 
@@ -19,7 +19,7 @@ export function useOperatorPages({ field, filter, load }) {
     queryKey: [...operatorKeys.all, field, filter],
     field,
     loadPage: (page) => load({ ...filter, page }),
-    refetchInterval: usePollInterval(),
+    refetchInterval: useFreshness().refetchInterval,
   });
 }
 

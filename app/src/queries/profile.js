@@ -1,4 +1,4 @@
-import { SECOND } from '@paddlehatch/rules';
+import { DAY } from '@paddlehatch/rules';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices, useSession } from '../stores/services';
@@ -12,7 +12,7 @@ export function useProfile() {
     queryKey: profileKeys.all,
     queryFn: queryCache.keptOffline(api.account.profile),
     enabled: isSignedIn,
-    staleTime: 30 * SECOND,
+    staleTime: DAY,
   });
 }
 

@@ -53,7 +53,7 @@ export function windWords(t, { windKn }) {
 }
 
 /** "6 kn, gusts 9 kn" */
-export function windText(t, { windKn, gustsKn }) {
+function windText(t, { windKn, gustsKn }) {
   const parts = [
     windKn !== null && t('weather.wind', { windKn }),
     gustsKn !== null && t('weather.gusts', { gustsKn }),
@@ -64,6 +64,10 @@ export function windText(t, { windKn, gustsKn }) {
 /** Joins what there is with a middle dot. */
 export function joinWithDots(...parts) {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function joinLines(...lines) {
+  return lines.filter(Boolean).join('\n');
 }
 
 /** A failed call's message is written for people. Any other error's is not. */
@@ -94,4 +98,11 @@ export function phoneDateOf(time) {
 export function windWithTimeText(t, beach, now) {
   const wind = windText(t, beach);
   return wind && joinWithDots(wind, beach.windUpdatedAt && momentText(t, beach.windUpdatedAt, now));
+}
+
+/** The wind, and when the flag was set. The wind has its own time only if that differs. */
+export function conditionsText(t, beach, now) {
+  const updated = t('weather.updated', { moment: momentText(t, beach.flagUpdatedAt, now) });
+  if (beach.windUpdatedAt === beach.flagUpdatedAt) return joinWithDots(windText(t, beach), updated);
+  return joinLines(windWithTimeText(t, beach, now), updated);
 }

@@ -65,7 +65,7 @@ function EndedAction({ booking }) {
 
   return (
     <>
-      <Row>
+      <Row noWrap>
         <ForgotButton booking={booking} />
         <Button
           grow

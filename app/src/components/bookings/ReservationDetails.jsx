@@ -50,7 +50,7 @@ export function ReservationDetails({ booking }) {
           />
           <WaysOutCard
             booking={booking}
-            withoutSwitch={isLockerUnusable}
+            withoutMainWay={isLockerUnusable}
             withoutCancel={isDue && !isGreen}
           />
         </>

@@ -45,8 +45,8 @@ export function WayOutButton({ booking, disabledReason }) {
   );
 }
 
-/** Lists each way that is open. `withoutSwitch` leaves out whichever one WayOutButton offers. */
-export function WaysOutCard({ booking, withoutSwitch, withoutCancel, children }) {
+/** Lists each way that is open. `withoutMainWay` leaves out whichever one WayOutButton offers. */
+export function WaysOutCard({ booking, withoutMainWay, withoutCancel, children }) {
   const { t } = useTranslation();
   const { device } = useServices();
   const { lockers } = useSwitchChoices(booking);
@@ -58,13 +58,13 @@ export function WaysOutCard({ booking, withoutSwitch, withoutCancel, children })
   const closeSheet = () => setSheet(null);
 
   const [nearest] = lockers;
-  const showsCancel = refund && !withoutCancel && (nearest || !withoutSwitch);
+  const showsCancel = refund && !withoutCancel && (nearest || !withoutMainWay);
   const amount = { amountCents: refundableCents(booking), currency: booking.currency };
 
   return (
     <Card>
       <DividedList>
-        {nearest && !withoutSwitch && (
+        {nearest && !withoutMainWay && (
           <ListItem
             icon="swap-horizontal"
             title={t('switch.useInstead', nearest)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../ui/Chip';
 import { Grid } from '../ui/Grid';
 import { Notice } from '../ui/Notice';
+import { ButtonShapes } from '../ui/Placeholder';
 import { QueryStatus } from '../ui/QueryStatus';
 import { Row } from '../ui/Row';
 import { ScrollRow } from '../ui/ScrollRow';
@@ -13,7 +14,16 @@ import { StartTimeCard } from './StartTimeCard';
 export function SlotPicker({ choice, children }) {
   const { t, i18n } = useTranslation();
   const { query, days, day, hours, slot, isNow } = choice;
-  if (!day) return <QueryStatus query={query} />;
+  if (!day) {
+    return (
+      <QueryStatus
+        query={query}
+        shapes={[5, 3, 2].map((count) => (
+          <ButtonShapes key={count} count={count} />
+        ))}
+      />
+    );
+  }
 
   const isToday = day === days[0];
   const { startNowRefusal } = query.data;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '../../theme';
-import { BeachDrawing } from '../drawings/BeachDrawing';
+import { BeachDrawing } from './BeachDrawing';
 import { Headline } from '../ui/Headline';
 import { Typography } from '../ui/Typography';
 

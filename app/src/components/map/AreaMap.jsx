@@ -1,13 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../stores/services';
 import { colors, radius } from '../../theme';
 import { regionAroundCircle } from '../../utils/mapPins';
 import { RangeDial } from '../drawings/RangeDial';
 
-const HEIGHT = 220;
+const MAX_HEIGHT = 220;
 
-/** A locker and its circle, with `people` and one `track`. Where there is no map, the dial serves. */
+/** A locker and its circle, with `people` and one `track`. A build with no map shows the dial. */
 export function AreaMap({
   label,
   locker,
@@ -17,9 +17,10 @@ export function AreaMap({
   trackColor = colors.accent,
 }) {
   const { AreaMapCanvas } = useServices().device;
+  const height = Math.min(MAX_HEIGHT, 0.27 * useWindowDimensions().height);
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.map}>
+    <View accessible role="img" aria-label={label} style={[styles.map, { height }]}>
       {AreaMapCanvas ? (
         <AreaMapCanvas
           focus={regionAroundCircle({ centre: locker, radiusM, others: [...people, ...track] })}
@@ -29,7 +30,7 @@ export function AreaMap({
           tracks={track.length > 1 ? [{ positions: track, color: trackColor }] : []}
         />
       ) : (
-        <RangeDial side={HEIGHT} locker={locker} limitM={radiusM} trail={track} dots={people} />
+        <RangeDial side={height} locker={locker} limitM={radiusM} trail={track} dots={people} />
       )}
     </View>
   );
@@ -37,7 +38,6 @@ export function AreaMap({
 
 const styles = StyleSheet.create({
   map: {
-    height: HEIGHT,
     alignItems: 'center',
     overflow: 'hidden',
     borderRadius: radius.card,

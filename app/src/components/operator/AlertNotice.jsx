@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDismissAlert } from '../../queries/alerts';
 import { useDecideRefund } from '../../queries/rentals';
 import { alertPath } from '../../utils/routes';
-import { joinWithDots } from '../../utils/texts';
+import { joinLines, joinWithDots } from '../../utils/texts';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Notice } from '../ui/Notice';
@@ -27,9 +27,7 @@ export function AlertNotice({ alert }) {
     <Notice
       tone={alert.urgent ? 'danger' : 'warning'}
       title={title}
-      body={[joinWithDots(place, alert.renter?.name), advice, lastPosition]
-        .filter(Boolean)
-        .join('\n')}
+      body={joinLines(joinWithDots(place, alert.renter?.name), advice, lastPosition)}
       end={<CallRenterButton renter={alert.renter} isUrgent={alert.urgent} />}>
       <ErrorNotice error={approve.error ?? dismiss.error} />
       {alert.kind === 'refund_failing' && <RetryRefundButton refundId={alert.refundId} />}

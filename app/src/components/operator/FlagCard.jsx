@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../../hooks/useClockValue';
 import { flagLooks } from '../../theme';
-import { joinWithDots, momentText, windWithTimeText } from '../../utils/texts';
-import { ClosureNotice } from '../beach/ConditionsNotice';
+import { conditionsText, joinLines, joinWithDots } from '../../utils/texts';
+import { ClosureNotice } from '../beach/ClosureNotice';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ListItem } from '../ui/ListItem';
@@ -15,20 +15,13 @@ import { FlagSheet } from './FlagSheet';
 export function FlagCard({ beach, onPress }) {
   const { t } = useTranslation();
   const [wanted, setWanted] = useState(null);
-  const moment = useClockValue((now) => momentText(t, beach.flagUpdatedAt, now));
-
-  const wind = useClockValue((now) => windWithTimeText(t, beach, now));
+  const conditions = useClockValue((now) => conditionsText(t, beach, now));
 
   return (
     <Card>
       <ListItem
         title={beach.name}
-        detail={[
-          t('weather.updated', { moment }),
-          joinWithDots(wind, beach.offshore && t('weather.offshore')),
-        ]
-          .filter(Boolean)
-          .join('\n')}
+        detail={joinLines(conditions, beach.offshore && t('weather.offshore'))}
         onPress={onPress}
       />
       {onPress && <ClosureNotice beach={beach} />}

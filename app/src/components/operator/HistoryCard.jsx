@@ -1,7 +1,7 @@
 import { MAX_LOAD_KG } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
-import { joinWithDots } from '../../utils/texts';
+import { joinLines, joinWithDots } from '../../utils/texts';
 import { Card } from '../ui/Card';
 import { ListItem } from '../ui/ListItem';
 
@@ -40,7 +40,7 @@ export function HistoryCard({ events }) {
           <ListItem
             key={event.id}
             title={t(`history.kinds.${event.kind}`)}
-            detail={[detailsText(t, event), when].filter(Boolean).join('\n')}
+            detail={joinLines(detailsText(t, event), when)}
           />
         );
       })}

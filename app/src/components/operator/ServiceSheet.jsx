@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocker, useSetOutOfService } from '../../queries/fleet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { RowShapes } from '../ui/Placeholder';
 import { QueryStatus } from '../ui/QueryStatus';
 import { OpenRentalRows } from './OpenRentalRows';
 
@@ -27,7 +28,7 @@ export function ServiceSheet({ locker, onClose }) {
       {details.data ? (
         <OpenRentalRows rentals={details.data.rentals} />
       ) : (
-        <QueryStatus query={details} />
+        <QueryStatus query={details} shapes={<RowShapes count={1} hasIcons />} />
       )}
     </ConfirmSheet>
   );

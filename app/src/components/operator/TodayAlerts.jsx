@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenAlerts } from '../../queries/alerts';
 import { alertPath } from '../../utils/routes';
-import { joinWithDots } from '../../utils/texts';
+import { joinLines, joinWithDots } from '../../utils/texts';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DividedList } from '../ui/DividedList';
@@ -60,7 +60,7 @@ function UrgentAlertItem({ alert }) {
       icon={alert.acknowledgedAt ? 'eye-check-outline' : 'alert'}
       tone="danger"
       title={joinWithDots(title, alert.renter?.name)}
-      detail={[alert.reportText && advice, lastPosition ?? place].filter(Boolean).join('\n')}
+      detail={joinLines(alert.reportText && advice, lastPosition ?? place)}
       onPress={() => linkTo(`/${alertPath(alert)}`)}
       action={<CallRenterButton isUrgent renter={alert.renter} />}
     />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../../hooks/useClockValue';
 import { useServices } from '../../stores/services';
-import { bearingText } from '../../utils/texts';
+import { bearingText, joinLines } from '../../utils/texts';
 import { AreaMap } from '../map/AreaMap';
 import { Card } from '../ui/Card';
 import { DividedList } from '../ui/DividedList';
@@ -38,13 +38,13 @@ export function WhereaboutsCard({ rental }) {
   });
   const share = () =>
     device.system.share(
-      [
+      joinLines(
         person.name,
         partyText(t, rental),
         coordinatesText(lastPosition),
         where,
         rental.renter.phone,
-      ].join('\n'),
+      ),
     );
 
   return (

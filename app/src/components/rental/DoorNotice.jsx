@@ -1,3 +1,4 @@
+import { canFetchBelongings } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../../hooks/useClockValue';
@@ -18,4 +19,12 @@ export function DoorNotice({ booking, body }) {
       body={body ?? t(`door.${activity}.detail`)}
     />
   );
+}
+
+/** For an ended booking, whose concern the door is for a few minutes or until the next renter comes. */
+export function DoorLeftBehindNotice({ booking }) {
+  const isStillTheirs = useClockValue(
+    (now) => canFetchBelongings(booking, now) && booking.locker.state !== 'in_use',
+  );
+  return isStillTheirs ? <DoorNotice booking={booking} /> : null;
 }

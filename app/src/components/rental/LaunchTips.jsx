@@ -1,7 +1,8 @@
 import { WARNING_SHARE } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
-import { ConditionsNotice, LocalNotes } from '../beach/ConditionsNotice';
+import { ConditionsNotice } from '../beach/ConditionsNotice';
+import { LocalNotes } from '../beach/LocalNotes';
 import { WeatherWarnings } from '../beach/WeatherWarnings';
 import { KitDrawing } from '../drawings/KitDrawing';
 import { JacketNotice } from '../party/JacketNotice';

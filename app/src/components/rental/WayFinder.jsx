@@ -18,8 +18,8 @@ export function WayFinder({ booking, isEmergency }) {
   const heading = useHeading(isEmergency);
   const { locker, maxDistanceM } = booking;
 
-  // It gives way so that the figures and the buttons stay in view on a small phone.
-  const roomNeeded = (isEmergency ? 420 : 340) * Math.sqrt(fontScale);
+  // It gives way so that a small phone still shows the figures, the first notice and the buttons.
+  const roomNeeded = 420 * Math.sqrt(fontScale);
   const side = Math.max(96, Math.min(270, height - roomNeeded));
   const showsWayBack = isEmergency && fix !== null;
   const hasArrow = showsWayBack && heading !== null;

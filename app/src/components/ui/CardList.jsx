@@ -6,10 +6,21 @@ import { useUiState } from '../../stores/services';
 import { colors } from '../../theme';
 import { Column } from './Column';
 import { OutdatedNotice } from './OutdatedNotice';
+import { CardShapes } from './Placeholder';
 import { QueryStatus } from './QueryStatus';
 
 /** A query's entries as a list that pages, refreshes, and shows when it is empty or has failed. */
-export function CardList({ query, entries, hero, header, footer, empty, hidesAge, renderCard }) {
+export function CardList({
+  query,
+  entries,
+  hero,
+  header,
+  footer,
+  empty,
+  hidesAge,
+  cardShape,
+  renderCard,
+}) {
   const scrollProps = useScrollProps({ onRefresh: query.refetch });
   const isOnline = useUiState((state) => state.isOnline);
   const isOutdated = Boolean(query.data) && (Boolean(query.error) || !isOnline) && !hidesAge;
@@ -33,7 +44,15 @@ export function CardList({ query, entries, hero, header, footer, empty, hidesAge
           {header}
         </>
       }
-      ListEmptyComponent={<Column>{query.data ? empty : <QueryStatus query={query} />}</Column>}
+      ListEmptyComponent={
+        <Column>
+          {query.data ? (
+            empty
+          ) : (
+            <QueryStatus query={query} shapes={<CardShapes {...cardShape} />} />
+          )}
+        </Column>
+      }
       ListFooterComponent={
         <Column>
           {query.isFetchingNextPage ? <ActivityIndicator color={colors.primary} /> : footer}

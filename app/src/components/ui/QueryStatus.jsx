@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { errorText } from '../../utils/texts';
 import { Button } from './Button';
+import { Placeholder } from './Placeholder';
 import { StatusView } from './StatusView';
 
 /** Stands in for a query that has no data: it is loading, offline or has failed. */
-export function QueryStatus({ query }) {
+export function QueryStatus({ query, shapes }) {
   const { t } = useTranslation();
+  if (!query.error && shapes) return <Placeholder>{shapes}</Placeholder>;
   if (!query.error) return <StatusView title={t('common.loading')} />;
 
   const isOffline = query.error.code === 'no_connection';

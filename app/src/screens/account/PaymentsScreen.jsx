@@ -22,6 +22,7 @@ export function PaymentsScreen({ navigation }) {
             body={t('payments.emptyDetail')}
           />
         }
+        cardShape={{ hasTitle: true, rows: 2, hasIcons: true }}
         renderCard={(payment) => (
           <PaymentCard
             title={t('payments.whenAndWhere', payment)}

@@ -25,6 +25,7 @@ export function SavedCardsScreen() {
             body={t('savedCards.emptyDetail')}
           />
         }
+        cardShape={{ count: 1, hasIcons: true }}
         renderCard={(card) => <SavedCard key={card.id} card={card} />}
       />
     </ScreenLayout>

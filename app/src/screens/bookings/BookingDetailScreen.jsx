@@ -1,4 +1,3 @@
-import { canFetchBelongings } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
 import { BookingAction } from '../../components/bookings/BookingAction';
@@ -6,12 +5,11 @@ import { BookingSceneCard } from '../../components/bookings/BookingSceneCard';
 import { ContactButtons } from '../../components/bookings/ContactButtons';
 import { ReservationDetails } from '../../components/bookings/ReservationDetails';
 import { PaymentCard } from '../../components/payments/PaymentCard';
-import { DoorNotice } from '../../components/rental/DoorNotice';
+import { DoorLeftBehindNotice } from '../../components/rental/DoorNotice';
 import { Notice } from '../../components/ui/Notice';
 import { OutdatedNotice } from '../../components/ui/OutdatedNotice';
 import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
 import { Screen } from '../../components/ui/Screen';
-import { useClockValue } from '../../hooks/useClockValue';
 import { useBooking } from '../../queries/bookings';
 import { isKitLost, isRefundTurnedDown } from '../../utils/bookingStatus';
 import { TripView } from './TripView';
@@ -21,10 +19,6 @@ export function BookingDetailScreen({ route }) {
   const query = useBooking(route.params.bookingId);
 
   const booking = query.data;
-  // Once the next renter has come, the door is no longer this booking's concern.
-  const isAtDoor = useClockValue(
-    (now) => booking && canFetchBelongings(booking, now) && booking.locker.state !== 'in_use',
-  );
   if (!booking) return <QueryStatusScreen title={t('booking.title')} query={query} />;
 
   if (booking.state === 'returned' && !isKitLost(booking)) {
@@ -50,7 +44,7 @@ export function BookingDetailScreen({ route }) {
       {isRefundTurnedDown(booking) && (
         <Notice tone="danger" icon="cash-remove" body={t('booking.refundTurnedDown')} />
       )}
-      {isAtDoor && <DoorNotice booking={booking} />}
+      <DoorLeftBehindNotice booking={booking} />
       {booking.state === 'reserved' ? (
         <ReservationDetails booking={booking} />
       ) : (

@@ -66,6 +66,7 @@ export function BookingListScreen({ navigation }) {
           )
         }
         empty={!payment && empty}
+        cardShape={{ pills: 2 }}
         renderCard={renderCard}
       />
     </ScreenLayout>

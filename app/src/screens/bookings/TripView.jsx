@@ -1,11 +1,11 @@
-import { canFetchBelongings, distanceText, placeText } from '@paddlehatch/rules';
+import { distanceText, placeText } from '@paddlehatch/rules';
 import { useTranslation } from 'react-i18next';
 
 import { BookingAction } from '../../components/bookings/BookingAction';
 import { ContactButtons } from '../../components/bookings/ContactButtons';
 import { AreaMap } from '../../components/map/AreaMap';
 import { PaymentCard } from '../../components/payments/PaymentCard';
-import { DoorNotice } from '../../components/rental/DoorNotice';
+import { DoorLeftBehindNotice } from '../../components/rental/DoorNotice';
 import { Card } from '../../components/ui/Card';
 import { FigureRow } from '../../components/ui/FigureRow';
 import { ListItem } from '../../components/ui/ListItem';
@@ -20,10 +20,6 @@ export function TripView({ booking, onRefresh }) {
   const { t } = useTranslation();
   const trip = useTrip(booking.id);
   const closedAt = useClockValue((now) => momentText(t, booking.closedAt, now));
-  // Once the next renter has come, the door is no longer this booking's concern.
-  const isAtDoor = useClockValue(
-    (now) => canFetchBelongings(booking, now) && booking.locker.state !== 'in_use',
-  );
   const endedWell = booking.endReason === 'returned';
 
   return (
@@ -32,7 +28,7 @@ export function TripView({ booking, onRefresh }) {
       onRefresh={() => Promise.all([onRefresh(), trip.refetch()])}
       footer={<BookingAction booking={booking} />}>
       <PageTitle eyebrow={placeText(booking)} title={t('booking.headline.returned')} />
-      {isAtDoor && <DoorNotice booking={booking} />}
+      <DoorLeftBehindNotice booking={booking} />
       {trip.data?.track.length > 1 && <TripFigures booking={booking} trip={trip.data} />}
       <Card>
         <ListItem

@@ -2,11 +2,9 @@ import { hoursText, lockerText, MAX_LOAD_KG } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ClosureNotice,
-  ConditionsNotice,
-  LocalNotes,
-} from '../../components/beach/ConditionsNotice';
+import { ClosureNotice } from '../../components/beach/ClosureNotice';
+import { ConditionsNotice } from '../../components/beach/ConditionsNotice';
+import { LocalNotes } from '../../components/beach/LocalNotes';
 import { WeatherWarnings } from '../../components/beach/WeatherWarnings';
 import { SlotAction } from '../../components/checkout/SlotAction';
 import { SlotPicker } from '../../components/checkout/SlotPicker';

@@ -70,6 +70,7 @@ export function BeachListView({ query, onShowMap, onChoose, children }) {
         header={header}
         hidesAge
         empty={<StatusView icon="beach" title={t('map.empty')} body={t('map.emptyDetail')} />}
+        cardShape={{ hasTitle: true, rows: 3, hasIcons: true }}
         renderCard={renderCard}
       />
     </ScreenLayout>

@@ -16,6 +16,7 @@ export function AlertsScreen() {
         empty={
           <StatusView icon="bell-check-outline" tone="success" title={t('operator.noAlerts')} />
         }
+        cardShape={{ hasIcons: true, buttons: 2 }}
         renderCard={(alert) => <AlertNotice key={alert.id} alert={alert} />}
       />
     </ScreenLayout>

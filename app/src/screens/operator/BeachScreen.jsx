@@ -2,7 +2,7 @@ import { hoursText, rentalPrice } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ClosureNotice } from '../../components/beach/ConditionsNotice';
+import { ClosureNotice } from '../../components/beach/ClosureNotice';
 import { FlagCard } from '../../components/operator/FlagCard';
 import { HistoryCard } from '../../components/operator/HistoryCard';
 import { LockerLine } from '../../components/operator/LockerLine';
@@ -15,6 +15,7 @@ import { DividedList } from '../../components/ui/DividedList';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { ListItem } from '../../components/ui/ListItem';
 import { Notice } from '../../components/ui/Notice';
+import { RowShapes } from '../../components/ui/Placeholder';
 import { QueryStatus } from '../../components/ui/QueryStatus';
 import { QueryStatusScreen } from '../../components/ui/QueryStatusScreen';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
@@ -57,6 +58,7 @@ export function BeachScreen({ route }) {
         header={header}
         footer={footer}
         empty={<Notice tone="info" icon="waves" body={t('rentals.empty')} />}
+        cardShape={{ pills: 1 }}
         renderCard={(rental) => <RentalCard rental={rental} />}
       />
     </ScreenLayout>
@@ -70,7 +72,7 @@ function LockersCard({ beachId }) {
   return (
     <Card title={t('lockers.title')}>
       {query.data?.map((locker) => <LockerLine key={locker.id} locker={locker} />) ?? (
-        <QueryStatus query={query} />
+        <QueryStatus query={query} shapes={<RowShapes count={3} />} />
       )}
       {query.hasNextPage && (
         <Button variant="quiet" label={t('common.showMore')} onPress={query.fetchNextPage} />

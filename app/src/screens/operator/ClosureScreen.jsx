@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { DayPicker } from '../../components/ui/DayPicker';
 import { Field } from '../../components/ui/Field';
 import { FieldError } from '../../components/ui/FieldError';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { PageTitle } from '../../components/ui/PageTitle';
-import { DayPicker } from '../../components/ui/PeriodStepper';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSetClosure } from '../../queries/beaches';

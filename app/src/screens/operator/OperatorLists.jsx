@@ -17,9 +17,9 @@ import { Card } from '../../components/ui/Card';
 import { CardList } from '../../components/ui/CardList';
 import { Chip } from '../../components/ui/Chip';
 import { Column } from '../../components/ui/Column';
+import { DayPicker } from '../../components/ui/DayPicker';
 import { DividedList } from '../../components/ui/DividedList';
 import { ListItem } from '../../components/ui/ListItem';
-import { DayPicker } from '../../components/ui/PeriodStepper';
 import { Row } from '../../components/ui/Row';
 import { StatusView } from '../../components/ui/StatusView';
 import { useClockValue } from '../../hooks/useClockValue';
@@ -56,6 +56,7 @@ export function AfloatList({ hero, children }) {
         </Column>
       }
       empty={<EmptyList name="rentals" icon="waves" />}
+      cardShape={{ pills: 1 }}
       renderCard={(rental) => <RentalCard rental={rental} />}
     />
   );
@@ -78,6 +79,7 @@ export function BookedList({ hero, children }) {
         </Column>
       }
       empty={<EmptyList name="booked" icon="calendar-blank-outline" />}
+      cardShape={{ hasTitle: true, rows: 3 }}
       renderCard={({ name, entries }) => (
         <Card title={name}>
           <DividedList>
@@ -127,6 +129,7 @@ export function BeachesList({ hero, children }) {
           onPress={() => navigation.navigate('BeachForm', {})}
         />
       }
+      cardShape={{ buttons: 3 }}
       renderCard={(beach) => (
         <FlagCard
           key={beach.id}
@@ -153,6 +156,7 @@ export function LockersList({ hero, children }) {
       }
       empty={<EmptyList name="lockers" icon="locker" search={search} />}
       entries={byBeach(query.data)}
+      cardShape={{ hasTitle: true, rows: 3 }}
       renderCard={({ name, entries }) => (
         <Card title={name}>
           {entries.map((locker) => (
@@ -192,6 +196,7 @@ export function ReportsList({ hero, children }) {
           icon="message-check-outline"
         />
       }
+      cardShape={{ hasTitle: true, hasIcons: true, buttons: 1 }}
       renderCard={(report) => <ReportCard key={report.id} report={report} />}
     />
   );

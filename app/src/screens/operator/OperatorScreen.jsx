@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { TodayAlerts } from '../../components/operator/TodayAlerts';
 import { TodayHero } from '../../components/operator/TodayHero';
 import { Chip } from '../../components/ui/Chip';
+import { Row } from '../../components/ui/Row';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
-import { ScrollRow } from '../../components/ui/ScrollRow';
 import { useToday } from '../../queries/today';
 import { colors } from '../../theme';
 import { AfloatList, BeachesList, BookedList, LockersList, ReportsList } from './OperatorLists';
@@ -28,7 +28,7 @@ export function OperatorScreen() {
     <ScreenLayout heroColor={colors.primary}>
       <List hero={<TodayHero today={today} />}>
         <TodayAlerts total={today?.openAlerts} />
-        <ScrollRow>
+        <Row>
           {Object.keys(LISTS).map((name) => (
             <Chip
               key={name}
@@ -38,7 +38,7 @@ export function OperatorScreen() {
               onPress={() => setListName(name)}
             />
           ))}
-        </ScrollRow>
+        </Row>
       </List>
     </ScreenLayout>
   );

@@ -14,6 +14,7 @@ export function PastRentalsScreen({ route }) {
       <CardList
         query={query}
         empty={<StatusView icon="history" title={t('lockers.noPastRentals')} />}
+        cardShape={{ pills: 1 }}
         renderCard={(rental) => <RentalCard rental={rental} />}
       />
     </ScreenLayout>

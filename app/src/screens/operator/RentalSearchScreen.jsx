@@ -31,6 +31,7 @@ export function RentalSearchScreen() {
             body={t('rentals.searchHint')}
           />
         }
+        cardShape={{ pills: 1 }}
         renderCard={(rental) => <RentalCard rental={rental} />}
       />
     </ScreenLayout>

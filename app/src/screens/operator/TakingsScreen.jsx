@@ -14,6 +14,7 @@ import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { ListItem } from '../../components/ui/ListItem';
 import { OutdatedNotice } from '../../components/ui/OutdatedNotice';
 import { PeriodStepper } from '../../components/ui/PeriodStepper';
+import { CardShapes } from '../../components/ui/Placeholder';
 import { QueryStatus } from '../../components/ui/QueryStatus';
 import { Screen } from '../../components/ui/Screen';
 import { StatusView } from '../../components/ui/StatusView';
@@ -51,7 +52,7 @@ export function TakingsScreen() {
         onStep={(months) => setMonth(lightFormat(addMonths(parseISO(month), months), 'yyyy-MM'))}
       />
       <OutdatedNotice query={query} />
-      {!currencies && <QueryStatus query={query} />}
+      {!currencies && <QueryStatus query={query} shapes={<CardShapes count={2} rows={3} />} />}
       {currencies?.length === 0 && <StatusView icon="chart-bar" title={t('takings.empty')} />}
       {currencies?.map((takings) => (
         <TakingsCards key={takings.currency} takings={takings} today={today} />

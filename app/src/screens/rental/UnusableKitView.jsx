@@ -30,7 +30,7 @@ export function UnusableKitView({ booking }) {
             : t('kitProblem.tooLate')
         }
       />
-      <WaysOutCard booking={booking} withoutSwitch withoutCancel={isDoorOpen}>
+      <WaysOutCard booking={booking} withoutMainWay withoutCancel={isDoorOpen}>
         <KitProblemItem booking={booking} />
       </WaysOutCard>
       {hasClaim && <ReturnButton variant="quiet" booking={booking} />}
