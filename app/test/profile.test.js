@@ -1,8 +1,16 @@
 import { addTerms, book, createGate, goOut } from '@paddlehatch/dev';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { freshApp } from './support/freshApp';
-import { expectText, findButton, goTo, tap, type } from './support/gestures';
+import {
+  expectText,
+  findButton,
+  goTo,
+  ONE_PLACE,
+  tap,
+  tapInOnePlace,
+  type,
+} from './support/gestures';
 
 const { world, app } = freshApp();
 const IN_TWO_DAYS = { startAt: '2027-07-12T10:00:00+02:00' };
@@ -81,4 +89,16 @@ test('a list that is loading shows a placeholder', async () => {
   app.link.beforeRequest = createGate().pass;
   await tap(/^Payments/);
   expect(await screen.findByLabelText(/^Loading/)).toBeBusy();
+});
+
+test('the second tap of a double tap does not close the sheet that the first has opened', async () => {
+  await app.launchAs(world.renter);
+  await goTo('Profile');
+  app.timeouts.doubleTapMs = 60_000;
+  await tapInOnePlace('Sign out');
+
+  const outside = await screen.findByTestId('outside the sheet', { includeHiddenElements: true });
+  fireEvent.press(outside, { nativeEvent: ONE_PLACE });
+
+  expect(await findButton('Close')).toBeOnTheScreen();
 });

@@ -164,9 +164,7 @@ test('after 5 minutes, something that was forgotten leads to a call', async () =
 });
 
 test('a position that has grown too old on its way leads to the scanner', async () => {
-  await app.launchAfloat();
   app.link.beforeRequest = ({ url }) => url.endsWith('/return') && world.clock.advance(2 * MINUTE);
-  await tap('Return & close');
-  await tap('All five are back. Open');
+  await openToReturn();
   expect(await findButton('Type the code')).toBeOnTheScreen();
 });

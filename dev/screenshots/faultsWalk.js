@@ -45,7 +45,7 @@ export async function walkFaults(app, { controls, link }) {
   await app.shoot('distance-control-off', 'water.controlOff');
   controls.move(540);
   await app.tap('water.headingBack');
-  await app.tap('common.back');
+  await app.tapNamed(new RegExp(`^${app.t('common.back')}$`));
   await app.shoot('bookings-while-afloat', 'bookings.upcoming');
   await app.goTo('Profile');
   await app.tap('profile.signOut');

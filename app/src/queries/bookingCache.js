@@ -22,13 +22,13 @@ export function updateBookings(queryClient, update) {
     { queryKey: bookingKeys.each },
     (booking) => booking && update(booking),
   );
-  queryClient.setQueryData(bookingKeys.list, (list) => {
-    if (!list) return list;
-    return {
-      ...list,
-      pages: list.pages.map((page) => ({ ...page, bookings: page.bookings.map(update) })),
-    };
-  });
+  const { data: list, dataUpdatedAt } = queryClient.getQueryState(bookingKeys.list) ?? {};
+  if (list) {
+    const pages = list.pages.map((page) => ({ ...page, bookings: page.bookings.map(update) }));
+    // It keeps its age, or a list that was read from the disk would pass for a fetched one.
+    queryClient.setQueryData(bookingKeys.list, { ...list, pages }, { updatedAt: dataUpdatedAt });
+  }
+
   // A fetch that is under way may have been answered before this change.
   queryClient.invalidateQueries({ queryKey: bookingKeys.all, fetchStatus: 'fetching' });
 }

@@ -5,8 +5,10 @@ async function press(role, name, touch = {}) {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }), { nativeEvent: touch });
 }
 
+export const ONE_PLACE = { pageX: 200, pageY: 780 };
+
 /** Two of these in a row are a double tap. */
-export const tapInOnePlace = (name) => press('button', name, { pageX: 200, pageY: 780 });
+export const tapInOnePlace = (name) => press('button', name, ONE_PLACE);
 
 export const tap = (name) => press('button', name);
 export const tick = (name) => press('checkbox', name);

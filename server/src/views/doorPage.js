@@ -31,7 +31,7 @@ const STYLE = `
   .brand { color: ${BRAND.orange}; font-size: 12px; font-weight: 700; letter-spacing: 2px }
   .row { display: flex; flex-wrap: wrap; gap: 8px; align-items: center; justify-content: space-between }
   .kit { display: flex; gap: 6px; padding: 0; list-style: none; text-align: center }
-  .kit li { flex: 1; overflow-wrap: normal }
+  .kit li { flex: 1; min-width: 0; overflow-wrap: normal }
   .kit svg { padding: 3px; border-radius: 16px; background: #E6EEFA }
   .flag { padding: 6px 12px; border-radius: 18px; font-size: 13px }
   .green { background: #E7F7EF; color: #146948 }

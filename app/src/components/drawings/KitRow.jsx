@@ -11,7 +11,7 @@ import { KitDrawing } from './KitDrawing';
 /** The kit side by side. With `onToggle`, each item is a checkbox. */
 export function KitRow({ items = KIT_ITEMS, ticked, onToggle }) {
   const { t } = useTranslation();
-  const size = Math.min(54, useWindowDimensions().width / 7.5);
+  const size = useWindowDimensions().width < 375 ? 39 : 52;
 
   return (
     <View style={styles.row}>

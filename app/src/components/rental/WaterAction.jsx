@@ -35,7 +35,7 @@ export function WaterAction({ booking, emergency }) {
     <>
       {emergency && (
         <Row noWrap>
-          <EmergencyCallButton booking={booking} />
+          <EmergencyCallButton grow booking={booking} />
           {status ? (
             helpButton
           ) : (

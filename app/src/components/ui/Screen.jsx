@@ -4,12 +4,15 @@ import { useScrollProps } from '../../hooks/useScrollProps';
 import { Column } from './Column';
 import { ScreenLayout } from './ScreenLayout';
 
-/** A ScreenLayout whose content scrolls. The `hero` runs from edge to edge above it. */
-export function Screen({ hero, onRefresh, children, ...frame }) {
+/**
+ * A ScreenLayout whose content scrolls. The `hero` runs from edge to edge above it. It goes back to
+ * the top whenever `scrollKey` changes.
+ */
+export function Screen({ hero, scrollKey, onRefresh, children, ...frame }) {
   const scrollProps = useScrollProps({ onRefresh, hasFooter: Boolean(frame.footer) });
   return (
     <ScreenLayout {...frame}>
-      <ScrollView {...scrollProps}>
+      <ScrollView key={scrollKey} {...scrollProps}>
         {hero}
         <Column>{children}</Column>
       </ScrollView>

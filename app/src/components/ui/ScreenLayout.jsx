@@ -41,7 +41,7 @@ function TopBar({ title, end }) {
       <Typography role="heading" variant="action" numberOfLines={2} style={styles.title}>
         {title}
       </Typography>
-      {end}
+      {end && <View style={styles.end}>{end}</View>}
     </View>
   );
 }
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   title: { flex: 1 },
+  end: { maxWidth: '48%' },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

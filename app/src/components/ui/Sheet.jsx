@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '../../queries/device';
 import { colors, radius, space } from '../../theme';
 import { RoundButton } from './RoundButton';
+import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 /** A panel that is open while it is mounted. Without `onClose`, only its own buttons lead on. */
@@ -28,8 +29,10 @@ export function Sheet({ title, footer, onClose, children }) {
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={styles.scrim}>
-        <Pressable
+        <Touchable
           aria-hidden
+          testID="outside the sheet"
+          disabled={!onClose}
           onPress={onClose}
           style={[styles.outside, { minHeight: insets.top }]}
         />

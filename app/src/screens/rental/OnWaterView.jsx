@@ -30,6 +30,7 @@ export function OnWaterView({ booking }) {
   const color = emergency ? colors.emergency : colors.primary;
   return (
     <Screen
+      scrollKey={emergency ?? beach.flag}
       heroColor={color}
       hero={<WaterHero booking={booking} emergency={emergency} color={color} />}
       footer={<WaterAction booking={booking} emergency={emergency} />}>
