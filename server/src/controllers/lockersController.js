@@ -13,7 +13,7 @@ import {
   retireLocker,
 } from '../domain/locker/setup.js';
 import { withLocker } from '../domain/locker/withLocker.js';
-import { loadOffer, slotRefusal } from '../domain/slots.js';
+import { freeSlotsOfDay, loadOffer, slotRefusal } from '../domain/slots.js';
 import { slotStartingNow, timetable } from '../domain/timetable.js';
 import { listOpenBookingIdsAtLocker } from '../models/bookingLists.js';
 import { findBookings } from '../models/bookings.js';
@@ -56,7 +56,7 @@ export async function listSlots(req, res) {
 
   const days = timetable(wanted).map(({ date, slots }) => ({
     date,
-    slots: slots.filter((slot) => !slotRefusal(slot, offer)).map((slot) => slot.times),
+    slots: freeSlotsOfDay(slots, offer).map((slot) => slot.times),
   }));
   const immediate = slotStartingNow(wanted);
   const startNowRefusal = slotRefusal(immediate, offer);

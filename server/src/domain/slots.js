@@ -71,3 +71,13 @@ export function slotRefusal(slot, offer) {
     slot.start,
   );
 }
+
+/** Those of one day's slots that can be had. Only that day's bookings are held against them. */
+export function freeSlotsOfDay(slots, offer) {
+  const day = { start: slots[0]?.start, end: slots.at(-1)?.end };
+  const offerOfDay = {
+    ...offer,
+    taken: offer.taken.filter((other) => overlaps(day, other, TURNAROUND_MS)),
+  };
+  return slots.filter((slot) => !slotRefusal(slot, offerOfDay));
+}

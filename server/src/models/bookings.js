@@ -11,8 +11,9 @@ const selectBookings = (condition) => `
         'blocked', blocked, 'lesson_seen_at', lesson_seen_at) AS renter,
       ARRAY(SELECT payment FROM payments payment WHERE booking_id = booking.id AND status = 'paid'
             ORDER BY added_minutes IS NOT NULL, created_at) AS payments,
-      ARRAY(SELECT refund FROM refunds refund JOIN payments payment ON payment.id = payment_id
-            WHERE booking_id = booking.id ORDER BY refund.created_at) AS refunds,
+      ARRAY(SELECT refund FROM refunds refund
+            WHERE payment_id = ANY (ARRAY(SELECT id FROM payments WHERE booking_id = booking.id))
+            ORDER BY created_at) AS refunds,
       ARRAY(SELECT attempt FROM return_attempts attempt
             WHERE booking_id = booking.id) AS return_attempts,
       ARRAY(SELECT unlock FROM unlocks unlock WHERE booking_id = booking.id ORDER BY id) AS unlocks,
