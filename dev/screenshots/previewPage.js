@@ -59,6 +59,8 @@ export async function openPreview({ browser, stage, locale, save, problems }) {
 
   async function resize({ insets, ...size }) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    // The browser reports no layout for a change of padding alone, so the insets must settle first.
+    await page.waitForTimeout(150);
     await page.setViewportSize(size);
     await nextFrames();
   }
