@@ -35,7 +35,7 @@ test('a tick of the countdown redraws only the countdown', async () => {
     return expectText('59 min');
   });
 
-  expect(redrawn).toEqual(['59 min']);
+  expect(redrawn).toEqual(['59\u00a0min']);
 });
 
 test('Android’s back button closes a sheet and stays on the screen', async () => {

@@ -101,6 +101,8 @@ export async function openPreview({ browser, stage, locale, save, problems }) {
 
     /** Waits for the text, then saves the screen three ways. */
     async shoot(name, key, values) {
+      // Behind the bank's tab, Chromium draws about one frame a second.
+      await page.bringToFront();
       await app.see(key, values);
       await nextFrames();
       const picture = () => page.screenshot({ style: '#notification, #toast { display: none }' });

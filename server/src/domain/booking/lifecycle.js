@@ -40,7 +40,7 @@ const TRANSITIONS = {
 };
 
 /** Each way for it to end, by the reason that is stored with it. */
-const ENDINGS = {
+export const ENDINGS = {
   early: { from: ['reserved'], to: 'cancelled' },
   deletion: { from: ['reserved'], to: 'cancelled' },
   flag: { from: ['reserved'], to: 'refunded_cancel' },
