@@ -18,6 +18,10 @@ export const colors = {
   danger: '#C03535',
   emergency: '#A62B2B',
   success: '#146948',
+  sky: '#E6EEFA',
+  sea: '#4A7BBE',
+  farSea: '#C9D7EC',
+  sand: '#FFF0DD',
   backdrop: 'rgba(15, 42, 80, 0.55)',
   transparent: 'transparent',
 };

@@ -1,4 +1,4 @@
-// The lists of the Operator tab. Each scrolls together with the tab's `hero` and its `children`.
+// The lists of the Operator tab.
 // A card's key keeps a recycled one from carrying an open sheet over to another entry.
 import { partyText } from '@paddlehatch/rules';
 import { useNavigation } from '@react-navigation/native';
@@ -43,18 +43,21 @@ function byBeach(entries = []) {
   return beaches;
 }
 
-export function AfloatList({ hero, children }) {
+/** A list that scrolls together with the tab's `hero` and `children`, and its own `controls`. */
+function TabList({ hero, children, controls, ...list }) {
+  const header = (<Column>{children}{controls}</Column>);
+  return <CardList hero={hero} header={header} {...list} />;
+}
+
+export function AfloatList(tab) {
   const query = useRentals({});
   return (
-    <CardList
+    <TabList
       query={query}
-      hero={hero}
-      header={
-        <Column>
-          {children}
+      {...tab}
+      controls={
           <AfloatMap rentals={query.data ?? []} />
-        </Column>
-      }
+        }
       empty={<EmptyList name="rentals" icon="waves" />}
       cardShape={{ pills: 1 }}
       renderCard={(rental) => <RentalCard rental={rental} />}
@@ -62,22 +65,19 @@ export function AfloatList({ hero, children }) {
   );
 }
 
-export function BookedList({ hero, children }) {
+export function BookedList(tab) {
   const today = useClockValue(phoneDateOf);
   const [pickedDate, setPickedDate] = useState(null);
   const date = pickedDate ?? today;
   const query = useRentals({ date });
   return (
-    <CardList
+    <TabList
       query={query}
       entries={byBeach(query.data)}
-      hero={hero}
-      header={
-        <Column>
-          {children}
+      {...tab}
+      controls={
           <DayPicker value={date} onChange={setPickedDate} />
-        </Column>
-      }
+        }
       empty={<EmptyList name="booked" icon="calendar-blank-outline" />}
       cardShape={{ hasTitle: true, rows: 3 }}
       renderCard={({ name, entries }) => (
@@ -105,21 +105,18 @@ function BookedLine({ rental }) {
   );
 }
 
-export function BeachesList({ hero, children }) {
+export function BeachesList(tab) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const query = useBeaches({ search });
   return (
-    <CardList
+    <TabList
       query={query}
-      hero={hero}
-      header={
-        <Column>
-          {children}
+      {...tab}
+      controls={
           <ListSearch query={query} search={search} onSearch={setSearch} />
-        </Column>
-      }
+        }
       empty={<EmptyList name="beaches" icon="beach" search={search} />}
       footer={
         <Button
@@ -141,19 +138,16 @@ export function BeachesList({ hero, children }) {
   );
 }
 
-export function LockersList({ hero, children }) {
+export function LockersList(tab) {
   const [search, setSearch] = useState('');
   const query = useFleet({ search });
   return (
-    <CardList
+    <TabList
       query={query}
-      hero={hero}
-      header={
-        <Column>
-          {children}
+      {...tab}
+      controls={
           <ListSearch query={query} search={search} onSearch={setSearch} />
-        </Column>
-      }
+        }
       empty={<EmptyList name="lockers" icon="locker" search={search} />}
       entries={byBeach(query.data)}
       cardShape={{ hasTitle: true, rows: 3 }}
@@ -168,16 +162,14 @@ export function LockersList({ hero, children }) {
   );
 }
 
-export function ReportsList({ hero, children }) {
+export function ReportsList(tab) {
   const { t } = useTranslation();
   const [status, setStatus] = useState('open');
   return (
-    <CardList
+    <TabList
       query={useReports({ status })}
-      hero={hero}
-      header={
-        <Column>
-          {children}
+      {...tab}
+      controls={
           <Row>
             {['open', 'resolved'].map((each) => (
               <Chip
@@ -188,8 +180,7 @@ export function ReportsList({ hero, children }) {
               />
             ))}
           </Row>
-        </Column>
-      }
+        }
       empty={
         <EmptyList
           name={status === 'open' ? 'reports' : 'resolvedReports'}
