@@ -3,7 +3,8 @@ import { colors } from '../../theme';
 const picture = (shapes) =>
   `<svg viewBox="0 0 342 240"><g fill="none" stroke-linecap="round" stroke-linejoin="round">${shapes}</g></svg>`;
 
-const onBoard = (paddler) => picture(`
+const onBoard = (paddler) =>
+  picture(`
     <rect width="342" height="240" fill="${colors.sky}"/>
     <path d="M0 168q28-8 57 0t57 0 57 0 57 0 57 0 57 0V240H0Z" fill="${colors.farSea}"/>
     <path d="M56 178h190q30-1 46-8-10 22-56 22H64q-10-2-8-14Z" fill="${colors.accent}"/>${paddler}

@@ -45,7 +45,12 @@ function byBeach(entries = []) {
 
 /** A list that scrolls together with the tab's `hero` and `children`, and its own `controls`. */
 function TabList({ hero, children, controls, ...list }) {
-  const header = (<Column>{children}{controls}</Column>);
+  const header = (
+    <Column>
+      {children}
+      {controls}
+    </Column>
+  );
   return <CardList hero={hero} header={header} {...list} />;
 }
 
@@ -55,9 +60,7 @@ export function AfloatList(tab) {
     <TabList
       query={query}
       {...tab}
-      controls={
-          <AfloatMap rentals={query.data ?? []} />
-        }
+      controls={<AfloatMap rentals={query.data ?? []} />}
       empty={<EmptyList name="rentals" icon="waves" />}
       cardShape={{ pills: 1 }}
       renderCard={(rental) => <RentalCard rental={rental} />}
@@ -75,9 +78,7 @@ export function BookedList(tab) {
       query={query}
       entries={byBeach(query.data)}
       {...tab}
-      controls={
-          <DayPicker value={date} onChange={setPickedDate} />
-        }
+      controls={<DayPicker value={date} onChange={setPickedDate} />}
       empty={<EmptyList name="booked" icon="calendar-blank-outline" />}
       cardShape={{ hasTitle: true, rows: 3 }}
       renderCard={({ name, entries }) => (
@@ -114,9 +115,7 @@ export function BeachesList(tab) {
     <TabList
       query={query}
       {...tab}
-      controls={
-          <ListSearch query={query} search={search} onSearch={setSearch} />
-        }
+      controls={<ListSearch query={query} search={search} onSearch={setSearch} />}
       empty={<EmptyList name="beaches" icon="beach" search={search} />}
       footer={
         <Button
@@ -145,9 +144,7 @@ export function LockersList(tab) {
     <TabList
       query={query}
       {...tab}
-      controls={
-          <ListSearch query={query} search={search} onSearch={setSearch} />
-        }
+      controls={<ListSearch query={query} search={search} onSearch={setSearch} />}
       empty={<EmptyList name="lockers" icon="locker" search={search} />}
       entries={byBeach(query.data)}
       cardShape={{ hasTitle: true, rows: 3 }}
@@ -170,17 +167,17 @@ export function ReportsList(tab) {
       query={useReports({ status })}
       {...tab}
       controls={
-          <Row>
-            {['open', 'resolved'].map((each) => (
-              <Chip
-                key={each}
-                label={t(`reports.statuses.${each}`)}
-                selected={each === status}
-                onPress={() => setStatus(each)}
-              />
-            ))}
-          </Row>
-        }
+        <Row>
+          {['open', 'resolved'].map((each) => (
+            <Chip
+              key={each}
+              label={t(`reports.statuses.${each}`)}
+              selected={each === status}
+              onPress={() => setStatus(each)}
+            />
+          ))}
+        </Row>
+      }
       empty={
         <EmptyList
           name={status === 'open' ? 'reports' : 'resolvedReports'}

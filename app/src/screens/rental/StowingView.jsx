@@ -69,11 +69,13 @@ export function StowingView({ booking }) {
           body={t(`${purpose}.${failure}Detail`, { tries: MAX_DOOR_FAILURES })}
         />
       )}
-      <DoorSceneCard
-        booking={booking}
-        title={t(hasOpened ? 'return.stow' : 'door.released.title')}
-        detail={t(hasOpened ? 'return.belongings' : 'door.released.detail')}
-      />
+      {(hasOpened || isWaiting) && (
+        <DoorSceneCard
+          booking={booking}
+          title={t(hasOpened ? 'return.stow' : 'door.released.title')}
+          detail={t(hasOpened ? 'return.belongings' : 'door.released.detail')}
+        />
+      )}
       <ContactButtons booking={booking} category="locker_fault" />
     </Screen>
   );
