@@ -14,9 +14,9 @@ import {
 import { MINUTE } from '@paddlehatch/rules';
 
 import { TEST_CARDS } from './support/FakePaymentGateway.js';
+import { at } from './support/beachTime.js';
 
 const world = freshWorld();
-const at = (time) => `2027-07-10T${time}:00+02:00`;
 const wait = (minutes) => world.advanceTimeAndRunJobs(minutes * MINUTE);
 const withCard = (kind) => ({ card: { ...CARD, number: TEST_CARDS[kind] } });
 const bookNext = async (time) => book(world, { renter: await addRenter(world), startAt: at(time) });

@@ -15,9 +15,9 @@ import { MINUTE } from '@paddlehatch/rules';
 
 import { everythingStored } from './support/everythingStored.js';
 import { TEST_CARDS } from './support/FakePaymentGateway.js';
+import { at } from './support/beachTime.js';
 
 const world = freshWorld({ startAt: '2027-07-10T05:30:00Z' });
-const at = (time) => `2027-07-10T${time}:00+02:00`;
 function order({ locker = world.locker, ...changes } = {}, renter = world.renter) {
   return renter.post('/bookings', orderFor(locker, changes));
 }

@@ -1,8 +1,8 @@
 import { addLocker, addRenter, book, freshWorld, goOut, withDatabaseDown } from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
+import { at } from './support/beachTime.js';
 
 const world = freshWorld();
-const at = (time) => `2027-07-10T${time}:00+02:00`;
 
 describe('a booking that is never opened', () => {
   let booking;

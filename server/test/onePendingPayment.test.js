@@ -2,16 +2,13 @@ import { book, CARD, freshWorld, orderFor, refusalOf } from '@paddlehatch/dev';
 import { MINUTE } from '@paddlehatch/rules';
 
 import { TEST_CARDS } from './support/FakePaymentGateway.js';
+import { fail } from './support/gatewayFailure.js';
 
 const world = freshWorld();
 const send = (order) => world.renter.post('/bookings', order);
 const tomorrow = () => orderFor(world.locker, { startAt: '2027-07-11T10:00:00+02:00' });
 const withBankCheck = () =>
   orderFor(world.locker, { card: { ...CARD, number: TEST_CARDS.bankCheck } });
-
-function fail() {
-  throw new Error('No answer');
-}
 
 test('a new order cancels the bank check that was left open', async () => {
   const { paymentId } = await send(withBankCheck());

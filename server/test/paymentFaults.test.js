@@ -14,14 +14,11 @@ import { MINUTE } from '@paddlehatch/rules';
 import supertest from 'supertest';
 
 import { TEST_CARDS } from './support/FakePaymentGateway.js';
+import { fail } from './support/gatewayFailure.js';
 
 const world = freshWorld();
 const send = (order) => world.renter.post('/bookings', order);
 const bookings = async () => (await world.renter.get('/bookings')).bookings;
-
-function fail() {
-  throw new Error('No answer');
-}
 
 /** Sends the order, and holds its charge up `moment` ('before' or 'after') the money moves. */
 async function sendAndStall(order, moment) {

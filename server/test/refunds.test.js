@@ -1,13 +1,10 @@
 import { book, freshWorld, goOut } from '@paddlehatch/dev';
 import { HOUR, MINUTE } from '@paddlehatch/rules';
+import { fail } from './support/gatewayFailure.js';
 
 const world = freshWorld();
 const lastMail = () => world.inbox.mailsTo(world.renter.email).at(-1);
 const stuckAlerts = () => world.operator.openAlerts('refund_failing');
-
-function fail() {
-  throw new Error('No answer');
-}
 
 describe('the refund of a cancelled booking', () => {
   let booking;

@@ -7,7 +7,7 @@ beforeEach(async () => {
   booking = await goOut(world);
 });
 
-async function takeBreak() {
+async function reopenAndShut() {
   await booking.reopen();
   await world.locker.waitFor({ doorClosed: false });
   await world.locker.shutDoor();
@@ -15,8 +15,8 @@ async function takeBreak() {
 
 test('breaks after the check-in window never end the booking', async () => {
   await world.advanceTimeAndRunJobs(40 * MINUTE);
-  await takeBreak();
-  await takeBreak();
+  await reopenAndShut();
+  await reopenAndShut();
   expect(await booking.reload()).toMatchObject({ state: 'active' });
 });
 
@@ -75,7 +75,7 @@ describe('something that was left inside', () => {
 
   test('can be fetched for five minutes', async () => {
     await world.advanceTimeAndRunJobs(4 * MINUTE);
-    await takeBreak();
+    await reopenAndShut();
     await world.advanceTimeAndRunJobs(2 * MINUTE);
     expect(await refusalOf(booking.reopen())).toBe('booking_ended');
   });
