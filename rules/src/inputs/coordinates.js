@@ -38,8 +38,9 @@ export function readCoordinate(text, axis) {
 
 /** "36.5298, -6.3021" as `{lat, lon}`. Null unless the text is a pair in exactly one way. */
 export function readCoordinatePair(text) {
+  if (text.length > MAX_LENGTH) return null;
   const isOneNumber = /^[^\d]*\d+,\d*[^\d]*$/.test(asItLooks(text));
-  if (text.length > MAX_LENGTH || isOneNumber) return null;
+  if (isOneNumber) return null;
 
   const plain = withPlainMarks(text);
   const readings = [...plain.matchAll(/ *[,;] *| +/g)]

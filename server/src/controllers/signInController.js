@@ -23,12 +23,13 @@ function hashesOf(tokens, { email, code }) {
 export async function sendSignInCode(req, res) {
   const { db, clock, tokens, rateLimits } = req.context;
   const { email } = req.input;
-  await rateLimits.count('codesPerIp', networkOf(req));
+  const network = networkOf(req);
+  await rateLimits.count('codesPerIp', network);
 
   // The tight ones come first, so that a stranger who is refused uses up nothing of the owner's.
   const limits = [
-    ['codesPerEmailAndIp', `${email} ${networkOf(req)}`],
-    ['dailyCodesPerEmailAndIp', `${email} ${networkOf(req)}`],
+    ['codesPerEmailAndIp', `${email} ${network}`],
+    ['dailyCodesPerEmailAndIp', `${email} ${network}`],
     ['dailyCodesPerEmail', email],
   ];
   for (const [limit, who] of limits) await rateLimits.count(limit, who);
@@ -50,8 +51,9 @@ export async function sendSignInCode(req, res) {
 
 export async function redeemSignInCode(req, res) {
   const { db, clock, tokens, rateLimits } = req.context;
-  await rateLimits.count('signInsPerIp', networkOf(req));
-  await rateLimits.count('signInsPerEmailAndIp', `${req.input.email} ${networkOf(req)}`);
+  const network = networkOf(req);
+  await rateLimits.count('signInsPerIp', network);
+  await rateLimits.count('signInsPerEmailAndIp', `${req.input.email} ${network}`);
   const isRight = await trySignInCode(db, { ...hashesOf(tokens, req.input), now: clock.now() });
   if (!isRight) throw new Refusal('code_wrong');
 

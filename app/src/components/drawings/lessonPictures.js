@@ -7,7 +7,8 @@ const onBoard = (paddler) =>
   picture(`
     <rect width="342" height="240" fill="${colors.sky}"/>
     <path d="M0 168q28-8 57 0t57 0 57 0 57 0 57 0 57 0V240H0Z" fill="${colors.farSea}"/>
-    <path d="M56 178h190q30-1 46-8-10 22-56 22H64q-10-2-8-14Z" fill="${colors.accent}"/>${paddler}
+    <path d="M56 178h190q30-1 46-8-10 22-56 22H64q-10-2-8-14Z" fill="${colors.accent}"/>
+    <path d="M76 185h160" stroke="${colors.surface}" stroke-width="2.5"/>${paddler}
     <path d="M0 194q28-10 57 0t57 0 57 0 57 0 57 0 57 0V240H0Z" fill="${colors.sea}" opacity=".85"/>`);
 
 /** SVG for each card of the lesson, in order. */
@@ -27,7 +28,6 @@ export const LESSON_PICTURES = {
     <rect x="124" y="193" width="18" height="9" rx="3" fill="${colors.accent}"/>`),
 
   kneel: onBoard(`
-    <path d="M76 185h160" stroke="${colors.surface}" stroke-width="2.5"/>
     <path d="M62 178q20-22 34-8t26 2" stroke="${colors.primaryDark}" stroke-width="2.5"/>
     <path d="M122 172h42l-14-34" stroke="${colors.primary}" stroke-width="13"/>
     <path d="M151 132l8-30" stroke="${colors.accent}" stroke-width="27"/>
@@ -37,7 +37,6 @@ export const LESSON_PICTURES = {
     <path d="M162 100l30-4M162 104l18 22 24 8" stroke="${colors.primary}" stroke-width="9"/>`),
 
   stand: onBoard(`
-    <path d="M76 185h160" stroke="${colors.surface}" stroke-width="2.5"/>
     <path d="M62 178q24-24 44-8t42-2" stroke="${colors.primaryDark}" stroke-width="2.5"/>
     <path d="M154 110l6 30-10 32M158 110l16 30-6 32" stroke="${colors.primary}" stroke-width="13"/>
     <path d="M156 102l4-32" stroke="${colors.accent}" stroke-width="27"/>
