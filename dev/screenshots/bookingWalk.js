@@ -65,7 +65,7 @@ export async function walkBooking(app, { world, controls }) {
 
   await app.see('booking.open');
   await controls.setFlag('red');
-  await app.shoot('booking-under-a-red-flag', 'cancel.offer');
+  await app.shoot('booking-under-a-red-flag', 'booking.wontPay');
   await app.tap('cancel.offer');
   await app.shoot('cancel', 'cancel.title');
   await app.tap('cancel.confirm');
